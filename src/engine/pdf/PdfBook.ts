@@ -1,0 +1,20 @@
+import type { OutlineEntry, PageText, Rect, SearchBatch, Size } from '../protocol/values';
+
+export interface RgbaPixels extends Size {
+  data: Uint8ClampedArray<ArrayBuffer>;
+}
+
+/** An open PDF. Calls may overlap, and reject only with an EngineError. */
+export interface PdfBook {
+  readonly pageCount: number;
+  info(): Promise<{ title: string | null; author: string | null }>;
+  pageSize(page: number): Promise<Size>;
+  /** Draws `region` of the page into a bitmap of `size`. */
+  render(page: number, region: Rect, size: Size): Promise<RgbaPixels>;
+  /** The page's JPEG, when the page shows that image and nothing else. */
+  scannedJpeg(page: number): Promise<Uint8Array | null>;
+  outline(): Promise<OutlineEntry[]>;
+  text(page: number): Promise<PageText>;
+  search(query: string, firstPage: number, lastPage: number): Promise<SearchBatch>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,81 @@
+/** Values that cross between the app and the engine. Pages count from 1 everywhere. */
+
+export type BookFormat = 'pdf' | 'cbz' | 'cbr';
+
+/** Pixels after EXIF rotation, or PDF points after CropBox and /Rotate. */
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A part of a displayed page, as fractions of it from the top left. */
+export interface Rect {
+  x: number;
+  y: number;
+  w: number;
+  h: number;
+}
+
+export const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
+
+export interface ImageFilters {
+  brightness: number;
+  contrast: number;
+  gamma: number;
+  grayscale: boolean;
+  sharpen: number;
+}
+
+export const NEUTRAL_FILTERS: ImageFilters = {
+  brightness: 0,
+  contrast: 1,
+  gamma: 1,
+  grayscale: false,
+  sharpen: 0,
+};
+
+export function isNeutral({ brightness, contrast, gamma, grayscale, sharpen }: ImageFilters): boolean {
+  return brightness === 0 && contrast === 1 && gamma === 1 && !grayscale && sharpen === 0;
+}
+
+export interface BookIndex {
+  format: BookFormat;
+  pageCount: number;
+}
+
+export interface EmbeddedMetadata {
+  /** A PDF's document info. Null when absent or blank. */
+  title: string | null;
+  author: string | null;
+  /** The text of each top-level element of an archive's ComicInfo.xml, by lower-case name. */
+  comicInfo: Record<string, string> | null;
+}
+
+export interface OutlineEntry {
+  title: string;
+  /** Null when the entry leads nowhere in this book. */
+  page: number | null;
+  level: number;
+}
+
+export interface PageText {
+  text: string;
+  /** x, y, w, h of each UTF-16 unit of `text`, as in Rect. Line breaks have an empty box. */
+  boxes: number[];
+}
+
+export interface SearchHit {
+  page: number;
+  before: string;
+  match: string;
+  after: string;
+  /** The match's place in its page's PageText. */
+  start: number;
+  end: number;
+}
+
+export interface SearchBatch {
+  hits: SearchHit[];
+  /** Whether any page of the batch holds text at all. */
+  hasText: boolean;
+}

@@ -1,0 +1,3 @@
+export function CloudDownload(_props: { bookId: string }) {
+  return null;
+}

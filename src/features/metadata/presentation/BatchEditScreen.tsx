@@ -1,0 +1,3 @@
+export function BatchEditScreen(_props: { bookIds: string[] }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BookDetailScreen(_props: { bookId: string }) {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { NEUTRAL_FILTERS, type ImageFilters } from '@/src/engine/protocol/values';
+
+export const AXES = ['horizontal', 'vertical'] as const;
+export const TURN_STYLES = ['scroll', 'continuous', 'stack', 'crossfade', 'zoomFade', 'instant'] as const;
+export const DIRECTIONS = ['ltr', 'rtl'] as const;
+export const LAYOUTS = ['auto', 'single', 'spread'] as const;
+export const SIZINGS = ['showAll', 'fitWidth', 'fitHeight'] as const;
+export const BACKGROUNDS = ['white', 'black', 'sepia', 'custom', 'dynamic'] as const;
+
+export type Axis = (typeof AXES)[number];
+export type TurnStyle = (typeof TURN_STYLES)[number];
+export type Direction = (typeof DIRECTIONS)[number];
+export type Layout = (typeof LAYOUTS)[number];
+export type Sizing = (typeof SIZINGS)[number];
+export type Background = (typeof BACKGROUNDS)[number];
+
+export interface ReaderSettings {
+  axis: Axis;
+  style: TurnStyle;
+  direction: Direction;
+  layoutPortrait: Layout;
+  layoutLandscape: Layout;
+  sizing: Sizing;
+  trim: boolean;
+  filters: ImageFilters;
+  background: Background;
+  customColor: string | null;
+  spreadAdjuster: boolean;
+}
+
+/** Some fields, and within the filters some of theirs. */
+export type ReaderSettingsChange = Partial<Omit<ReaderSettings, 'filters'>> & {
+  filters?: Partial<ImageFilters>;
+};
+
+export const DEFAULT_READER_SETTINGS: ReaderSettings = {
+  axis: 'horizontal',
+  style: 'scroll',
+  direction: 'ltr',
+  layoutPortrait: 'auto',
+  layoutLandscape: 'auto',
+  sizing: 'showAll',
+  trim: false,
+  filters: NEUTRAL_FILTERS,
+  background: 'black',
+  customColor: null,
+  spreadAdjuster: false,
+};
+
+export function changeSettings(settings: ReaderSettings, change: ReaderSettingsChange): ReaderSettings {
+  const filters = change.filters ? { ...settings.filters, ...change.filters } : settings.filters;
+  return { ...settings, ...change, filters };
+}

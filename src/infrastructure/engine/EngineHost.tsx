@@ -1,0 +1,3 @@
+export function EngineHost() {
+  return null;
+}

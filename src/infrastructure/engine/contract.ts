@@ -1,0 +1,79 @@
+import type {
+  BookIndex,
+  EmbeddedMetadata,
+  ImageFilters,
+  OutlineEntry,
+  PageText,
+  Rect,
+  SearchBatch,
+  Size,
+} from '@/src/engine/protocol/values';
+import type { StoredPath } from '@/src/infrastructure/files/contract';
+
+export interface BookFile {
+  path: StoredPath;
+  size: number;
+  /** Names the content, so caches never serve another file's pages. */
+  hash: string;
+}
+
+/** From the most urgent to the least. */
+export type JobPriority = 'screen' | 'neighbour' | 'visible' | 'background';
+
+export interface JobOptions {
+  priority: JobPriority;
+  /** Rejects the call with 'cancelled', and drops the job if nobody else waits for it. */
+  signal?: AbortSignal;
+}
+
+export interface PictureRequest {
+  page: number;
+  /** The device pixels that `region` will be fitted into. */
+  box: Size;
+  region?: Rect;
+  filters?: ImageFilters;
+}
+
+export interface PagePicture {
+  /** The whole page's own size. */
+  pageSize: Size;
+  /**
+   * Images that together cover at least the requested region, each with its place on the whole page.
+   * A page that needs no work comes back whole and untouched; a very tall one comes in slices.
+   */
+  tiles: { uri: string; rect: Rect }[];
+}
+
+/** Every call rejects only with an EngineError. */
+export interface PageEngine {
+  /** Starts the engine, and PDFium too if asked, so that the first book does not wait for it. */
+  warmUp(options?: { pdf: boolean }): void;
+  index(file: BookFile, job: JobOptions): Promise<BookIndex>;
+  metadata(file: BookFile, job: JobOptions): Promise<EmbeddedMetadata>;
+  /** The sizes learnt so far, from the cache alone; index 0 is page 1. */
+  knownPageSizes(file: BookFile): Promise<(Size | null)[]>;
+  /** Null for a page that cannot be read. */
+  pageSizes(file: BookFile, firstPage: number, lastPage: number, job: JobOptions): Promise<(Size | null)[]>;
+  picture(file: BookFile, request: PictureRequest, job: JobOptions): Promise<PagePicture>;
+  /** One small JPEG of the page, `width` pixels wide. */
+  thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<string>;
+  /** Writes one JPEG of exactly the requested region, for a cover, sharing or text recognition. */
+  saveJpeg(file: BookFile, request: PictureRequest, to: StoredPath, job: JobOptions): Promise<Size>;
+  /** The page without its uniform margins. A blank page is left whole. */
+  contentRect(file: BookFile, page: number, job: JobOptions): Promise<Rect>;
+  /** The average colour of the outer 2% of the picture, as #rrggbb. */
+  edgeColor(file: BookFile, request: Omit<PictureRequest, 'box'>, job: JobOptions): Promise<string>;
+  outline(file: BookFile, job: JobOptions): Promise<OutlineEntry[]>;
+  pageText(file: BookFile, page: number, job: JobOptions): Promise<PageText>;
+  search(
+    file: BookFile,
+    query: string,
+    firstPage: number,
+    lastPage: number,
+    job: JobOptions,
+  ): Promise<SearchBatch>;
+  /** Closes the book and drops its cached pages, before its file is deleted. */
+  forget(file: BookFile): Promise<void>;
+  /** Drops every cached page and index. */
+  clearCache(): Promise<void>;
+}

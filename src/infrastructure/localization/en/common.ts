@@ -1,0 +1,49 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  mixed: '(mixed)',
+  page: 'Page %{page}',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'What you changed here has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  cantOpen: "Can't open this file",
+};
+
+export const tabs = {
+  Library: 'Library',
+  History: 'History',
+  Notes: 'Notes',
+  Settings: 'Settings',
+  import: 'Import',
+};
+
+/** Why a book or a page could not be read, by the engine's error code. */
+export const cause = {
+  empty: 'The file is empty.',
+  'unknown-format': 'It is not a PDF, ZIP or RAR file.',
+  corrupt: 'The file is damaged or incomplete. Try getting a fresh copy.',
+  password: 'It is protected by a password. Save a copy without one and import that.',
+  'no-images': 'The archive holds no supported images.',
+  'multi-volume': 'It is one part of a split archive. Repack the parts as a single file.',
+  'unsupported-compression':
+    'It uses a compression method that this app does not have. Repack it as a plain ZIP.',
+  'pdf-too-large': 'The PDF is over the limit of 4 GB.',
+  'archive-too-large': 'The archive is over the limit of 16 GB.',
+  'too-many-pages': 'It is over the limit of 20,000 pages.',
+  'page-too-large': 'The page is over the limit of 256 MB unpacked.',
+  'page-too-many-pixels': 'The page is over the limit of 150 megapixels.',
+  'bad-page': 'The picture is damaged or of an unknown kind.',
+  'file-gone': 'The file is no longer on this device.',
+  'disk-full': 'This device is out of storage. Free some space and try again.',
+  'engine-stopped': 'The page engine stopped unexpectedly.',
+  cancelled: 'It was cancelled.',
+};

@@ -1,0 +1,28 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Library: undefined;
+  History: undefined;
+  Notes: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without a page, the book opens where it was left. */
+  Reader: { bookId: string; page?: number };
+  BookDetail: { bookId: string };
+  BatchEdit: { bookIds: string[] };
+  Rules: undefined;
+  DefaultReader: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+/** For navigating from outside a screen, as when a file is opened with the app. */
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
