@@ -1,0 +1,63 @@
+import { Directory, File, FileMode } from 'expo-file-system';
+import { deleteAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+
+import { FileError, type FileStore, type StoredPath } from './contract';
+import { checkCopiedSize, withFileErrors } from './failures';
+import { nativeUri } from './location';
+import { copyFromProvider, copyInChunks } from './nativeCopy';
+import { splitPath } from './paths';
+
+const fileAt = (path: StoredPath) => new File(nativeUri(path));
+
+function writableFileAt(path: StoredPath): File {
+  new Directory(nativeUri(splitPath(path).folder)).create({ intermediates: true, idempotent: true });
+  return fileAt(path);
+}
+
+// Listing, removing and writing use the legacy calls because only those leave the app's thread.
+export const files: FileStore = withFileErrors({
+  async size(path) {
+    const file = fileAt(path);
+    return file.exists ? file.size : null;
+  },
+
+  async list(folder) {
+    const uri = nativeUri(folder);
+    return new Directory(uri).exists ? readDirectoryAsync(uri) : [];
+  },
+
+  remove: async (path) => deleteAsync(nativeUri(path), { idempotent: true }),
+
+  move: async (from, to) => fileAt(from).move(writableFileAt(to), { overwrite: true }),
+
+  async readText(path) {
+    const file = fileAt(path);
+    return file.exists ? file.text() : null;
+  },
+
+  writeText: async (path, text) => writeAsStringAsync(writableFileAt(path).uri, text),
+
+  async readStart(path, length) {
+    const handle = fileAt(path).open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async copyIn({ source: uri, size, disposable }, to, options = {}) {
+    if (typeof uri !== 'string') throw new FileError('unreadable', 'A phone reads files by URI');
+    const source = new File(uri);
+    const target = writableFileAt(to);
+    const fromProvider = uri.startsWith('content:');
+    if (disposable && !fromProvider) await source.move(target, { overwrite: true });
+    else await (fromProvider ? copyFromProvider : copyInChunks)(source, target, options);
+
+    checkCopiedSize(target.size, size);
+    options.onProgress?.(target.size);
+    return target.size;
+  },
+
+  uri: async (path) => nativeUri(path),
+});

@@ -1,0 +1,112 @@
+import { FileError, type FileStore, type StoredPath } from './contract';
+import { checkCopiedSize, stopIfCancelled, withFileErrors } from './failures';
+import { splitPath } from './paths';
+
+declare global {
+  interface FileSystemFileHandle {
+    move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+  }
+}
+
+/** The browser copies each slice itself, so the size only sets how often progress and Cancel are heard. */
+const SLICE_BYTES = 32 * 1024 * 1024;
+
+let root: Promise<FileSystemDirectoryHandle> | undefined;
+const objectUrls = new Map<StoredPath, { version: string; url: string }>();
+
+async function folderAt(path: StoredPath, create = false) {
+  let folder = await (root ??= navigator.storage.getDirectory());
+  for (const name of path.split('/').filter(Boolean))
+    folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+async function handleAt(path: StoredPath, create = false) {
+  const { folder, name } = splitPath(path);
+  return (await folderAt(folder, create)).getFileHandle(name, { create });
+}
+
+const fileAt = async (path: StoredPath) => (await handleAt(path)).getFile();
+
+function nullIfAbsent(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}
+
+function revokeUrl(path: StoredPath) {
+  const known = objectUrls.get(path);
+  if (known) URL.revokeObjectURL(known.url);
+  objectUrls.delete(path);
+}
+
+async function write(path: StoredPath, fill: (stream: FileSystemWritableFileStream) => Promise<void>) {
+  const handle = await handleAt(path, true);
+  const stream = await handle.createWritable();
+  try {
+    await fill(stream);
+    await stream.close();
+  } catch (error) {
+    await Promise.allSettled([stream.abort()]);
+    throw error;
+  }
+  return handle;
+}
+
+export const files: FileStore = withFileErrors({
+  size: (path) => fileAt(path).then(({ size }) => size, nullIfAbsent),
+
+  async list(path) {
+    const folder = await folderAt(path).catch(nullIfAbsent);
+    return folder ? Array.fromAsync(folder.keys()) : [];
+  },
+
+  async remove(path) {
+    const { folder, name } = splitPath(path);
+    revokeUrl(path);
+    await folderAt(folder)
+      .then((parent) => parent.removeEntry(name, { recursive: true }))
+      .catch(nullIfAbsent);
+  },
+
+  async move(from, to) {
+    const { folder, name } = splitPath(to);
+    const [handle, parent] = await Promise.all([handleAt(from), folderAt(folder, true)]);
+    await handle.move(parent, name);
+    revokeUrl(from);
+  },
+
+  readText: (path) => fileAt(path).then((file) => file.text(), nullIfAbsent),
+
+  async writeText(path, text) {
+    await write(path, (stream) => stream.write(text));
+  },
+
+  readStart: async (path, length) =>
+    new Uint8Array(await (await fileAt(path)).slice(0, length).arrayBuffer()),
+
+  async copyIn({ source, size }, to, options = {}) {
+    if (typeof source === 'string') throw new FileError('unreadable', 'A browser reads files as blobs');
+    const handle = await write(to, async (stream) => {
+      for (let start = 0; start < source.size; start += SLICE_BYTES) {
+        await stream.write(source.slice(start, start + SLICE_BYTES));
+        options.onProgress?.(Math.min(start + SLICE_BYTES, source.size));
+        stopIfCancelled(options);
+      }
+    });
+    const copy = await handle.getFile();
+    checkCopiedSize(copy.size, size);
+    return copy.size;
+  },
+
+  async uri(path) {
+    const file = await fileAt(path);
+    // An object URL dies when its file is rewritten, which the engine's worker may do unseen.
+    const version = `${file.lastModified}:${file.size}`;
+    const known = objectUrls.get(path);
+    if (known?.version === version) return known.url;
+    revokeUrl(path);
+    const url = URL.createObjectURL(file);
+    objectUrls.set(path, { version, url });
+    return url;
+  },
+});

@@ -1,0 +1,68 @@
+import { FileMode, type File } from 'expo-file-system';
+import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
+
+import { FileError, type CopyOptions } from './contract';
+import { stopIfCancelled } from './failures';
+
+const CHUNK_BYTES = 1024 * 1024;
+const BURST_MS = 6;
+const POLL_MS = 200;
+
+/** Rejects as soon as the copy is cancelled, though native work that cannot be stopped runs on. */
+function unlessCancelled<Result>(work: Promise<Result>, { signal }: CopyOptions): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancel = () => reject(new FileError('cancelled'));
+    signal?.addEventListener('abort', cancel);
+    work.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
+  });
+}
+
+/** For file:// sources. iOS's own copy has no progress or cancel, and stalls the queue that pages use. */
+export async function copyInChunks(source: File, target: File, options: CopyOptions) {
+  // The first read of a file that is still in the cloud waits for its download, so it must be asynchronous.
+  const firstByte = readAsStringAsync(source.uri, { encoding: 'base64', position: 0, length: 1 });
+  await unlessCancelled(Promise.allSettled([firstByte]), options);
+
+  target.create({ overwrite: true });
+  const input = source.open(FileMode.ReadOnly);
+  try {
+    const output = target.open(FileMode.WriteOnly);
+    try {
+      let copied = 0;
+      let burstStart = performance.now();
+      for (let chunk = input.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = input.readBytes(CHUNK_BYTES)) {
+        output.writeBytes(chunk);
+        copied += chunk.length;
+        if (performance.now() - burstStart >= BURST_MS) {
+          options.onProgress?.(copied);
+          await new Promise((resolve) => setTimeout(resolve, 0));
+          burstStart = performance.now();
+        }
+        stopIfCancelled(options);
+      }
+    } finally {
+      output.close();
+    }
+  } finally {
+    input.close();
+  }
+}
+
+/** For Android's content:// sources, which have no dependable handle. The copy runs on an IO thread. */
+export async function copyFromProvider(source: File, target: File, options: CopyOptions) {
+  const copy = async () => {
+    try {
+      await source.copy(target, { overwrite: true });
+      // A provider that streams through a pipe reports no size, and yields an empty file with no error.
+      if (target.exists && target.size === 0) await copyAsync({ from: source.uri, to: target.uri });
+    } finally {
+      if (options.signal?.aborted && target.exists) target.delete();
+    }
+  };
+  const poll = setInterval(() => options.onProgress?.(target.exists ? target.size : 0), POLL_MS);
+  try {
+    await unlessCancelled(copy(), options);
+  } finally {
+    clearInterval(poll);
+  }
+}
