@@ -1,0 +1,29 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { asCommand, ROOT, run } from './run.mjs';
+
+function readJson(...segments) {
+  const file = path.join(ROOT, ...segments);
+  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : null;
+}
+
+function isInstalled(lock) {
+  return Object.entries(lock.packages).every(
+    ([folder, { version, optional, devOptional }]) =>
+      folder === '' || optional || devOptional || readJson(folder, 'package.json')?.version === version,
+  );
+}
+
+/** Installs the packages and builds the engine's assets. Whatever is already done is skipped. */
+export async function setUp() {
+  // An `npm pack` archive has no lock file.
+  const lock = readJson('package-lock.json');
+  if (!lock || !isInstalled(lock)) {
+    await run('npm', [lock ? 'ci' : 'install', '--include=dev', '--no-audit', '--no-fund']);
+  }
+  await run('patch-package', ['--error-on-fail']);
+  await run('npm', ['run', '--silent', 'build:engine']);
+}
+
+await asCommand(import.meta.url, setUp);
