@@ -1,0 +1,100 @@
+import { engineErrorCode } from '@/src/engine/protocol/errors';
+import { WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
+import { selectReaderSettings } from '@/src/features/reader/data/readerSettingsSlice';
+import type { Direction } from '@/src/features/reader/domain/settings';
+import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract';
+import { engine } from '@/src/infrastructure/engine/engine';
+import { files } from '@/src/infrastructure/files/files';
+import { newId } from '@/src/infrastructure/store/id';
+import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+
+import { fileOf, type Book } from '../domain/book';
+import { autoCrop, coverRecipe, isWide, needsCover } from '../domain/cover';
+import { selectBook } from './booksSlice';
+import { coverFolder, coverMade, selectCover } from './coversSlice';
+
+/** Sharp in the largest cell of the grid. */
+const COVER_PIXELS: Size = { width: 480, height: 720 };
+
+/** These may not happen again, so the cover is tried the next time that it is wanted. */
+const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'disk-full'];
+const unreadable = new WeakSet<Book>();
+
+/** The part of the first page that automatic cropping takes. */
+export async function findAutoCrop(book: Book, file: BookFile, direction: Direction, job: JobOptions) {
+  const [size] = await engine.pageSizes(file, 1, 1, job);
+  if (!size) return { region: WHOLE_PAGE, wraparound: false };
+  // A PDF's margins are typeset, and its own crop box has already removed any others.
+  const content = book.format === 'pdf' ? WHOLE_PAGE : await engine.contentRect(file, 1, job);
+  const [next] = isWide(size) && book.pageCount > 1 ? await engine.pageSizes(file, 2, 2, job) : [];
+  const landscapeBook = next ? isWide(next) : book.format === 'pdf';
+  return autoCrop({ size, content, landscapeBook }, direction);
+}
+
+export function selectNeedsCover(state: RootState, bookId: string): boolean {
+  const book = selectBook(state, bookId);
+  if (!book || unreadable.has(book)) return false;
+  return needsCover(book, selectCover(state, bookId), selectReaderSettings(state, bookId).direction);
+}
+
+// A leftover picture costs a few kilobytes, which is no reason to fail.
+const discard = (path: string) => files.remove(path).catch(() => undefined);
+
+const drawCover =
+  (bookId: string, job: JobOptions): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const book = selectBook(getState(), bookId);
+    const file = book && fileOf(book);
+    if (!file || job.signal?.aborted || !selectNeedsCover(getState(), bookId)) return;
+    const { direction } = selectReaderSettings(getState(), bookId);
+    // Image caches go by path, so a new picture needs a new one.
+    const path = `${coverFolder(bookId)}/${newId()}.jpg`;
+    try {
+      const { region, wraparound } =
+        book.coverAuto && !book.coverCrop
+          ? await findAutoCrop(book, file, direction, job)
+          : { region: book.coverCrop ?? WHOLE_PAGE, wraparound: false };
+      const { width, height } = await engine.saveJpeg(
+        file,
+        { page: 1, box: COVER_PIXELS, region },
+        path,
+        job,
+      );
+      if (!selectBook(getState(), bookId)) return await discard(coverFolder(bookId));
+      const previous = selectCover(getState(), bookId);
+      dispatch(
+        coverMade({
+          bookId,
+          path,
+          aspect: Number((width / height).toFixed(3)),
+          recipe: coverRecipe(book),
+          direction: wraparound ? direction : null,
+        }),
+      );
+      if (previous) await discard(previous.path);
+    } catch (error) {
+      if (!PASSING_FAILURES.includes(engineErrorCode(error))) unreadable.add(book);
+      await discard(path);
+    }
+  };
+
+let lastInLine: Promise<void> = Promise.resolve();
+
+/**
+ * Makes a book's cover, if it lacks one. Books go one at a time, so each cover appears as soon as it can
+ * and the engine opens each book once. It never rejects: the book keeps its stand-in.
+ */
+export const makeCover =
+  (bookId: string, job: JobOptions): AppThunk<Promise<void>> =>
+  (dispatch) =>
+    (lastInLine = lastInLine.then(() => dispatch(drawCover(bookId, job))));
+
+/** Makes the covers that these books lack. Await it before removing their files. */
+export const keepCovers =
+  (bookIds: readonly string[], job: JobOptions = { priority: 'visible' }): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    for (const bookId of bookIds) {
+      if (job.signal?.aborted) return;
+      if (selectNeedsCover(getState(), bookId)) await dispatch(makeCover(bookId, job));
+    }
+  };

@@ -1,0 +1,36 @@
+import { allRows, type Table } from '@/src/infrastructure/store/table';
+
+import type { Book } from '../domain/book';
+import { mergeBooks, sortBooks, type Sort } from '../domain/sort';
+
+/** Past this share of changed books, one sort costs less than placing each. */
+const LARGEST_MERGED_SHARE = 0.25;
+
+/** The books of `table` that `other` lacks or holds in another version. Equal shards are skipped whole. */
+function booksNotIn(table: Table<Book>, other: Table<Book>): Book[] {
+  return Object.entries(table).flatMap(([key, shard]) => {
+    const otherShard = other[key];
+    return shard === otherShard ? [] : Object.values(shard).filter((book) => otherShard?.[book.id] !== book);
+  });
+}
+
+let last: { table: Table<Book>; sort: Sort; sorted: readonly Book[] } | undefined;
+
+function resorted(table: Table<Book>, sort: Sort): readonly Book[] {
+  if (last?.sort === sort) {
+    if (last.table === table) return last.sorted;
+    const added = booksNotIn(table, last.table);
+    if (added.length <= last.sorted.length * LARGEST_MERGED_SHARE) {
+      const gone = new Set(booksNotIn(last.table, table));
+      const kept = gone.size === 0 ? last.sorted : last.sorted.filter((book) => !gone.has(book));
+      return mergeBooks(kept, added, sort);
+    }
+  }
+  return sortBooks(allRows(table), sort);
+}
+
+/** The library in order. After an import's batch or an edit, only the changed books are placed again. */
+export function sortedBooks(table: Table<Book>, sort: Sort): readonly Book[] {
+  last = { table, sort, sorted: resorted(table, sort) };
+  return last.sorted;
+}

@@ -1,0 +1,65 @@
+import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
+import type { Direction } from '@/src/features/reader/domain/settings';
+import { clamp } from '@/src/shared/numbers';
+
+import type { Book } from './book';
+import { COVER_ASPECT } from './grid';
+
+/** A picture made from a book's first page. */
+export interface Cover {
+  bookId: string;
+  path: string;
+  /** Width over height. */
+  aspect: number;
+  recipe: string;
+  /** Set only for the front half of a wraparound, which changes sides with the reading direction. */
+  direction: Direction | null;
+}
+
+/** What a cover was made from. When this changes, the cover is made again. */
+export function coverRecipe({ fileHash, coverCrop, coverAuto }: Book): string {
+  const crop = coverCrop ? [coverCrop.x, coverCrop.y, coverCrop.w, coverCrop.h].join() : null;
+  return `${fileHash.slice(0, 12)} ${crop ?? (coverAuto ? 'auto' : 'whole')}`;
+}
+
+/** A book without its file, such as a Ghost, keeps whatever cover it has. */
+export function needsCover(book: Book, cover: Cover | undefined, direction: Direction): boolean {
+  if (book.localPath === null || book.pageCount === 0 || book.customCover !== null) return false;
+  return cover?.recipe !== coverRecipe(book) || (cover.direction ?? direction) !== direction;
+}
+
+/** In points: a thicker book casts a deeper shadow. */
+export function shadowDepth(pageCount: number): number {
+  return clamp(pageCount / 50, 1, 8);
+}
+
+const WIDEST_MARGIN = 0.25;
+const WIDE_ASPECT = 1.15;
+const STRIP_ASPECT = 1 / 3;
+
+export const isWide = ({ width, height }: Size) => width / height > WIDE_ASPECT;
+
+/** A plain field around a title or an emblem is the cover's design, not a margin. */
+function withoutMargins(content: Rect): Rect {
+  const margins = [content.x, content.y, 1 - content.x - content.w, 1 - content.y - content.h];
+  return margins.every((margin) => margin <= WIDEST_MARGIN) ? content : WHOLE_PAGE;
+}
+
+interface FirstPage {
+  size: Size;
+  /** The page without its uniform border. */
+  content: Rect;
+  /** Whether the next page is wide too, as in a landscape book, whose cover is no wraparound. */
+  landscapeBook: boolean;
+}
+
+/** The part of a first page that is its cover: no margins, the front of a wraparound, the top of a strip. */
+export function autoCrop({ size, content, landscapeBook }: FirstPage, direction: Direction) {
+  const area = withoutMargins(content);
+  const aspect = (area.w * size.width) / (area.h * size.height);
+  if (aspect < STRIP_ASPECT)
+    return { region: { ...area, h: (area.h * aspect) / COVER_ASPECT }, wraparound: false };
+  if (!isWide(size) || aspect <= WIDE_ASPECT || landscapeBook) return { region: area, wraparound: false };
+  const w = area.w / 2;
+  return { region: { ...area, x: direction === 'ltr' ? area.x + w : area.x, w }, wraparound: true };
+}
