@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
+  clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',

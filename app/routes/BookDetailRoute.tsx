@@ -1,0 +1,8 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import { BookDetailScreen } from '@/src/features/metadata/presentation/BookDetailScreen';
+import type { StackRoutes } from '@/src/infrastructure/navigation/routes';
+
+export function BookDetailRoute({ route }: NativeStackScreenProps<StackRoutes, 'BookDetail'>) {
+  return <BookDetailScreen {...route.params} />;
+}

@@ -1,0 +1,1 @@
+export { DefaultReaderScreen as DefaultReaderRoute } from '@/src/features/settings/presentation/DefaultReaderScreen';

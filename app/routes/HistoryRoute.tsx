@@ -1,0 +1,1 @@
+export { HistoryScreen as HistoryRoute } from '@/src/features/library/presentation/HistoryScreen';

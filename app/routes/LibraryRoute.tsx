@@ -1,0 +1,1 @@
+export { LibraryScreen as LibraryRoute } from '@/src/features/library/presentation/LibraryScreen';

@@ -1,0 +1,1 @@
+export { NotesScreen as NotesRoute } from '@/src/features/annotations/presentation/NotesScreen';

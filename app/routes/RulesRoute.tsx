@@ -1,0 +1,1 @@
+export { RulesScreen as RulesRoute } from '@/src/features/metadata/presentation/RulesScreen';

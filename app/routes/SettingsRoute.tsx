@@ -1,0 +1,1 @@
+export { SettingsScreen as SettingsRoute } from '@/src/features/settings/presentation/SettingsScreen';

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+
+import { radius, space } from '@/src/infrastructure/theme/scales';
+import { themedStyles } from '@/src/infrastructure/theme/theme';
+
+import { Field, type FieldProps } from './Field';
+import { Input, type InputProps } from './Input';
+
+type TextFieldProps = FieldProps & InputProps;
+
+export function TextField({
+  label,
+  aside,
+  hint,
+  error,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field {...{ label, aside, hint, error, containerStyle }}>
+      <Input
+        aria-label={label}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          focused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
+      />
+    </Field>
+  );
+}
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A text field bound to a react-hook-form value. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    minHeight: 50,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.input,
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.danger },
+}));

@@ -1,0 +1,173 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useFocusScope } from '@/src/infrastructure/keys/useFocusScope';
+import { useDismiss } from '@/src/infrastructure/keys/useKeys';
+import { t } from '@/src/infrastructure/localization';
+import { radius, shadow, space } from '@/src/infrastructure/theme/scales';
+import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
+
+import { useEntrance } from './entrances';
+import { IconButton } from './IconButton';
+import { Portal } from './Portal';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+export const PANEL_WIDTH = 380;
+const DISMISS_DISTANCE = 80;
+
+export interface SheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Beside the title, before Close. */
+  action?: ReactNode;
+  /** Pinned beneath the content. */
+  footer?: ReactNode;
+  /** The content is a list that scrolls itself: it gets all the height, and no padding. */
+  list?: boolean;
+  /** It stays low and dims nothing, so that the effect of a change can be seen behind it. */
+  peek?: boolean;
+  /** In a wide window it stands beside the screen, which stays usable and leaves it PANEL_WIDTH. */
+  beside?: boolean;
+  /** It slides over from the left in every window. */
+  drawer?: boolean;
+  testID?: string;
+}
+
+/** Open while it is mounted: a bottom sheet, or a side panel in a wide or short window. */
+export function Sheet(props: SheetProps) {
+  return (
+    <Portal>
+      <SheetLayer {...props} />
+    </Portal>
+  );
+}
+
+// One tree serves every shape, so a resize keeps whatever the sheet holds.
+function SheetLayer({
+  title,
+  onClose,
+  action,
+  footer,
+  list,
+  peek,
+  beside,
+  drawer,
+  testID,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { wide, short, landscape, height } = useWindowClass();
+  const edge = drawer ? 'left' : wide || (short && landscape) ? 'right' : 'bottom';
+  const modal = !(beside && wide);
+  const entrance = useEntrance(edge);
+  const scope = useFocusScope(modal);
+  useDismiss(onClose, { modal });
+
+  const pulled = useSharedValue(0);
+  const pulledStyle = useAnimatedStyle(() => ({ transform: [{ translateY: pulled.get() }] }));
+  const pull = Gesture.Pan()
+    .enabled(edge === 'bottom')
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => pulled.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY + velocityY / 10 > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      pulled.set(withTiming(0));
+    });
+
+  const frame: ViewStyle =
+    edge === 'bottom'
+      ? { [list ? 'height' : 'maxHeight']: height * (peek ? 0.52 : 0.88), marginTop: insets.top + space.sm }
+      : {};
+  const padding: ViewStyle = {
+    paddingTop: edge === 'bottom' ? 0 : insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: edge === 'left' ? insets.left : 0,
+    paddingRight: edge === 'right' ? insets.right : 0,
+  };
+
+  return (
+    <View style={styles.layer}>
+      {modal && <Scrim clear={peek} onPress={onClose} />}
+      <KeyboardAvoidingView behavior="padding" style={styles.anchor}>
+        <Animated.View style={[styles[edge], frame, entrance]}>
+          <Animated.View style={[styles.surface, edge === 'bottom' && styles.rounded, padding, pulledStyle]}>
+            <View
+              ref={scope}
+              role="dialog"
+              aria-modal={modal}
+              aria-label={title}
+              testID={testID}
+              style={styles.fill}
+            >
+              <GestureDetector gesture={pull}>
+                <View collapsable={false} style={styles.header}>
+                  {edge === 'bottom' && <View style={styles.handle} />}
+                  <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                    {title}
+                  </Text>
+                  {action}
+                  <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+                </View>
+              </GestureDetector>
+              {list ? (
+                <View style={styles.list}>{children}</View>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  anchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  bottom: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
+  left: { flex: 1, alignSelf: 'flex-start', width: 340, maxWidth: '88%' },
+  right: { flex: 1, alignSelf: 'flex-end', width: PANEL_WIDTH, maxWidth: '88%' },
+  surface: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.surface, boxShadow: shadow.sheet },
+  rounded: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  handle: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    marginLeft: -20,
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.track,
+  },
+  title: { flex: 1 },
+  list: { flex: 1 },
+  content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
+  footer: {
+    padding: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -1,0 +1,104 @@
+import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { darkPalette } from '@/src/infrastructure/theme/palettes';
+import { radius, shadow, space } from '@/src/infrastructure/theme/scales';
+import { PaletteContext, themedStyles } from '@/src/infrastructure/theme/theme';
+import { createCell } from '@/src/shared/cell';
+
+import { Button } from './Button';
+import { useEntrance } from './entrances';
+import { Text } from './Text';
+import { useTabBarMetrics } from './useBottomClearance';
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface Notice {
+  message: string;
+  action?: ToastAction;
+}
+
+const SHOWN_MS = 5000;
+const SHOWN_WITH_ACTION_MS = 10_000;
+
+const current = createCell<Notice | null>(null);
+
+/** Replaces the toast on screen, if there is one. */
+export function showToast(message: string, action?: ToastAction): void {
+  current.set({ message, action });
+}
+
+export function ToastHost() {
+  const notice = useSyncExternalStore(current.subscribe, current.get);
+  useEffect(() => {
+    if (!notice) return;
+    AccessibilityInfo.announceForAccessibility(notice.message);
+    const timer = setTimeout(() => current.set(null), notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+  return notice && <Toast {...notice} />;
+}
+
+function Toast({ message, action }: Notice) {
+  const styles = useStyles();
+  const entrance = useEntrance('fade');
+  const { totalHeight } = useTabBarMetrics();
+  return (
+    <Animated.View style={[styles.layer, { bottom: totalHeight + space.md }, entrance]}>
+      <PaletteContext value={darkPalette}>
+        <View role="status" style={styles.toast}>
+          <View style={styles.words}>
+            <Text testID="toast" variant="label">
+              {message}
+            </Text>
+          </View>
+          {action && (
+            <Button
+              small
+              variant="ghost"
+              label={action.label}
+              testID="toast-action"
+              style={styles.action}
+              onPress={() => {
+                current.set(null);
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </PaletteContext>
+    </Animated.View>
+  );
+}
+
+// Taps pass through to what lies beneath, except on the action.
+const useStyles = themedStyles((colors) => ({
+  layer: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: radius.card,
+    backgroundColor: colors.toast,
+    boxShadow: shadow.floating,
+    pointerEvents: 'box-none',
+  },
+  words: {
+    flexShrink: 1,
+    maxWidth: 480,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+    pointerEvents: 'none',
+  },
+  action: { marginLeft: -space.sm, marginRight: space.xs },
+}));

@@ -1,0 +1,3 @@
+export function ReaderScreen(_props: { bookId: string; page?: number }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefaultReaderScreen() {
+  return null;
+}
