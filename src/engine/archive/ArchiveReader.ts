@@ -6,6 +6,7 @@ export interface ArchiveEntry {
   name: string;
   /** Unpacked bytes. */
   size: number;
+  encrypted: boolean;
 }
 
 /** Rejects only with an EngineError. */

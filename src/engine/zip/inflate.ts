@@ -1,0 +1,21 @@
+import { Inflate } from 'fflate';
+
+import type { ByteRange, ByteSource } from '../byteSource';
+
+/** Deflate grows at most 1,032 times, so this also bounds what a lying entry can make us hold. */
+const STEP_BYTES = 64 * 1024;
+
+/** The first `length` bytes of a deflate stream, or fewer if it ends before. */
+export async function inflate(source: ByteSource, packed: ByteRange, length: number): Promise<Uint8Array> {
+  const output = new Uint8Array(length);
+  let filled = 0;
+  const stream = new Inflate((chunk) => {
+    const wanted = chunk.subarray(0, length - filled);
+    output.set(wanted, filled);
+    filled += wanted.length;
+  });
+  for (let done = 0; done < packed.length && filled < length; done += STEP_BYTES) {
+    stream.push(await source.read(packed.offset + done, Math.min(STEP_BYTES, packed.length - done)));
+  }
+  return output.subarray(0, filled);
+}
