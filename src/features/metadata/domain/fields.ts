@@ -52,7 +52,7 @@ function clipped(text: string): string {
 export function foundFields(source: {
   [Field in MetadataField]?: BookMetadata[Field] | null;
 }): Partial<BookMetadata> {
-  const entries = Object.entries(source).flatMap(([field, raw]) => {
+  const entries = Object.entries(source).flatMap(([field, raw]): [string, unknown][] => {
     if (typeof raw === 'number') return [[field, raw]];
     const value = Array.isArray(raw) ? raw.slice(0, MAX_FOUND_ITEMS).map(clipped) : clipped(raw ?? '');
     return value.length > 0 ? [[field, value]] : [];

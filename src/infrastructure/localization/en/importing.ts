@@ -1,1 +1,4 @@
-export const importing = {};
+export const importing = {
+  unnamed: 'Untitled',
+  recovered: 'Recovered book',
+};

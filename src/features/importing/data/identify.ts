@@ -1,0 +1,29 @@
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+
+import { sniffFormat } from '@/src/engine/protocol/format';
+import type { BookFormat } from '@/src/engine/protocol/values';
+import { formatOfName } from '@/src/features/metadata/domain/fileName';
+import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { files } from '@/src/infrastructure/files/files';
+
+const HASHED_BYTES = 1024 * 1024;
+
+/** SHA-256 of the bytes followed by the size in decimal digits, as hex. Stored hashes depend on this form. */
+async function hashOf(head: Uint8Array, size: number): Promise<string> {
+  const digits = new TextEncoder().encode(String(size));
+  const message = new Uint8Array(head.length + digits.length);
+  message.set(head);
+  message.set(digits, head.length);
+  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, message));
+  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** The format is null for a file that is no book by its bytes or by its name. */
+export async function identifyFile(
+  path: StoredPath,
+  size: number,
+  name: string,
+): Promise<{ fileHash: string; format: BookFormat | null }> {
+  const head = await files.readStart(path, HASHED_BYTES);
+  return { fileHash: await hashOf(head, size), format: sniffFormat(head) ?? formatOfName(name) };
+}

@@ -1,0 +1,91 @@
+import { EngineError } from '@/src/engine/protocol/errors';
+import { selectBook } from '@/src/features/library/data/booksSlice';
+import type { OutsideFile } from '@/src/infrastructure/files/contract';
+import { stopIfCancelled, toFileError } from '@/src/infrastructure/files/failures';
+import { newId } from '@/src/infrastructure/store/id';
+import type { AppThunk } from '@/src/infrastructure/store/state';
+
+import type { ImportOutcome } from '../domain/outcome';
+import { createSlots } from '../domain/slots';
+import { examineBook } from './examine';
+import { joinRun, type Ticket } from './importRun';
+import { shelve, type Shelved } from './shelve';
+import { discard, stageFile, type StagedFile } from './stage';
+
+/** A file whose real name is known only once it has been copied out of another app. */
+export interface DeferredFile {
+  name: string;
+  fetch: () => Promise<OutsideFile>;
+}
+
+export type ImportSource = OutsideFile | DeferredFile;
+
+export interface Relink {
+  bookId: string;
+  /** Whether the copied file may become this book's. */
+  accepts: (file: StagedFile) => Promise<boolean>;
+}
+
+const CANCELLED: Shelved = { result: 'cancelled', bookId: null, cause: null };
+const ALMOST_COPIED = 0.99;
+const inCopySlot = createSlots(4);
+let requests = 0;
+
+async function copy(source: ImportSource, { signal, copying }: Ticket): Promise<StagedFile | Shelved> {
+  try {
+    stopIfCancelled({ signal });
+    copying(0);
+    const file = 'fetch' in source ? await source.fetch() : source;
+    const onProgress = (bytes: number) => copying(file.size ? Math.min(bytes / file.size, ALMOST_COPIED) : 0);
+    return await stageFile(file, { signal, onProgress });
+  } catch (error) {
+    const cause = error instanceof EngineError ? error.code : toFileError(error).code;
+    return cause === 'cancelled' ? CANCELLED : { result: 'failed', bookId: null, cause };
+  } finally {
+    copying(1);
+  }
+}
+
+const admit =
+  (file: StagedFile, ticket: Ticket, rank: number, relink?: Relink): AppThunk<Promise<Shelved>> =>
+  async (dispatch, getState) => {
+    if (relink && !(await relink.accepts(file))) {
+      await discard(file.path);
+      return CANCELLED;
+    }
+    const shelved = await dispatch(shelve({ ...file, id: relink?.bookId ?? newId() }));
+    const book = shelved.bookId === null ? undefined : selectBook(getState(), shelved.bookId);
+    if (!book || shelved.result === 'duplicate' || book.pageCount > 0) return shelved;
+    // After Cancel the book is still examined, but nobody waits for it.
+    const cause = await Promise.race([
+      dispatch(examineBook(book.id, { rank, withMetadata: !relink })),
+      ticket.cancelled,
+    ]);
+    return cause ? { ...shelved, result: 'failed', cause } : shelved;
+  };
+
+/**
+ * Every way in ends here. A file is copied, hashed and recorded, so that its book appears at once, and then
+ * opened for its page count and metadata. A newer request goes ahead of one that is still running.
+ */
+export const importFiles =
+  (sources: readonly ImportSource[], relink?: Relink): AppThunk<Promise<ImportOutcome[]>> =>
+  (dispatch) => {
+    const rank = ++requests;
+    let previous: Promise<unknown> = Promise.resolve();
+    return Promise.all(
+      sources.map(async (source) => {
+        const ticket = joinRun(source.name);
+        // Copies overlap but are recorded in the order given, so the first of two equal files is the one kept.
+        const turn = Promise.all([inCopySlot(rank, () => copy(source, ticket)), previous]);
+        previous = turn.then(() => null);
+        const [copied] = await turn;
+        const outcome =
+          'result' in copied
+            ? { name: source.name, ...copied }
+            : { name: copied.fileName, ...(await dispatch(admit(copied, ticket, rank, relink))) };
+        ticket.finish(outcome);
+        return outcome;
+      }),
+    );
+  };

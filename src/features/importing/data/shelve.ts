@@ -1,0 +1,118 @@
+import {
+  booksAdded,
+  booksChanged,
+  selectAllBooks,
+  selectBook,
+  type BookChange,
+} from '@/src/features/library/data/booksSlice';
+import { createBook, type Book } from '@/src/features/library/domain/book';
+import { selectRules } from '@/src/features/metadata/data/rulesSlice';
+import { automaticMetadata } from '@/src/features/metadata/domain/sources';
+import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { toFileError } from '@/src/infrastructure/files/failures';
+import { files } from '@/src/infrastructure/files/files';
+import { bookPath } from '@/src/infrastructure/files/paths';
+import { flushStorage } from '@/src/infrastructure/store/persistence';
+import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+
+import type { ImportOutcome } from '../domain/outcome';
+import { batched } from './batched';
+import { namesSaved, rememberNames } from './nameJournal';
+import { discard, type StagedFile } from './stage';
+
+export interface Arrival extends StagedFile {
+  /** The book that gets the file unless another has its hash: a new id, or that of a book to relink. */
+  id: string;
+}
+
+export type Shelved = Omit<ImportOutcome, 'name'>;
+
+interface Shelf {
+  added: Book[];
+  changed: BookChange[];
+}
+
+async function hasItsFile({ storageState, localPath, fileSize }: Book) {
+  return storageState === 'local' && localPath !== null && (await files.size(localPath)) === fileSize;
+}
+
+function attachment(book: Book, { fileHash, fileName, fileSize, format }: Arrival, localPath: StoredPath) {
+  const changes = { localPath, storageState: 'local', importedDirectly: true } as const;
+  if (book.fileHash === fileHash) return changes;
+  return { ...changes, fileHash, fileName, fileSize, format, pageCount: 0 };
+}
+
+async function place(arrival: Arrival, known: Book | undefined, state: RootState, shelf: Shelf) {
+  const { path, ...facts } = arrival;
+  if (known && (await hasItsFile(known))) {
+    if (known.localPath !== path) await discard(path);
+    // Imported by hand, a cloud download is no longer the cache's to evict.
+    if (!known.importedDirectly) shelf.changed.push({ id: known.id, changes: { importedDirectly: true } });
+    return { result: 'duplicate', bookId: known.id, cause: null } satisfies Shelved;
+  }
+
+  const id = known?.id ?? arrival.id;
+  const localPath = bookPath(id, arrival.format);
+  if (path !== localPath) await files.move(path, localPath);
+  if (known) shelf.changed.push({ id, changes: attachment(known, arrival, localPath) });
+  else {
+    const metadata = automaticMetadata(facts.fileName, selectRules(state), { format: facts.format });
+    shelf.added.push(createBook({ ...metadata, ...facts, localPath, addedAt: new Date().toISOString() }));
+  }
+  return { result: 'imported', bookId: id, cause: null } satisfies Shelved;
+}
+
+const shelveAll =
+  (arrivals: Arrival[]): AppThunk<Promise<Shelved[]>> =>
+  async (dispatch, getState) => {
+    const hashes = new Set(arrivals.map(({ fileHash }) => fileHash));
+    const state = getState();
+    const matches = selectAllBooks(state).filter(({ fileHash }) => hashes.has(fileHash));
+    const byHash = new Map(matches.map((book) => [book.fileHash, book]));
+    const fresh = arrivals.filter(({ fileHash }) => !byHash.has(fileHash));
+    // A name is worth less than its book, so the import goes on without the journal.
+    await Promise.allSettled([
+      rememberNames(fresh.map(({ id, format, fileName }) => [bookPath(id, format), fileName])),
+    ]);
+
+    const shelf: Shelf = { added: [], changed: [] };
+    const firstWithHash = new Map<string, Promise<Shelved>>();
+    async function shelveOne(arrival: Arrival, first: Promise<Shelved> | undefined): Promise<Shelved> {
+      const twin = await first;
+      if (twin) {
+        await discard(arrival.path);
+        return twin.result === 'failed' ? twin : { ...twin, result: 'duplicate' };
+      }
+      const known = byHash.get(arrival.fileHash) ?? selectBook(state, arrival.id);
+      return place(arrival, known, state, shelf).catch((error: unknown) => ({
+        result: 'failed',
+        bookId: null,
+        cause: toFileError(error).code,
+      }));
+    }
+    const results = await Promise.all(
+      arrivals.map((arrival) => {
+        const first = firstWithHash.get(arrival.fileHash);
+        const result = shelveOne(arrival, first);
+        if (!first) firstWithHash.set(arrival.fileHash, result);
+        return result;
+      }),
+    );
+
+    const order = new Map(arrivals.map(({ id }, index) => [id, index]));
+    shelf.added.sort((a, b) => (order.get(a.id) ?? 0) - (order.get(b.id) ?? 0));
+    if (shelf.added.length > 0) dispatch(booksAdded(shelf.added));
+    if (shelf.changed.length > 0) dispatch(booksChanged(shelf.changed));
+    try {
+      await flushStorage();
+      namesSaved();
+      return results;
+    } catch {
+      return results.map((shelved) =>
+        shelved.result === 'imported' ? { ...shelved, result: 'failed', cause: 'not-saved' } : shelved,
+      );
+    }
+  };
+
+/** Gives a staged file its place and its record, and resolves once that record is on disk. */
+export const shelve = batched(shelveAll);

@@ -1,0 +1,42 @@
+import { EngineError } from '@/src/engine/protocol/errors';
+import { LIMITS } from '@/src/engine/protocol/limits';
+import type { Book } from '@/src/features/library/domain/book';
+import { formatOfName } from '@/src/features/metadata/domain/fileName';
+import type { CopyOptions, OutsideFile, StoredPath } from '@/src/infrastructure/files/contract';
+import { files } from '@/src/infrastructure/files/files';
+import { temporaryPath } from '@/src/infrastructure/files/paths';
+import { t } from '@/src/infrastructure/localization';
+
+import { identifyFile } from './identify';
+
+/** A whole, identified file in the app's folder that no record points at yet. */
+export interface StagedFile extends Pick<Book, 'fileName' | 'fileSize' | 'fileHash' | 'format'> {
+  path: StoredPath;
+}
+
+function refuseOversized({ name, size }: OutsideFile) {
+  if (size === null) return;
+  if (formatOfName(name) === 'pdf' && size > LIMITS.pdfBytes) throw new EngineError('pdf-too-large');
+  if (size > LIMITS.archiveBytes) throw new EngineError('archive-too-large');
+}
+
+/** A leftover is swept at the next launch, so failing to remove it now is no failure of the import. */
+export async function discard(path: StoredPath) {
+  await Promise.allSettled([files.remove(path)]);
+}
+
+/** Copies a file in under a temporary name. A failure leaves nothing behind. */
+export async function stageFile(file: OutsideFile, options: CopyOptions): Promise<StagedFile> {
+  refuseOversized(file);
+  const path = temporaryPath();
+  const fileSize = await files.copyIn(file, path, options);
+  try {
+    const { fileHash, format } = await identifyFile(path, fileSize, file.name);
+    if (!format) throw new EngineError(fileSize === 0 ? 'empty' : 'unknown-format');
+    const fileName = file.name.trim() || `${t('importing.unnamed')}.${format}`;
+    return { path, fileName, fileSize, fileHash, format };
+  } catch (error) {
+    await discard(path);
+    throw error;
+  }
+}

@@ -1,0 +1,24 @@
+import type { EngineErrorCode } from '@/src/engine/protocol/errors';
+
+export const IMPORT_RESULTS = ['imported', 'duplicate', 'failed', 'cancelled'] as const;
+export type ImportResult = (typeof IMPORT_RESULTS)[number];
+
+/** Causes that arise before the engine sees the file. */
+export const TRANSFER_CAUSES = ['unreadable', 'incomplete', 'not-saved'] as const;
+export type FailureCause = EngineErrorCode | (typeof TRANSFER_CAUSES)[number];
+
+export interface ImportOutcome {
+  name: string;
+  result: ImportResult;
+  /** The book that holds the file. A book that will not open has failed and still has one. */
+  bookId: string | null;
+  cause: FailureCause | null;
+}
+
+/** The results that occurred, in the order that they are reported. */
+export function countResults(outcomes: readonly ImportOutcome[]): { result: ImportResult; count: number }[] {
+  return IMPORT_RESULTS.map((result) => ({
+    result,
+    count: outcomes.filter((outcome) => outcome.result === result).length,
+  })).filter(({ count }) => count > 0);
+}
