@@ -13,7 +13,7 @@ const journalSchema = z.record(z.string(), z.string());
 const unsaved = new Map<StoredPath, string>();
 let lastLaunch: Promise<Record<StoredPath, string>> | undefined;
 
-function readLastLaunch() {
+function readLastLaunch(): Promise<Record<StoredPath, string>> {
   return (lastLaunch ??= files
     .readText(JOURNAL_PATH)
     .then((text) => journalSchema.parse(JSON.parse(text ?? '{}')))
