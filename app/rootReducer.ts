@@ -1,17 +1,66 @@
 import { bookmarks, highlights } from '@/src/features/annotations/data/annotationSlices';
+import type { Bookmark, Highlight } from '@/src/features/annotations/domain/annotation';
+import { cloudClaimsReducer } from '@/src/features/cloud/data/claimsSlice';
+import { cloudReducer, cloudStatusReducer } from '@/src/features/cloud/data/cloudSlice';
+import type { Claim } from '@/src/features/cloud/domain/reconcile';
 import { booksReducer } from '@/src/features/library/data/booksSlice';
+import { coversReducer } from '@/src/features/library/data/coversSlice';
+import { removalsReducer, type Removal } from '@/src/features/library/data/files/removalsSlice';
 import { historyReducer } from '@/src/features/library/data/historySlice';
-import { readerSettingsReducer } from '@/src/features/reader/data/readerSettingsSlice';
+import { libraryViewReducer } from '@/src/features/library/data/libraryViewSlice';
+import type { Book } from '@/src/features/library/domain/book';
+import type { Cover } from '@/src/features/library/domain/cover';
+import { rulesReducer } from '@/src/features/metadata/data/rulesSlice';
+import { readerSettingsReducer, type BookSettings } from '@/src/features/reader/data/readerSettingsSlice';
 import { sessionReducer } from '@/src/features/reader/data/sessionSlice';
 import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
+import type { StoreDefinition } from '@/src/infrastructure/store/persistence';
+import type { Shape } from '@/src/infrastructure/store/shapes';
 
-/** Each top-level field of these slices is stored as one value. */
-export const storedReducers = {
-  appSettings: appSettingsReducer,
-  bookmarks: bookmarks.reducer,
-  books: booksReducer,
-  highlights: highlights.reducer,
-  history: historyReducer,
-  readerSettings: readerSettingsReducer,
-  session: sessionReducer,
+const annotationShape = { id: 'string', bookId: 'string', note: 'string', createdAt: 'string' } as const;
+
+export const storeDefinition: StoreDefinition = {
+  stored: {
+    appSettings: appSettingsReducer,
+    bookmarks: bookmarks.reducer,
+    books: booksReducer,
+    cloud: cloudReducer,
+    cloudClaims: cloudClaimsReducer,
+    covers: coversReducer,
+    highlights: highlights.reducer,
+    history: historyReducer,
+    libraryView: libraryViewReducer,
+    readerSettings: readerSettingsReducer,
+    removals: removalsReducer,
+    rules: rulesReducer,
+    session: sessionReducer,
+  },
+  passing: { cloudStatus: cloudStatusReducer },
+  unsnapshotted: ['removals', 'session'],
+  rowShapes: {
+    bookmarks: { ...annotationShape, title: 'string' } satisfies Shape<Bookmark>,
+    books: {
+      id: 'string',
+      title: 'string',
+      fileName: 'string',
+      fileHash: 'string',
+      format: 'string',
+      storageState: 'string',
+      status: 'string',
+      addedAt: 'string',
+      author: 'array',
+      tags: 'array',
+      editedFields: 'array',
+    } satisfies Shape<Book>,
+    cloudClaims: { path: 'string', bookId: 'string' } satisfies Shape<Claim>,
+    covers: { bookId: 'string', path: 'string' } satisfies Shape<Cover>,
+    highlights: {
+      ...annotationShape,
+      text: 'string',
+      color: 'string',
+      rects: 'array',
+    } satisfies Shape<Highlight>,
+    readerSettings: { bookId: 'string', style: 'string', filters: 'object' } satisfies Shape<BookSettings>,
+    removals: { bookId: 'string', outcome: 'string' } satisfies Shape<Removal>,
+  },
 };

@@ -1,0 +1,29 @@
+import type { OutsideFile } from './contract';
+
+/** What is stored about a folder that the user has let the app read. */
+export interface FolderGrant {
+  /** The folder's URI on a phone; in a browser, the key of its stored handle. */
+  location: string;
+  name: string;
+}
+
+export interface GrantedFile {
+  name: string;
+  read(): Promise<Pick<OutsideFile, 'source' | 'size'>>;
+}
+
+export interface GrantedFolder {
+  name: string;
+  /** Rejects if the folder cannot be read. */
+  children(): Promise<(GrantedFile | GrantedFolder)[]>;
+}
+
+/** Read-only access to a folder outside the app. */
+export interface FolderAccess {
+  /** False in a browser that has no folder picker. */
+  available: boolean;
+  /** Null when the user backs out. */
+  pick(): Promise<FolderGrant | null>;
+  /** Null once the grant has lapsed or the folder is gone. */
+  open(grant: FolderGrant): Promise<GrantedFolder | null>;
+}

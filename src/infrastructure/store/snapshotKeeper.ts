@@ -1,0 +1,36 @@
+import { REMOVED, splitKey } from './format';
+import { writeSnapshot } from './snapshots';
+
+const IDLE_MS = 15_000;
+
+/** Takes a snapshot once the store has changed and then been left alone, or when asked. */
+export function createSnapshotKeeper(texts: Map<string, string>, leftOut: readonly string[]) {
+  const isKept = (key: string) => !leftOut.includes(splitKey(key).slice);
+  let stale = false;
+  let idle: ReturnType<typeof setTimeout> | undefined;
+  let queue = Promise.resolve();
+
+  async function write() {
+    if (!stale) return;
+    stale = false;
+    try {
+      await writeSnapshot([...texts].filter(([key, text]) => isKept(key) && text !== REMOVED));
+    } catch {
+      // The store itself is intact, and the older snapshots stand until the next try.
+      stale = true;
+    }
+  }
+
+  function take() {
+    clearTimeout(idle);
+    return (queue = queue.then(write));
+  }
+
+  function noteSaved(keys: readonly string[]) {
+    stale ||= keys.some(isKept);
+    clearTimeout(idle);
+    if (stale) idle = setTimeout(take, IDLE_MS);
+  }
+
+  return { noteSaved, take };
+}

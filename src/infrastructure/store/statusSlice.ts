@@ -1,0 +1,32 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Repair } from './load';
+
+export interface StorageStatus {
+  /** Why changes are waiting to be saved. */
+  writeFailure: 'disk-full' | 'other' | null;
+  /** What this launch had to mend, until the user has seen it. */
+  repair: Repair | null;
+}
+
+declare module './state' {
+  interface RootState {
+    storageStatus: StorageStatus;
+  }
+}
+
+const initialState: StorageStatus = { writeFailure: null, repair: null };
+
+const statusSlice = createSlice({
+  name: 'storageStatus',
+  initialState,
+  reducers: {
+    storageStatusChanged: (state, { payload }: PayloadAction<Partial<StorageStatus>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { storageStatusChanged } = statusSlice.actions;
+export const storageStatusReducer = statusSlice.reducer;
