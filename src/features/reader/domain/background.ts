@@ -1,0 +1,20 @@
+import type { ReaderSettings } from './settings';
+
+export const BACKGROUND_COLORS = { white: '#ffffff', black: '#000000', sepia: '#f4ecd8' } as const;
+
+/** A dynamic background is black until its page's edge has been measured. */
+export function plainBackground({ background, customColor }: ReaderSettings): string {
+  if (background === 'custom') return customColor ?? BACKGROUND_COLORS.black;
+  return BACKGROUND_COLORS[background === 'dynamic' ? 'black' : background];
+}
+
+/** The average of colours written as #rrggbb. */
+export function averageColor(colors: readonly string[]): string {
+  const channel = (at: number) => {
+    const sum = colors.reduce((total, color) => total + parseInt(color.slice(at, at + 2), 16), 0);
+    return Math.round(sum / colors.length)
+      .toString(16)
+      .padStart(2, '0');
+  };
+  return `#${channel(1)}${channel(3)}${channel(5)}`;
+}

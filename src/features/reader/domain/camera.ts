@@ -1,0 +1,84 @@
+import type { Size } from '@/src/engine/protocol/values';
+import { clamp } from '@/src/shared/numbers';
+
+import type { Box, Point } from './geometry';
+import type { Axis } from './settings';
+
+/** A point `p` of the laid-out pages is drawn at `p * scale + (x, y)`. */
+export interface Pose extends Point {
+  scale: number;
+}
+
+/** Pages are laid out so that this pose shows the corner where reading starts. */
+export const START_POSE: Pose = { x: 0, y: 0, scale: 1 };
+
+export interface Limits {
+  viewport: Size;
+  content: Box;
+  maxScale: number;
+}
+
+export function isZoomed(pose: Pose): boolean {
+  'worklet';
+  return pose.scale > 1.01;
+}
+
+export function samePose(a: Pose, b: Pose): boolean {
+  'worklet';
+  return Math.abs(a.x - b.x) < 1 && Math.abs(a.y - b.y) < 1 && Math.abs(a.scale - b.scale) < 0.001;
+}
+
+function clampShift(shift: number, start: number, length: number, room: number): number {
+  'worklet';
+  if (length <= room) return (room - length) / 2 - start;
+  return clamp(shift, room - length - start, -start);
+}
+
+/** Content that is smaller than the window is centred; larger content leaves no gap at an edge. */
+export function clampPose({ x, y, scale }: Pose, { viewport, content }: Limits): Pose {
+  'worklet';
+  return {
+    x: clampShift(x, content.x * scale, content.width * scale, viewport.width),
+    y: clampShift(y, content.y * scale, content.height * scale, viewport.height),
+    scale,
+  };
+}
+
+export function panned(pose: Pose, byX: number, byY: number, limits: Limits): Pose {
+  'worklet';
+  return clampPose({ x: pose.x + byX, y: pose.y + byY, scale: pose.scale }, limits);
+}
+
+/** Whether a drag along `axis`, in the direction of `sign`, has more of the content to show. */
+export function canPan(pose: Pose, axis: Axis, sign: number, limits: Limits): boolean {
+  'worklet';
+  const by = 2 * Math.sign(sign);
+  const moved = axis === 'horizontal' ? panned(pose, by, 0, limits) : panned(pose, 0, by, limits);
+  return !samePose(clampPose(pose, limits), moved);
+}
+
+/** Zooms so that what is under `focus` stays there. */
+export function zoomed(pose: Pose, wantedScale: number, focus: Point, limits: Limits): Pose {
+  'worklet';
+  const scale = clamp(wantedScale, 1, limits.maxScale);
+  const growth = scale / pose.scale;
+  const x = focus.x - (focus.x - pose.x) * growth;
+  const y = focus.y - (focus.y - pose.y) * growth;
+  return clampPose({ x, y, scale }, limits);
+}
+
+/** The pose that puts a point of the pages in the middle of the window. */
+export function centredOn(point: Point, wantedScale: number, limits: Limits): Pose {
+  const scale = Math.min(wantedScale, limits.maxScale);
+  const { width, height } = limits.viewport;
+  return clampPose({ x: width / 2 - point.x * scale, y: height / 2 - point.y * scale, scale }, limits);
+}
+
+export function pointUnder(pose: Pose, screen: Point): Point {
+  return { x: (screen.x - pose.x) / pose.scale, y: (screen.y - pose.y) / pose.scale };
+}
+
+export function visibleBox(pose: Pose, viewport: Size): Box {
+  const corner = pointUnder(pose, { x: 0, y: 0 });
+  return { ...corner, width: viewport.width / pose.scale, height: viewport.height / pose.scale };
+}

@@ -1,0 +1,134 @@
+/** Between the camera's pose and the reader's place, which is what outlives a change of layout. */
+import type { Rect } from '@/src/engine/protocol/values';
+
+import {
+  centredOn,
+  clampPose,
+  isZoomed,
+  pointUnder,
+  samePose,
+  START_POSE,
+  visibleBox,
+  type Pose,
+} from './camera';
+import { BLANK_PAGE, uncropped, type Frame } from './fitting';
+import { boxOf, centreOf, contains, fractionOf, partOf, type Box, type Point } from './geometry';
+import { isContinuous, type Scene, type Sheet } from './scene';
+import type { Axis } from './settings';
+import { readingSign } from './turnStyles';
+
+/** A point as fractions of a page. */
+export interface PagePoint extends Point {
+  page: number;
+}
+
+export interface ZoomFocus extends PagePoint {
+  scale: number;
+}
+
+const SCREENFUL = 0.9;
+
+/** The way that a place within a page is measured. */
+function flowAxis({ room, current }: Scene): Axis {
+  if (isContinuous(room)) return room.settings.axis;
+  return current.sizing === 'fitHeight' && !current.strip ? 'horizontal' : 'vertical';
+}
+
+function flowSign(scene: Scene) {
+  return readingSign({ axis: flowAxis(scene), direction: scene.room.settings.direction });
+}
+
+/** A box's extent along the flow, growing in reading order. */
+function spanOf(box: Box, scene: Scene) {
+  if (flowAxis(scene) === 'vertical') return { start: box.y, length: box.height };
+  return { start: flowSign(scene) === 1 ? box.x : -box.x - box.width, length: box.width };
+}
+
+const windowSpan = (scene: Scene, pose: Pose) => spanOf(visibleBox(pose, scene.room.viewport), scene);
+
+function advanced(scene: Scene, pose: Pose, distance: number): Pose {
+  const key = flowAxis(scene) === 'vertical' ? 'y' : 'x';
+  return clampPose({ ...pose, [key]: pose[key] - distance * pose.scale * flowSign(scene) }, scene.limits);
+}
+
+export function offsetIn(scene: Scene, sheet: Sheet, pose: Pose): number {
+  const { start, length } = spanOf(sheet.box, scene);
+  const offset = (windowSpan(scene, pose).start - start) / length;
+  return isContinuous(scene.room) ? offset : Math.max(offset, 0);
+}
+
+/** Keeps the zoom of `from`, and moves it so that `offset` of the current sheet has gone by. */
+export function poseAtOffset(scene: Scene, offset: number, from: Pose = START_POSE): Pose {
+  const sheet = spanOf(scene.current.box, scene);
+  const window = windowSpan(scene, from);
+  const into = Math.max(offset * sheet.length, -window.length / 2);
+  return advanced(scene, from, sheet.start + into - window.start);
+}
+
+/** A screenful further on, or null when there is no more to show. */
+export function steppedPose(scene: Scene, pose: Pose, direction: 1 | -1): Pose | null {
+  const stepped = advanced(scene, pose, direction * SCREENFUL * windowSpan(scene, pose).length);
+  return samePose(stepped, pose) ? null : stepped;
+}
+
+/** In continuous scroll: the first sheet that is mostly still to come, or the last one at the very end. */
+export function sheetBeingRead(scene: Scene, pose: Pose): Sheet {
+  const last = scene.sheets.at(-1) ?? scene.current;
+  if (last.turn === scene.lastTurn && !steppedPose(scene, pose, 1)) return last;
+  const window = windowSpan(scene, pose);
+  const stillToCome = ({ box }: Sheet) => {
+    const { start, length } = spanOf(box, scene);
+    return start + length - window.start > Math.min(length, window.length) / 2;
+  };
+  return scene.sheets.find(stillToCome) ?? last;
+}
+
+const pageFrames = (sheets: Sheet[]) =>
+  sheets.flatMap((sheet) => sheet.frames).filter((frame) => frame.page !== BLANK_PAGE);
+
+export function frameOf(scene: Scene, page: number): Frame | undefined {
+  return pageFrames(scene.sheets).find((frame) => frame.page === page);
+}
+
+function pointOn(frame: Frame, point: Point): PagePoint {
+  const { x, y } = fractionOf(uncropped(frame), point);
+  return { page: frame.page, x, y };
+}
+
+export function pagePointAt(scene: Scene, pose: Pose, screen: Point): PagePoint | null {
+  const point = pointUnder(pose, screen);
+  const sheets = isContinuous(scene.room) ? scene.sheets : [scene.current];
+  const frame = pageFrames(sheets).find(({ box }) => contains(box, point));
+  return frame ? pointOn(frame, point) : null;
+}
+
+/** The same, on one given page, whose edges the point may have left. */
+export function pointOnPage(scene: Scene, pose: Pose, screen: Point, page: number): PagePoint | null {
+  const frame = frameOf(scene, page);
+  return frame ? pointOn(frame, pointUnder(pose, screen)) : null;
+}
+
+export function zoomFocusOf(scene: Scene, pose: Pose): ZoomFocus | null {
+  if (!isZoomed(pose)) return null;
+  const middle = centreOf(boxOf(scene.room.viewport));
+  const point =
+    pagePointAt(scene, pose, middle) ?? pointOnPage(scene, pose, middle, scene.current.spread.first);
+  return point && { ...point, scale: pose.scale };
+}
+
+/** The pose that brings back a place, or the focus of a zoom, in a new layout. */
+export function restoredPose(scene: Scene, offset: number, focus: ZoomFocus | null): Pose {
+  const frame = focus && frameOf(scene, focus.page);
+  if (!frame) return poseAtOffset(scene, offset);
+  return centredOn(partOf(uncropped(frame), { ...focus, w: 0, h: 0 }), focus.scale, scene.limits);
+}
+
+/** The pose that shows a part of a page: `pose` itself if that already does. */
+export function poseShowing(scene: Scene, pose: Pose, page: number, spot: Rect): Pose {
+  const frame = frameOf(scene, page);
+  if (!frame) return pose;
+  const middle = centreOf(partOf(uncropped(frame), spot));
+  return contains(visibleBox(pose, scene.room.viewport), middle)
+    ? pose
+    : centredOn(middle, pose.scale, scene.limits);
+}

@@ -1,0 +1,114 @@
+import type { Limits } from './camera';
+import { fitSpread, type FittedSpread, type PageFacts, type Room } from './fitting';
+import { snap, union, type Box } from './geometry';
+import { spreadBeside, type Pairing, type Spread } from './spreads';
+
+/** A spread in its place among its neighbours. Only these few exist, however long the book is. */
+export interface Cursor {
+  /** Counts up by one with each turn forward. Only differences mean anything. */
+  turn: number;
+  spread: Spread;
+  /** In continuous scroll, how far along the scroll the spread starts. */
+  start: number;
+}
+
+export interface Sheet extends Cursor, Omit<FittedSpread, 'width' | 'height'> {
+  box: Box;
+}
+
+export interface Scene {
+  room: Room;
+  /** In reading order. */
+  sheets: Sheet[];
+  current: Sheet;
+  limits: Limits;
+  /** The turns at which the book ends, where they are among the sheets. */
+  firstTurn: number;
+  lastTurn: number;
+}
+
+const SPREADS_AHEAD = 2;
+const SPREADS_BEHIND = 1;
+const SCREENS_AHEAD = 2.5;
+const SCREENS_BEHIND = 1.5;
+const MOST_SPREADS_EACH_WAY = 24;
+const MAX_ZOOM = 6;
+/** Stands for the rest of the book, so that a fling runs on while more sheets are laid out. */
+const FAR = 1_000_000;
+
+export const isContinuous = (room: Room) => room.settings.style === 'continuous';
+
+function lengthOf(size: { width: number; height: number }, { settings }: Room): number {
+  return settings.axis === 'horizontal' ? size.width : size.height;
+}
+
+function place(cursor: Cursor, { width, height, ...fitted }: FittedSpread, room: Room): Sheet {
+  const { viewport, pixelRatio, settings } = room;
+  const centred = (length: number, within: number) => snap(Math.max(within - length, 0) / 2, pixelRatio);
+  const scrolls = isContinuous(room) ? settings.axis : null;
+  const inset = scrolls === 'horizontal' ? cursor.start : centred(width, viewport.width);
+  const x = settings.direction === 'rtl' ? snap(viewport.width - inset - width, pixelRatio) : inset;
+  const y = scrolls === 'vertical' ? cursor.start : centred(height, viewport.height);
+  const frames = fitted.frames.map((frame) => ({ ...frame, box: { ...frame.box, x: frame.box.x + x, y } }));
+  const { turn, spread, start } = cursor;
+  return { ...fitted, turn, spread, start, frames, box: { x, y, width, height } };
+}
+
+function sheetsBeside(from: Sheet, direction: 1 | -1, pairing: Pairing, facts: PageFacts, room: Room) {
+  const fewest = direction === 1 ? SPREADS_AHEAD : SPREADS_BEHIND;
+  const screens = direction === 1 ? SCREENS_AHEAD : SCREENS_BEHIND;
+  let uncovered = isContinuous(room) ? screens * lengthOf(room.viewport, room) : 0;
+  const sheets: Sheet[] = [];
+  let edge = from;
+  while (sheets.length < fewest || (uncovered > 0 && sheets.length < MOST_SPREADS_EACH_WAY)) {
+    const spread = spreadBeside(edge.spread, direction, pairing);
+    if (!spread) break;
+    const fitted = fitSpread(spread, facts, room);
+    const start = edge.start + (direction === 1 ? lengthOf(edge.box, room) : -lengthOf(fitted, room));
+    edge = place({ turn: edge.turn + direction, spread, start }, fitted, room);
+    sheets.push(edge);
+    uncovered -= lengthOf(fitted, room);
+  }
+  return sheets;
+}
+
+function scrollExtent(sheets: Sheet[], moreBefore: boolean, moreAfter: boolean, { settings }: Room): Box {
+  const box = sheets.map((sheet) => sheet.box).reduce(union);
+  const before = moreBefore ? FAR : 0;
+  const after = moreAfter ? FAR : 0;
+  if (settings.axis === 'vertical') return { ...box, y: box.y - before, height: box.height + before + after };
+  const left = settings.direction === 'rtl' ? after : before;
+  return { ...box, x: box.x - left, width: box.width + before + after };
+}
+
+export function layOut(cursor: Cursor, pairing: Pairing, facts: PageFacts, room: Room): Scene {
+  const current = place(cursor, fitSpread(cursor.spread, facts, room), room);
+  const before = sheetsBeside(current, -1, pairing, facts, room);
+  const after = sheetsBeside(current, 1, pairing, facts, room);
+  const first = before.at(-1) ?? current;
+  const last = after.at(-1) ?? current;
+  const moreBefore = first.spread.first > 1;
+  const moreAfter = last.spread.last < pairing.pageCount;
+  const sheets = [...before.reverse(), current, ...after];
+  const { viewport } = room;
+  return {
+    room,
+    sheets,
+    current,
+    limits: {
+      viewport,
+      content: isContinuous(room) ? scrollExtent(sheets, moreBefore, moreAfter, room) : current.box,
+      maxScale: Math.max(MAX_ZOOM, (2 * viewport.width) / current.box.width),
+    },
+    firstTurn: moreBefore ? -Infinity : first.turn,
+    lastTurn: moreAfter ? Infinity : last.turn,
+  };
+}
+
+export function sheetAt(scene: Scene, turn: number): Sheet | undefined {
+  return scene.sheets.find((sheet) => sheet.turn === turn);
+}
+
+export function sheetWith(scene: Scene, page: number): Sheet | undefined {
+  return scene.sheets.find(({ spread }) => page >= spread.first && page <= spread.last);
+}

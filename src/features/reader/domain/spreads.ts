@@ -1,0 +1,74 @@
+import type { Size } from '@/src/engine/protocol/values';
+
+import type { ReaderSettings } from './settings';
+
+/** What is shown at once: one page, or two that face each other. */
+export interface Spread {
+  first: number;
+  last: number;
+  /** The adjuster's blank faces this page. */
+  blank: boolean;
+}
+
+export interface Pairing {
+  pageCount: number;
+  paired: boolean;
+  adjuster: boolean;
+  /** The pages known to stand alone, in order. */
+  loners: readonly number[];
+}
+
+export function isStrip({ width, height }: Size): boolean {
+  return height > 3 * width;
+}
+
+export function standsAlone(size: Size): boolean {
+  return size.width > size.height || isStrip(size);
+}
+
+export function pairsPages(settings: ReaderSettings, landscape: boolean): boolean {
+  const layout = landscape ? settings.layoutLandscape : settings.layoutPortrait;
+  if (layout !== 'auto') return layout === 'spread';
+  return landscape && !(settings.style === 'continuous' && settings.axis === 'vertical');
+}
+
+export function pagesOf({ first, last }: Spread): number[] {
+  return first === last ? [first] : [first, last];
+}
+
+/** The pages around `page` that no loner interrupts. The run is empty for a loner. */
+function runAround(page: number, { loners, pageCount }: Pairing) {
+  let low = 0;
+  let high = loners.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((loners[middle] ?? 0) < page) low = middle + 1;
+    else high = middle;
+  }
+  return { start: (loners[low - 1] ?? 0) + 1, end: (loners[low] ?? pageCount + 1) - 1 };
+}
+
+export function spreadAt(page: number, pairing: Pairing): Spread {
+  const alone = { first: page, last: page, blank: false };
+  if (!pairing.paired) return alone;
+  const { start, end } = runAround(page, pairing);
+  if (page > end) return alone;
+  if (page === 1) return { ...alone, blank: pairing.adjuster };
+
+  // The cover is never half of a pair, and the adjuster shifts every run by one.
+  const firstPaired = Math.max(start, 2) + (pairing.adjuster ? 1 : 0);
+  if (page < firstPaired) return alone;
+  const first = page - ((page - firstPaired) % 2);
+  return { first, last: Math.min(first + 1, end), blank: false };
+}
+
+/**
+ * The spread before or after one that is on screen. That one may have been paired before a wide page was
+ * found, so its pages are left out: none is repeated or skipped.
+ */
+export function spreadBeside(spread: Spread, direction: 1 | -1, pairing: Pairing): Spread | null {
+  const page = direction === 1 ? spread.last + 1 : spread.first - 1;
+  if (page < 1 || page > pairing.pageCount) return null;
+  const beside = spreadAt(page, pairing);
+  return direction === 1 ? { ...beside, first: page } : { ...beside, last: page };
+}
