@@ -2,6 +2,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { t } from '@/src/infrastructure/localization';
 import { darkPalette } from '@/src/infrastructure/theme/palettes';
 import { radius, shadow, space } from '@/src/infrastructure/theme/scales';
 import { PaletteContext, themedStyles } from '@/src/infrastructure/theme/theme';
@@ -9,12 +10,15 @@ import { createCell } from '@/src/shared/cell';
 
 import { Button } from './Button';
 import { useEntrance } from './entrances';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useTabBarMetrics } from './useBottomClearance';
 
 interface ToastAction {
   label: string;
   onPress: () => void;
+  /** The toast waits to be acted on or closed, for a user who may have walked away. */
+  stay?: boolean;
 }
 
 interface Notice {
@@ -37,6 +41,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
+    if (notice.action?.stay) return;
     const timer = setTimeout(() => current.set(null), notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice]);
@@ -67,6 +72,14 @@ function Toast({ message, action }: Notice) {
                 current.set(null);
                 action.onPress();
               }}
+            />
+          )}
+          {action?.stay && (
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('common.dismiss')}
+              onPress={() => current.set(null)}
             />
           )}
         </View>

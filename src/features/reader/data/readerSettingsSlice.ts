@@ -1,6 +1,7 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
 import { booksRemoved } from '@/src/features/library/data/booksSlice';
+import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { getRow, withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
@@ -47,4 +48,18 @@ export const changeReaderSettings =
       bookId,
     }));
     dispatch(readerSettingsSaved(rows));
+  };
+
+export const resetReaderSettings =
+  (bookId: string): AppThunk =>
+  (dispatch, getState) =>
+    dispatch(changeReaderSettings([bookId], getState().appSettings.defaultReader));
+
+export const makeReaderSettingsDefault =
+  (bookId: string): AppThunk =>
+  (dispatch, getState) => {
+    const own = selectOwnReaderSettings(getState(), bookId);
+    if (!own) return;
+    const { bookId: _bookId, ...defaultReader } = own;
+    dispatch(appSettingsChanged({ defaultReader }));
   };

@@ -6,7 +6,8 @@ import type { Place } from '../domain/place';
 
 export interface ReadingSession extends Place {
   bookId: string;
-  reachedEnd: boolean;
+  /** The app reopened this book by itself and has not yet shown that it survives doing so. */
+  onTrial: boolean;
 }
 
 /**

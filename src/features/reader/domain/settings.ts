@@ -51,3 +51,10 @@ export function changeSettings(settings: ReaderSettings, change: ReaderSettingsC
   const filters = change.filters ? { ...settings.filters, ...change.filters } : settings.filters;
   return { ...settings, ...change, filters };
 }
+
+/** Accepts a colour as people type it: with or without the #, in three digits or six. */
+export function parseHexColor(text: string): string | null {
+  const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(text.trim())?.[1]?.toLowerCase();
+  if (digits === undefined) return null;
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`;
+}

@@ -1,3 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen, ScreenHeader, ScreenScroll } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import {
+  changeSettings,
+  DEFAULT_READER_SETTINGS,
+  type ReaderSettingsChange,
+} from '@/src/features/reader/domain/settings';
+import { ReaderSettingsForm } from '@/src/features/reader/presentation/settings/ReaderSettingsForm';
+import { t } from '@/src/infrastructure/localization';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+import { space } from '@/src/infrastructure/theme/scales';
+
+import { appSettingsChanged } from '../data/appSettingsSlice';
+
 export function DefaultReaderScreen() {
-  return null;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector((state) => state.appSettings.defaultReader);
+  const change = (changed: ReaderSettingsChange) =>
+    dispatch(appSettingsChanged({ defaultReader: changeSettings(settings, changed) }));
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.defaultReader')} onBack={navigation.goBack} />
+      <ScreenScroll style={{ gap: space.lg }}>
+        <Text variant="small" tone="muted">
+          {t('settings.defaultReaderHint')}
+        </Text>
+        <Card>
+          <ReaderSettingsForm settings={settings} onChange={change} />
+        </Card>
+        <Button
+          variant="secondary"
+          label={t('settings.restoreDefaults')}
+          onPress={() => change(DEFAULT_READER_SETTINGS)}
+        />
+      </ScreenScroll>
+    </Screen>
+  );
 }

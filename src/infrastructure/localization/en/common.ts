@@ -5,6 +5,7 @@ export const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   retry: 'Retry',

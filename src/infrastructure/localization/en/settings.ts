@@ -1,1 +1,22 @@
-export const settings = {};
+export const settings = {
+  library: 'Library',
+  genreSections: 'Genre sections',
+  genreSectionsNote: 'Group the covers by genre',
+  navigator: 'Library Navigator',
+  navigatorNote: 'Jump through the sort field from the Side Menu',
+  indexLabels: 'Index labels',
+  indexLabelsNote: 'A–Z at the edge of the grid',
+  coverAccessories: 'Cover accessories',
+  coverAccessoriesNote: 'Progress bars and badges',
+  rules: 'Extraction Rules',
+  rulesNote: 'Read metadata from file names',
+  reading: 'Reading',
+  defaultReader: 'Default reader settings',
+  defaultReaderNote: 'For books that you have not opened yet',
+  defaultReaderHint: 'A book follows these until you first open it or give it settings of its own.',
+  restoreDefaults: 'Restore the original settings',
+  appearance: 'Appearance',
+  theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  dropToImport: 'Drop to import',
+  dropOnButton: 'Drop on the + button to import',
+};

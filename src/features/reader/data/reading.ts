@@ -1,0 +1,64 @@
+import { booksChanged, selectBook } from '@/src/features/library/data/booksSlice';
+import { bookOpened } from '@/src/features/library/data/historySlice';
+import type { AppThunk } from '@/src/infrastructure/store/state';
+
+import type { Place } from '../domain/place';
+import { changeReaderSettings, selectOwnReaderSettings } from './readerSettingsSlice';
+import { sessionSet } from './sessionSlice';
+
+export const beginReading =
+  (bookId: string, place: Place): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const book = selectBook(state, bookId);
+    if (!book) return;
+    const at = new Date().toISOString();
+    const status = book.status === 'unread' ? 'reading' : book.status;
+    const { current } = state.session;
+    dispatch(booksChanged([{ id: bookId, changes: { openedAt: at, status } }]));
+    dispatch(bookOpened({ bookId, at }));
+    dispatch(sessionSet({ bookId, ...place, onTrial: current?.bookId === bookId && current.onTrial }));
+    if (!selectOwnReaderSettings(state, bookId)) dispatch(changeReaderSettings([bookId], {}));
+  };
+
+export const moveTo = (bookId: string, place: Place) => sessionSet({ bookId, ...place, onTrial: false });
+
+export const passTrial = (): AppThunk => (dispatch, getState) => {
+  const { current } = getState().session;
+  if (current?.onTrial) dispatch(sessionSet({ ...current, onTrial: false }));
+};
+
+export const finishBook =
+  (bookId: string): AppThunk =>
+  (dispatch, getState) => {
+    if (selectBook(getState(), bookId)?.status === 'finished') return;
+    dispatch(booksChanged([{ id: bookId, changes: { status: 'finished' } }]));
+  };
+
+const savePlace = (): AppThunk => (dispatch, getState) => {
+  const { current } = getState().session;
+  if (!current) return;
+  dispatch(
+    booksChanged([
+      { id: current.bookId, changes: { lastPage: current.page, lastPageOffset: current.offset } },
+    ]),
+  );
+};
+
+export const endReading = (): AppThunk => (dispatch) => {
+  dispatch(savePlace());
+  dispatch(sessionSet(null));
+};
+
+/**
+ * At launch: gives the book that was open when the app was killed. One that was killed again straight after
+ * being reopened stays shut, so that a book which crashes the app cannot lock the user out of it.
+ */
+export const resumeReading = (): AppThunk<string | null> => (dispatch, getState) => {
+  const { current } = getState().session;
+  if (!current) return null;
+  const reopen = !current.onTrial && selectBook(getState(), current.bookId)?.storageState === 'local';
+  dispatch(savePlace());
+  dispatch(sessionSet(reopen ? { ...current, onTrial: true } : null));
+  return reopen ? current.bookId : null;
+};

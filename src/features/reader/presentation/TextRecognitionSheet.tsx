@@ -1,0 +1,78 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Field } from '@/components/form/Field';
+import { SelectableText } from '@/components/form/SelectableText';
+import { Button } from '@/components/ui/Button';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { withExportedPage } from '@/src/features/sharing/data/outgoing';
+import type { BookFile } from '@/src/infrastructure/engine/contract';
+import { t } from '@/src/infrastructure/localization';
+import { SCRIPTS, type RecognizeText, type Script } from '@/src/infrastructure/ocr/contract';
+
+interface TextRecognitionSheetProps {
+  file: BookFile;
+  pages: readonly number[];
+  recognize: RecognizeText;
+  script: Script;
+  onScript: (script: Script) => void;
+  onClose: () => void;
+}
+
+export function TextRecognitionSheet({
+  file,
+  pages,
+  recognize,
+  script,
+  onScript,
+  onClose,
+}: TextRecognitionSheetProps) {
+  const [result, setResult] = useState<{ request: string; text: string | null }>();
+  const request = `${script} ${pages.join()}`;
+
+  useEffect(() => {
+    let wanted = true;
+    const settle = (text: string | null) => wanted && setResult({ request, text });
+    Promise.all(pages.map((page) => withExportedPage(file, page, (jpeg) => recognize(jpeg, script)))).then(
+      (texts) => settle(texts.join('\n\n').trim()),
+      () => settle(null),
+    );
+    return () => {
+      wanted = false;
+    };
+  }, [file, pages, recognize, script, request]);
+
+  const text = result?.request === request ? result.text : undefined;
+  const copy = (copied: string) => setStringAsync(copied).then(() => showToast(t('reader.ocr.copied')));
+
+  return (
+    <Sheet
+      beside
+      title={t('reader.recognition')}
+      onClose={onClose}
+      footer={text && <Button icon="copy" label={t('reader.ocr.copy')} onPress={() => copy(text)} />}
+    >
+      <Field label={t('reader.ocr.script')}>
+        <ChoiceChips
+          label={t('reader.ocr.script')}
+          testID="script"
+          options={SCRIPTS}
+          labelOf={(option) => t(`reader.ocr.scripts.${option}`)}
+          value={script}
+          onChange={onScript}
+        />
+      </Field>
+      {text === undefined ? (
+        <ActivityIndicator aria-label={t('reader.ocr.working')} />
+      ) : text ? (
+        <SelectableText testID="recognised-text" text={text} />
+      ) : (
+        <Text tone="muted">{t(text === null ? 'reader.ocr.failed' : 'reader.ocr.nothing')}</Text>
+      )}
+    </Sheet>
+  );
+}

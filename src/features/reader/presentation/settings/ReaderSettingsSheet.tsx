@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/Toast';
+import type { Book } from '@/src/features/library/domain/book';
+import { t } from '@/src/infrastructure/localization';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+import { space } from '@/src/infrastructure/theme/scales';
+
+import {
+  changeReaderSettings,
+  makeReaderSettingsDefault,
+  resetReaderSettings,
+  selectReaderSettings,
+} from '../../data/readerSettingsSlice';
+import { ReaderSettingsForm } from './ReaderSettingsForm';
+
+export function ReaderSettingsSheet({ book, onClose }: { book: Book; onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector((state) => selectReaderSettings(state, book.id));
+  const makeDefault = () => {
+    dispatch(makeReaderSettingsDefault(book.id));
+    showToast(t('reader.form.madeDefault'));
+  };
+  return (
+    <Sheet peek beside title={t('reader.form.title')} onClose={onClose}>
+      <ReaderSettingsForm
+        settings={settings}
+        pdf={book.format === 'pdf'}
+        onChange={(change) => dispatch(changeReaderSettings([book.id], change))}
+      />
+      <View style={styles.buttons}>
+        <Button
+          small
+          variant="secondary"
+          label={t('reader.form.reset')}
+          onPress={() => dispatch(resetReaderSettings(book.id))}
+          style={styles.button}
+        />
+        <Button
+          small
+          variant="secondary"
+          label={t('reader.form.makeDefault')}
+          onPress={makeDefault}
+          style={styles.button}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});
