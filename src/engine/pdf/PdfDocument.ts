@@ -1,0 +1,97 @@
+import { EngineError } from '../protocol/errors';
+import { LIMITS } from '../protocol/limits';
+import type { Size } from '../protocol/values';
+import type { BlockCache } from './BlockCache';
+import type { Pdfium } from './Pdfium';
+
+const FPDF_ERR_PASSWORD = 4;
+const FPDF_ERR_SECURITY = 5;
+/** PDFium parses through a buffer of at most this size, and reads a stream's data in one piece. */
+const PARSER_BUFFER = 4096;
+const MAX_STREAM_BYTES = 32 * 1024 ** 2;
+
+/** A PDF as loaded in one instance of PDFium. */
+export class PdfDocument {
+  handle = 0;
+  /** Where in the file the streams read so far start, by their length. */
+  readonly streamOffsets = new Map<number, number[]>();
+  private readonly readCallback: number;
+  private readonly fileAccess: number;
+  private streamBytes = 0;
+  private filling = false;
+  private loaded: { page: number; handle: number } | null = null;
+
+  private constructor(
+    readonly pdfium: Pdfium,
+    readonly file: BlockCache,
+  ) {
+    // Offsets past 2 GB arrive as negative integers.
+    this.readCallback = pdfium.callback(4, (_file, offset, buffer, length) =>
+      this.read(offset >>> 0, buffer, length >>> 0),
+    );
+    this.fileAccess = pdfium.struct([file.source.size, this.readCallback, 0]);
+  }
+
+  static async load(pdfium: Pdfium, file: BlockCache): Promise<PdfDocument> {
+    const document = new PdfDocument(pdfium, file);
+    document.handle = await pdfium.run(() => pdfium.api.FPDF_LoadCustomDocument(document.fileAccess, 0));
+    if (document.handle !== 0) return document;
+    const error = pdfium.api.FPDF_GetLastError();
+    document.close();
+    throw new EngineError(
+      error === FPDF_ERR_PASSWORD || error === FPDF_ERR_SECURITY ? 'password' : 'corrupt',
+    );
+  }
+
+  /** PDFium keeps every stream that it has read until the document is closed. */
+  isWorthReloadingFor(page: number): boolean {
+    return this.streamBytes > MAX_STREAM_BYTES && this.loaded?.page !== page;
+  }
+
+  async pageSize(page: number): Promise<Size> {
+    const { api, scratch } = this.pdfium;
+    const found = await this.pdfium.run(() => api.FPDF_GetPageSizeByIndexF(this.handle, page - 1, scratch));
+    const [width = 0, height = 0] = this.pdfium.floats(2);
+    if (!found || !(width > 0 && height > 0)) throw new EngineError('bad-page');
+    return { width, height };
+  }
+
+  /** The page's handle, valid until another page is asked for. */
+  async page(page: number): Promise<number> {
+    if (this.loaded?.page === page) return this.loaded.handle;
+    this.closePage();
+    const handle = await this.pdfium.run(() => this.pdfium.api.FPDF_LoadPage(this.handle, page - 1));
+    if (handle === 0) throw new EngineError('bad-page');
+    this.loaded = { page, handle };
+    return handle;
+  }
+
+  close(): void {
+    this.closePage();
+    if (this.handle !== 0) this.pdfium.api.FPDF_CloseDocument(this.handle);
+    this.pdfium.api.free(this.fileAccess);
+    this.pdfium.releaseCallback(this.readCallback);
+  }
+
+  private read(offset: number, buffer: number, length: number): number | Promise<void> {
+    if (offset + length > this.file.source.size) return 0;
+    if (length > LIMITS.pageBytes) return Promise.reject(new EngineError('page-too-large'));
+    const target = this.pdfium.bytes(buffer, length);
+    // The heap cannot grow while PDFium is suspended, so the bytes go straight to their place.
+    if (!this.filling && !this.file.copy(offset, target)) {
+      this.filling = true;
+      return this.file.fill(offset, target);
+    }
+    this.filling = false;
+    if (length > PARSER_BUFFER) {
+      this.streamBytes += length;
+      this.streamOffsets.set(length, [...(this.streamOffsets.get(length) ?? []), offset]);
+    }
+    return 1;
+  }
+
+  private closePage(): void {
+    if (this.loaded) this.pdfium.api.FPDF_ClosePage(this.loaded.handle);
+    this.loaded = null;
+  }
+}

@@ -1,0 +1,9 @@
+export const PDFIUM_WASM = 'pdfium.wasm';
+
+/** Drawn in place of CJK fonts that a PDF names but does not embed. */
+export const CJK_FONTS = {
+  japanese: 'cjk-jp.otf',
+  korean: 'cjk-kr.otf',
+  simplifiedChinese: 'cjk-sc.otf',
+  traditionalChinese: 'cjk-tc.otf',
+} as const;

@@ -1,0 +1,141 @@
+import type { AssetLoader, ByteSource } from '../byteSource';
+import { EngineError, type EngineErrorCode } from '../protocol/errors';
+import { LIMITS } from '../protocol/limits';
+import { WHOLE_PAGE, type Rect, type SearchBatch, type Size } from '../protocol/values';
+import { BlockCache } from './BlockCache';
+import { readInfoField, readOutline } from './documentFacts';
+import { readPageText } from './pageText';
+import type { PdfBook } from './PdfBook';
+import { PdfDocument } from './PdfDocument';
+import type { Pdfium } from './Pdfium';
+import { renderPage } from './renderPage';
+import { readScannedJpeg } from './scannedJpeg';
+import { withPdfium } from './sharedPdfium';
+import { findHits, searchPattern } from './textSearch';
+
+const MAX_REMEMBERED_CHARACTERS = 10_000_000;
+
+class PdfiumBook implements PdfBook {
+  pageCount = 0;
+  private document: PdfDocument | null = null;
+  /** The text of searched pages, which makes the next search instant. */
+  private readonly texts = new Map<number, string>();
+  private rememberedCharacters = 0;
+
+  constructor(
+    private readonly file: BlockCache,
+    private readonly loadAsset: AssetLoader,
+  ) {}
+
+  async open(): Promise<void> {
+    this.pageCount = await this.withDocument('corrupt', ({ pdfium, handle }) =>
+      pdfium.run(() => pdfium.api.FPDF_GetPageCount(handle)),
+    );
+    if (this.pageCount > 0 && this.pageCount <= LIMITS.pages) return;
+    await this.close();
+    throw new EngineError(this.pageCount > 0 ? 'too-many-pages' : 'corrupt');
+  }
+
+  info() {
+    return this.withDocument('corrupt', async (document) => ({
+      title: await readInfoField(document, 'Title'),
+      author: await readInfoField(document, 'Author'),
+    }));
+  }
+
+  outline() {
+    return this.withDocument('corrupt', readOutline);
+  }
+
+  pageSize(page: number) {
+    return this.withDocument('bad-page', (document) => document.pageSize(page));
+  }
+
+  render(page: number, region: Rect, size: Size) {
+    return this.withPage(page, ({ pdfium }, handle) => renderPage(pdfium, handle, region, size));
+  }
+
+  scannedJpeg(page: number) {
+    return this.withPage(page, readScannedJpeg);
+  }
+
+  text(page: number) {
+    return this.withPage(page, ({ pdfium }, handle) => readPageText(pdfium, handle, true));
+  }
+
+  async search(query: string, firstPage: number, lastPage: number): Promise<SearchBatch> {
+    const pattern = searchPattern(query);
+    const batch: SearchBatch = { hits: [], hasText: false };
+    for (let page = firstPage; page <= Math.min(lastPage, this.pageCount); page++) {
+      const text = this.texts.get(page) ?? (await this.searchableText(page));
+      batch.hasText ||= /\S/.test(text);
+      if (pattern) batch.hits = batch.hits.concat(findHits(page, text, pattern));
+    }
+    return batch;
+  }
+
+  close() {
+    return withPdfium(this.loadAsset, 'corrupt', async (pdfium) => this.unload(pdfium));
+  }
+
+  private async searchableText(page: number): Promise<string> {
+    try {
+      const { text } = await this.withPage(page, ({ pdfium }, handle) => readPageText(pdfium, handle, false));
+      if (this.rememberedCharacters < MAX_REMEMBERED_CHARACTERS) {
+        this.texts.set(page, text);
+        this.rememberedCharacters += text.length;
+      }
+      return text;
+    } catch (error) {
+      if (error instanceof EngineError && ['bad-page', 'page-too-large'].includes(error.code)) return '';
+      throw error;
+    }
+  }
+
+  private withPage<Result>(page: number, job: (document: PdfDocument, handle: number) => Promise<Result>) {
+    return withPdfium(this.loadAsset, 'bad-page', async (pdfium) => {
+      if (this.document?.isWorthReloadingFor(page)) this.unload(pdfium);
+      const document = await this.load(pdfium);
+      return job(document, await document.page(page));
+    });
+  }
+
+  private withDocument<Result>(codeOfTrap: EngineErrorCode, job: (document: PdfDocument) => Promise<Result>) {
+    return withPdfium(this.loadAsset, codeOfTrap, async (pdfium) => job(await this.load(pdfium)));
+  }
+
+  private async load(pdfium: Pdfium): Promise<PdfDocument> {
+    if (this.document?.pdfium !== pdfium) this.document = await PdfDocument.load(pdfium, this.file);
+    return this.document;
+  }
+
+  private unload(pdfium: Pdfium): void {
+    if (this.document?.pdfium === pdfium) this.document.close();
+    this.document = null;
+  }
+}
+
+export async function openPdf(source: ByteSource, loadAsset: AssetLoader): Promise<PdfBook> {
+  if (source.size >= LIMITS.pdfBytes) throw new EngineError('pdf-too-large');
+  const book = new PdfiumBook(new BlockCache(source), loadAsset);
+  await book.open();
+  return book;
+}
+
+const WARM_UP_PDF = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Count 1/Kids[3 0 R]>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 64 64]/Contents 4 0 R>> endobj
+4 0 obj <</Length 47>> stream
+0 0 9 9 re f BT /F 12 Tf 9 9 Td (Warm up) Tj ET
+endstream endobj
+trailer <</Root 1 0 R>>`;
+
+/** Starts PDFium and draws a tiny page, because browsers compile each WASM function on its first call. */
+export async function warmUpPdf(loadAsset: AssetLoader): Promise<void> {
+  const bytes = new TextEncoder().encode(WARM_UP_PDF);
+  const read = async (offset: number, length: number) => bytes.subarray(offset, offset + length);
+  const book = await openPdf({ size: bytes.length, read }, loadAsset);
+  await book.render(1, WHOLE_PAGE, await book.pageSize(1));
+  await book.close();
+}
