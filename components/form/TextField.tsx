@@ -1,13 +1,17 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { radius, space } from '@/src/infrastructure/theme/scales';
+import { radius, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
-type TextFieldProps = FieldProps & InputProps;
+interface TextFieldProps extends FieldProps, InputProps {
+  /** An IconButton inside the input's far end. */
+  trailing?: ReactNode;
+}
 
 export function TextField({
   label,
@@ -15,6 +19,7 @@ export function TextField({
   hint,
   error,
   containerStyle,
+  trailing,
   style,
   onFocus,
   onBlur,
@@ -24,25 +29,29 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <Field {...{ label, aside, hint, error, containerStyle }}>
-      <Input
-        aria-label={label}
-        {...props}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          focused && styles.focused,
-          error !== undefined && styles.invalid,
-          style,
-        ]}
-      />
+      <View>
+        <Input
+          aria-label={label}
+          {...props}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            Boolean(trailing) && styles.shortened,
+            focused && styles.focused,
+            error !== undefined && styles.invalid,
+            style,
+          ]}
+        />
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
     </Field>
   );
 }
@@ -85,6 +94,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.input,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
+  shortened: { paddingRight: TOUCH_TARGET + space.xs },
+  trailing: { position: 'absolute', top: 0, bottom: 0, right: space.xs, justifyContent: 'center' },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
 }));

@@ -1,8 +1,6 @@
 import { files } from '../files/files';
 import { safeFileName, type OutgoingFile } from './contract';
 
-const DOWNLOAD_START_MS = 60_000;
-
 export async function shareFile({ path, name }: OutgoingFile): Promise<void> {
   const link = document.createElement('a');
   link.href = await files.uri(path);

@@ -9,7 +9,7 @@ import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { withExportedPage } from '@/src/features/sharing/data/outgoing';
+import { exportPage } from '@/src/features/sharing/data/outgoing';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { t } from '@/src/infrastructure/localization';
 import { SCRIPTS, type RecognizeText, type Script } from '@/src/infrastructure/ocr/contract';
@@ -37,7 +37,7 @@ export function TextRecognitionSheet({
   useEffect(() => {
     let wanted = true;
     const settle = (text: string | null) => wanted && setResult({ request, text });
-    Promise.all(pages.map((page) => withExportedPage(file, page, (jpeg) => recognize(jpeg, script)))).then(
+    Promise.all(pages.map(async (page) => recognize(await exportPage(file, page), script))).then(
       (texts) => settle(texts.join('\n\n').trim()),
       () => settle(null),
     );

@@ -13,6 +13,7 @@ const MIME_TYPES: Record<BookFormat, string> = {
   cbr: 'application/vnd.comicbook-rar',
 };
 
+const EXPORT_FOLDER = 'cache/exported';
 // Sharp enough to print or to recognise, and tall enough for a strip.
 const EXPORT_BOX = { width: 2400, height: 8192 };
 
@@ -21,13 +22,12 @@ export function outgoingBook({ localPath, fileName, format }: Book): OutgoingFil
   return { path: localPath, name: fileName, mimeType: MIME_TYPES[format] };
 }
 
-/** Lends the page to `task` as a JPEG file. */
-export async function withExportedPage<Result>(
-  file: BookFile,
-  page: number,
-  task: (jpeg: StoredPath) => Promise<Result>,
-): Promise<Result> {
-  const path = `cache/exported/${newId()}.jpg`;
+let earlierExportsRemoved: Promise<void> | undefined;
+
+/** The page as a JPEG. It lasts until the next launch, as its reader never says when it is done. */
+export async function exportPage(file: BookFile, page: number): Promise<StoredPath> {
+  await (earlierExportsRemoved ??= files.remove(EXPORT_FOLDER).catch(() => {}));
+  const path = `${EXPORT_FOLDER}/${newId()}.jpg`;
   await engine.saveJpeg(file, { page, box: EXPORT_BOX }, path, { priority: 'screen' });
-  return task(path).finally(() => files.remove(path));
+  return path;
 }

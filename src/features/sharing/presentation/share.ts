@@ -6,7 +6,7 @@ import { toFileError } from '@/src/infrastructure/files/failures';
 import { t } from '@/src/infrastructure/localization';
 import { shareFile } from '@/src/infrastructure/sharing/share';
 
-import { outgoingBook, withExportedPage } from '../data/outgoing';
+import { exportPage, outgoingBook } from '../data/outgoing';
 
 export function showShareFailure(error: unknown): void {
   const diskFull = toFileError(error).code === 'disk-full';
@@ -32,5 +32,5 @@ export const shareBookFile = (book: Book) => shareOnce(async () => shareFile(out
 export const sharePage = (title: string, file: BookFile, page: number) =>
   shareOnce(async () => {
     const name = `${t('reader.sharedPageName', { title, page })}.jpg`;
-    await withExportedPage(file, page, (path) => shareFile({ path, name, mimeType: 'image/jpeg' }));
+    await shareFile({ path: await exportPage(file, page), name, mimeType: 'image/jpeg' });
   });

@@ -21,6 +21,7 @@ export const reader = {
     relink: 'Relink',
   },
   details: 'Info/Edit',
+  opening: 'Opening…',
   thumbnailModes: { all: 'Overview', bookmarks: 'Bookmarks' },
   bookmarkedPage: 'Page %{page}, bookmarked',
   noBookmarks: 'No bookmarks yet',
