@@ -18,6 +18,10 @@ export interface Rect {
 
 export const WHOLE_PAGE: Rect = { x: 0, y: 0, w: 1, h: 1 };
 
+export function isWholePage({ x, y, w, h }: Rect): boolean {
+  return x <= 0 && y <= 0 && x + w >= 1 && y + h >= 1;
+}
+
 export interface ImageFilters {
   brightness: number;
   contrast: number;

@@ -1,3 +1,21 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { EngineView } from './EngineView';
+import { supervisor } from './jobs';
+import { pageCache } from './pageCache';
+
+/** Ties the engine to the app's life. Mount it once, at the root. */
 export function EngineHost() {
-  return null;
+  useEffect(() => {
+    const subscriptions = [
+      AppState.addEventListener('change', (state) => state !== 'active' && void pageCache.save()),
+      AppState.addEventListener('memoryWarning', supervisor.releaseMemory),
+    ];
+    return () => {
+      subscriptions.forEach((subscription) => subscription?.remove());
+      supervisor.releaseMemory();
+    };
+  }, []);
+  return <EngineView />;
 }

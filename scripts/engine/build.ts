@@ -1,0 +1,103 @@
+import { createHash } from 'node:crypto';
+import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { pdfAssets } from './pdfAssets';
+
+const ROOT = path.resolve(__dirname, '../..');
+const inRoot = (...segments: string[]) => path.join(ROOT, ...segments);
+const OUTPUT = inRoot('assets/engine');
+const STAMP = path.join(OUTPUT, 'inputs.sha256');
+const SOURCE_FOLDERS = ['src/engine', 'src/shared', 'scripts/engine'];
+
+const DECODERS = {
+  'unrar.wasm': 'node-unrar-js/esm/js/unrar.wasm',
+  'jxl.wasm': '@jsquash/jxl/codec/dec/jxl_dec.wasm',
+  'avif.wasm': '@jsquash/avif/codec/dec/avif_dec.wasm',
+  'heif.wasm': 'libheif-js/libheif-wasm/libheif.wasm',
+};
+
+async function hashOfInputs(): Promise<string> {
+  const hash = createHash('sha256').update(await readFile(inRoot('package-lock.json')));
+  for (const folder of SOURCE_FOLDERS) {
+    const names = await readdir(inRoot(folder), { recursive: true });
+    for (const name of names.filter((entry) => entry.endsWith('.ts')).sort())
+      hash.update(name).update(await readFile(inRoot(folder, name)));
+  }
+  return hash.digest('hex');
+}
+
+async function bundle(entry: string): Promise<string> {
+  const { build } = await import('esbuild');
+  const { outputFiles } = await build({
+    entryPoints: [inRoot(entry)],
+    bundle: true,
+    minify: true,
+    write: false,
+    format: 'iife',
+    platform: 'browser',
+    target: ['safari16.4', 'chrome100'],
+    // The WASM loaders name these for Node, and are handed their binaries here.
+    external: ['fs', 'path', 'crypto', 'module'],
+    define: { 'import.meta.url': '""' },
+    logLevel: 'error',
+  });
+  return outputFiles.map(({ text }) => text).join('');
+}
+
+/** The page for the phones' WebView. Its policy lets it run its own script and reach nothing. */
+async function selfContainedPage(code: string, binaries: [name: string, file: string][]): Promise<string> {
+  const script = code.replaceAll('<!--', '\\x3C!--');
+  const digest = createHash('sha256').update(script).digest('base64');
+  // UnRAR's bindings build their functions from text.
+  const policy = `default-src 'none'; script-src 'sha256-${digest}' 'unsafe-eval'; base-uri 'none'; form-action 'none'`;
+  const blocks = await Promise.all(
+    binaries.map(
+      async ([name, file]) =>
+        `<script type="text/plain" id="${name}">${await readFile(file, 'base64')}</script>`,
+    ),
+  );
+  return [
+    '<!doctype html><meta charset="utf-8">',
+    `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
+    ...blocks,
+    `<script>${script}</script>`,
+  ].join('\n');
+}
+
+/** Metro finds assets only through literal requires. */
+const assetList = (names: string[]) =>
+  `module.exports = {\n${names.map((name) => `  '${name}': require('./${name}'),\n`).join('')}};\n`;
+
+async function buildEngine() {
+  const inputs = await hashOfInputs();
+  if ((await readFile(STAMP, 'utf8').catch(() => null)) === inputs) return;
+
+  const assets: [name: string, file: string][] = [
+    ...Object.entries(DECODERS).map(([name, file]): [string, string] => [name, inRoot('node_modules', file)]),
+    ...Object.entries(await pdfAssets(inRoot('.cache/engine'))),
+  ];
+  const binaries = assets.filter(([name]) => name.endsWith('.wasm'));
+  const names = assets.map(([name]) => name);
+  const [worker, webView] = await Promise.all([
+    bundle('src/engine/hosts/worker.ts'),
+    bundle('src/engine/hosts/webView.ts'),
+  ]);
+  const texts = {
+    'script.worker': worker,
+    'engine.html': await selfContainedPage(webView, binaries),
+    'index.js': assetList(['engine.html', ...names.filter((name) => !name.endsWith('.wasm'))]),
+    'index.web.js': assetList(['script.worker', ...names]),
+  };
+
+  await rm(OUTPUT, { recursive: true, force: true });
+  await mkdir(OUTPUT, { recursive: true });
+  await Promise.all([
+    ...assets.map(([name, file]) => copyFile(file, path.join(OUTPUT, name))),
+    ...Object.entries(texts).map(([name, text]) => writeFile(path.join(OUTPUT, name), text)),
+  ]);
+  await writeFile(STAMP, inputs);
+  console.log('Built the page engine.');
+}
+
+void buildEngine();

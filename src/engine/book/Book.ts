@@ -1,0 +1,31 @@
+import type { ImageHeader } from '../image/header';
+import type { PdfBook, RgbaPixels } from '../pdf/PdfBook';
+import type { BookRef } from '../protocol/calls';
+import type { BookIndex, EmbeddedMetadata, Rect, Size } from '../protocol/values';
+
+/** An image file inside a book. */
+export interface PageImage {
+  header: ImageHeader;
+  /** Its place in the page cache. */
+  path: string;
+  load(): Promise<Blob>;
+  /** Puts it at `path`, untouched. */
+  store(): Promise<void>;
+}
+
+export type Page = { size: Size } & (
+  { image: PageImage } | { render(region: Rect, size: Size): Promise<RgbaPixels> }
+);
+
+/** An open book of any format. */
+export interface Book {
+  index: BookIndex;
+  /** Null for an image book, which has no text or outline. */
+  pdf: PdfBook | null;
+  metadata(): Promise<EmbeddedMetadata>;
+  pageSize(page: number, signal: AbortSignal): Promise<Size>;
+  page(page: number, signal: AbortSignal): Promise<Page>;
+  close(): Promise<void>;
+}
+
+export const originalPath = ({ folder }: BookRef, page: number) => `${folder}/${page}.page`;

@@ -1,0 +1,78 @@
+import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
+import { readComicInfo } from '../archive/comicInfo';
+import { openArchive } from '../archive/openArchive';
+import { listPages } from '../archive/pages';
+import { readImageHeader } from '../image/header';
+import { readAll, toBlob, type BookSource, type EngineIo } from '../io';
+import type { BookRef } from '../protocol/calls';
+import { EngineError } from '../protocol/errors';
+import { originalPath, type Book, type PageImage } from './Book';
+import { createSolidPass } from './solidPass';
+
+type ArchiveFormat = 'cbz' | 'cbr';
+
+export async function openComicArchive(
+  ref: BookRef,
+  format: ArchiveFormat,
+  source: BookSource,
+  io: EngineIo,
+): Promise<Book> {
+  const reader = await openListed(ref, format, source, io);
+  const pages = listPages(reader.entries);
+  const openSolidPage = reader.solid
+    ? createSolidPass(reader, new Map(pages.map((entry, index) => [entry, originalPath(ref, index + 1)])), io)
+    : null;
+
+  async function imageOf(page: number, signal: AbortSignal): Promise<PageImage> {
+    const entry = pages[page - 1];
+    if (!entry) throw new EngineError('bad-page', `There is no page ${page}`);
+    const path = originalPath(ref, page);
+
+    if (openSolidPage) {
+      const cached = await openSolidPage(path, signal);
+      const header = await readImageHeader(entry.size, (length) => cached.read(0, length));
+      return { header, path, load: async () => toBlob(await readAll(cached)), store: async () => {} };
+    }
+
+    const header = await readImageHeader(entry.size, (length) => reader.readStart(entry, length));
+    const load = async () => toBlob(await reader.read(entry));
+    const store = async () => {
+      const range = await reader.storedRange(entry);
+      await (range ? source.storeRange(range, path) : io.store(path, await load()));
+    };
+    return { header, path, load, store };
+  }
+
+  return {
+    index: { format, pageCount: pages.length },
+    pdf: null,
+    metadata: async () => ({ title: null, author: null, comicInfo: await readComicInfo(reader) }),
+    pageSize: async (page, signal) => (await imageOf(page, signal)).header.size,
+    async page(page, signal) {
+      const image = await imageOf(page, signal);
+      return { size: image.header.size, image };
+    },
+    close: async () => reader.close(),
+  };
+}
+
+/** A ZIP lists its entries in one place. A RAR takes a read for each, so its listing is cached. */
+async function openListed(
+  ref: BookRef,
+  format: ArchiveFormat,
+  source: BookSource,
+  io: EngineIo,
+): Promise<ArchiveReader> {
+  if (format === 'cbz') return openArchive(source, format, io.loadAsset);
+  const path = `${ref.folder}/entries.json`;
+  const cached = await readListing(path, io).catch(() => undefined);
+  const reader = await openArchive(source, format, io.loadAsset, cached);
+  // The book opens just as well when the listing cannot be kept.
+  if (!cached) await Promise.allSettled([io.store(path, new Blob([JSON.stringify(reader.entries)]))]);
+  return reader;
+}
+
+async function readListing(path: string, io: EngineIo): Promise<ArchiveEntry[] | undefined> {
+  const file = await io.openCached(path);
+  return file ? JSON.parse(new TextDecoder().decode(await readAll(file))) : undefined;
+}

@@ -1,0 +1,55 @@
+import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
+import type { ByteSource } from '../byteSource';
+import { memorySource, toBlob, type EngineIo } from '../io';
+import { engineErrorCode } from '../protocol/errors';
+import { stopIfAborted } from '../protocol/peer';
+
+/**
+ * Reads the pages of a solid archive, where reaching one means unpacking all before it. Each page that the
+ * pass goes by is put in the cache, so that going back starts no second pass. Jobs take turns entry by entry.
+ */
+export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, string>, io: EngineIo) {
+  const stops = reader.entries.flatMap((entry) => {
+    const path = paths.get(entry);
+    return path ? [{ entry, path }] : [];
+  });
+  let next = 0;
+  let turn: Promise<unknown> = Promise.resolve();
+
+  async function unpack(entry: ArchiveEntry, path: string): Promise<ByteSource> {
+    const bytes = await reader.read(entry);
+    await io.store(path, toBlob(bytes));
+    return memorySource(bytes);
+  }
+
+  async function step(target: number, targetPath: string): Promise<ByteSource | null> {
+    if (target < next) {
+      const cached = await io.openCached(targetPath);
+      if (cached) return cached;
+      next = 0;
+    }
+    const position = next++;
+    const stop = stops[position];
+    if (!stop) throw new RangeError('The pass ran past the last page');
+    if (position === target) return unpack(stop.entry, stop.path);
+    try {
+      if (!(await io.openCached(stop.path))) await unpack(stop.entry, stop.path);
+    } catch (error) {
+      // A page on the way fails alone, when it is asked for.
+      if (engineErrorCode(error) === 'file-gone') throw error;
+    }
+    return null;
+  }
+
+  return async function openPage(path: string, signal: AbortSignal): Promise<ByteSource> {
+    const target = stops.findIndex((stop) => stop.path === path);
+    let page = await io.openCached(path);
+    while (!page) {
+      stopIfAborted(signal);
+      const mine = turn.then(() => step(target, path));
+      turn = Promise.allSettled([mine]);
+      page = await mine;
+    }
+    return page;
+  };
+}

@@ -1,0 +1,78 @@
+import { failingAs } from './archive/guards';
+import type { Book, Page } from './book/Book';
+import { createShelf } from './book/shelf';
+import { createBitmaps } from './image/bitmaps';
+import { createPictures } from './image/pictures';
+import type { EngineIo } from './io';
+import { warmUpPdf } from './pdf/openPdf';
+import type { EngineCalls, PageRef } from './protocol/calls';
+import { EngineError, engineErrorCode, type EngineErrorCode } from './protocol/errors';
+import { LIMITS } from './protocol/limits';
+import { stopIfAborted, type Handlers } from './protocol/peer';
+import type { Size } from './protocol/values';
+
+/** Failures that say nothing about the page that met them. */
+const NOT_THE_PAGE: EngineErrorCode[] = ['file-gone', 'disk-full', 'engine-stopped', 'cancelled'];
+
+/** The engine itself: the answer to each of the app's calls, on any host. */
+export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
+  const shelf = createShelf(io);
+  const bitmaps = createBitmaps(io.loadAsset);
+  const pictures = createPictures(io, bitmaps);
+
+  function withPage<Result>(ref: PageRef, signal: AbortSignal, work: (page: Page) => Promise<Result>) {
+    return shelf.using(ref.book, (book) =>
+      failingAs('bad-page', async () => {
+        const page = await book.page(ref.page, signal);
+        if ('image' in page) checkPixels(page.image.header.size);
+        stopIfAborted(signal);
+        return work(page);
+      }),
+    );
+  }
+
+  return {
+    async warmUp({ pdf }) {
+      if (pdf) await warmUpPdf(io.loadAsset);
+    },
+    index: ({ book }) => shelf.using(book, async ({ index }) => index),
+    metadata: ({ book }) => shelf.using(book, (open) => open.metadata()),
+    pageSizes: ({ book, pages }, signal) => shelf.using(book, (open) => sizesOf(open, pages, signal)),
+    picture(request, signal) {
+      shelf.markAsBeingRead(request.book);
+      return withPage(request, signal, (page) => pictures.picture(page, request, signal));
+    },
+    jpeg: (request, signal) => withPage(request, signal, (page) => pictures.jpeg(page, request)),
+    contentRect: (request, signal) => withPage(request, signal, pictures.contentRect),
+    edgeColor: (request, signal) => withPage(request, signal, (page) => pictures.edgeColor(page, request)),
+    outline: ({ book }) => shelf.using(book, async ({ pdf }) => pdf?.outline() ?? []),
+    pageText: ({ book, page }) =>
+      shelf.using(book, async ({ pdf }) => pdf?.text(page) ?? { text: '', boxes: [] }),
+    search: ({ book, query, firstPage, lastPage }) =>
+      shelf.using(
+        book,
+        async ({ pdf }) => pdf?.search(query, firstPage, lastPage) ?? { hits: [], hasText: false },
+      ),
+    close({ folder }) {
+      bitmaps.clear();
+      return shelf.close(folder);
+    },
+  };
+}
+
+function checkPixels({ width, height }: Size) {
+  if (width * height > LIMITS.pagePixels) throw new EngineError('page-too-many-pixels');
+}
+
+async function sizesOf(book: Book, pages: number[], signal: AbortSignal): Promise<(Size | null)[]> {
+  const sizes: (Size | null)[] = [];
+  for (const page of pages) {
+    stopIfAborted(signal);
+    const size = await book.pageSize(page, signal).catch((error: unknown) => {
+      if (NOT_THE_PAGE.includes(engineErrorCode(error))) throw error;
+      return null;
+    });
+    sizes.push(size);
+  }
+  return sizes;
+}

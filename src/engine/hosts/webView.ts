@@ -1,0 +1,80 @@
+import type { ByteSource } from '../byteSource';
+import { createHandlers } from '../handlers';
+import { toBlob, type EngineIo } from '../io';
+import { BRIDGE_CHUNK_BYTES, type EngineCalls, type WebViewHostCalls } from '../protocol/calls';
+import { EngineError } from '../protocol/errors';
+import { fromFrame, toFrame } from '../protocol/frames';
+import { createPeer, type Message } from '../protocol/peer';
+
+declare const ReactNativeWebView: { postMessage(frame: string): void };
+
+function fromBase64(base64: string): Uint8Array<ArrayBuffer> {
+  const text = atob(base64);
+  const bytes = new Uint8Array(text.length);
+  for (let index = 0; index < text.length; index++) bytes[index] = text.charCodeAt(index);
+  return bytes;
+}
+
+function toBase64(blob: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+function bridgedSource(path: string, size: number): ByteSource {
+  return {
+    size,
+    async read(offset, length) {
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
+      for (let done = 0; done < bytes.length; done += BRIDGE_CHUNK_BYTES) {
+        const wanted = Math.min(BRIDGE_CHUNK_BYTES, bytes.length - done);
+        const { base64 } = await app.call('read', { path, offset: offset + done, length: wanted });
+        const chunk = fromBase64(base64);
+        if (chunk.length !== wanted) throw new EngineError('corrupt', 'The file is shorter than it was');
+        bytes.set(chunk, done);
+      }
+      return bytes;
+    },
+  };
+}
+
+const io: EngineIo = {
+  openBook: async ({ path: from, size }) => ({
+    ...bridgedSource(from, size),
+    storeRange: (range, path) => app.call('storeRange', { path, from, ...range }),
+  }),
+
+  async openCached(path) {
+    const size = await app.call('cachedSize', { path });
+    return size === null ? null : bridgedSource(path, size);
+  },
+
+  async store(path, blob) {
+    for (let offset = 0; offset < blob.size; offset += BRIDGE_CHUNK_BYTES) {
+      const base64 = await toBase64(blob.slice(offset, offset + BRIDGE_CHUNK_BYTES));
+      await app.call('store', { path, offset, size: blob.size, base64 });
+    }
+  },
+
+  async loadAsset(name) {
+    const inlined = document.getElementById(name)?.textContent;
+    if (inlined) return fromBase64(inlined);
+    const chunks: Blob[] = [];
+    for (let offset = 0; (chunks.at(-1)?.size ?? BRIDGE_CHUNK_BYTES) === BRIDGE_CHUNK_BYTES;) {
+      const { base64 } = await app.call('readAsset', { name, offset, length: BRIDGE_CHUNK_BYTES });
+      chunks.push(toBlob(fromBase64(base64)));
+      offset += BRIDGE_CHUNK_BYTES;
+    }
+    return new Uint8Array(await new Blob(chunks).arrayBuffer());
+  },
+};
+
+const send = (message: Message) => ReactNativeWebView.postMessage(toFrame(message));
+const app = createPeer<EngineCalls, WebViewHostCalls>(send, createHandlers(io));
+
+// iOS sends to the window and Android to the document, whose events the window sees as they are captured.
+addEventListener('message', ({ data }: MessageEvent<string>) => app.receive(fromFrame(data)), true);
+addEventListener('load', () => send({ kind: 'alive' }));

@@ -1,0 +1,51 @@
+import { opfsFile } from '../../shared/opfs';
+import { createHandlers } from '../handlers';
+import { blobSource, type EngineIo } from '../io';
+import type { EngineCalls, WorkerHostCalls } from '../protocol/calls';
+import { EngineError } from '../protocol/errors';
+import { createPeer, type Message } from '../protocol/peer';
+
+const HEARTBEAT_MS = 1000;
+
+let lastSentAt = 0;
+
+function send(message: Message) {
+  lastSentAt = performance.now();
+  postMessage(message);
+}
+
+function fileGone(error: unknown): never {
+  throw new EngineError('file-gone', String(error));
+}
+
+const io: EngineIo = {
+  async openBook({ path }) {
+    const file = await opfsFile(path).catch(fileGone);
+    const source = blobSource(file);
+    return {
+      size: file.size,
+      read(offset, length) {
+        // The app sees none of these reads, and would take a long job for a hang.
+        if (performance.now() - lastSentAt > HEARTBEAT_MS) send({ kind: 'alive' });
+        return source.read(offset, length).catch(fileGone);
+      },
+      storeRange: ({ offset, length }, to) => io.store(to, file.slice(offset, offset + length)),
+    };
+  },
+
+  async openCached(path) {
+    const blob = await app.call('cachedFile', { path });
+    return blob && blobSource(blob);
+  },
+
+  store: (path, blob) => app.call('store', { path, blob }),
+
+  async loadAsset(name) {
+    const response = await fetch(await app.call('assetUrl', { name }));
+    if (!response.ok) throw new EngineError('engine-stopped', `${name} is missing from the build`);
+    return new Uint8Array(await response.arrayBuffer());
+  },
+};
+
+const app = createPeer<EngineCalls, WorkerHostCalls>(send, createHandlers(io));
+addEventListener('message', ({ data }: MessageEvent<Message>) => app.receive(data));

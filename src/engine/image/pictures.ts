@@ -1,0 +1,101 @@
+import type { Page } from '../book/Book';
+import type { EngineIo } from '../io';
+import type { RgbaPixels } from '../pdf/PdfBook';
+import type { DrawRequest, ImageFormat, PageView, StoredPicture } from '../protocol/calls';
+import { stopIfAborted } from '../protocol/peer';
+import {
+  isNeutral,
+  isWholePage,
+  WHOLE_PAGE,
+  type ImageFilters,
+  type Rect,
+  type Size,
+} from '../protocol/values';
+import type { Bitmaps } from './bitmaps';
+import { cropPixels, encodeJpeg } from './canvas';
+import { applyFilters } from './filters';
+import { averageEdgeColor, findContent } from './margins';
+import { MAX_TEXTURE_SIDE, planImage, planVector, rowsOf, slices, untouchedUse, type Drawing } from './plan';
+
+const TRIM_BOX: Size = { width: 2048, height: 8192 };
+const EDGE_BOX: Size = { width: 400, height: 2000 };
+/** One JPEG for sharing may be taller than a texture, up to what a canvas allows. */
+const MAX_JPEG_HEIGHT = 4 * MAX_TEXTURE_SIDE;
+
+type Painter = (drawing: Drawing) => Promise<RgbaPixels>;
+
+/** Everything that is made from a page's pixels. */
+export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
+  function painting<Result>(page: Page, work: (paint: Painter) => Promise<Result>): Promise<Result> {
+    if ('render' in page) return work(({ rect, size }) => page.render(rect, size));
+    return bitmaps.using(page.image, (bitmap) => work((drawing) => cropPixels(bitmap, drawing)));
+  }
+
+  const pixelsOf = (page: Page, region: Rect, box: Size) =>
+    painting(page, (paint) => paint(plan(page, region, box)));
+
+  return {
+    async picture(
+      page: Page,
+      { region, box, filters, path, shownAsIs }: DrawRequest & { shownAsIs: readonly ImageFormat[] },
+      signal: AbortSignal,
+    ): Promise<StoredPicture> {
+      if ('image' in page && isNeutral(filters) && shownAsIs.includes(page.image.header.format)) {
+        const untouchedFor = untouchedUse(page.image.header.size);
+        if (untouchedFor === 'any-region' || (untouchedFor && isWholePage(region))) {
+          await page.image.store();
+          return { pageSize: page.size, tiles: [{ path: page.image.path, rect: WHOLE_PAGE }], untouchedFor };
+        }
+      }
+      const drawing = plan(page, region, box);
+      const tiles: StoredPicture['tiles'] = [];
+      await painting(page, async (paint) => {
+        const parts = slices(drawing);
+        for (const [index, part] of parts.entries()) {
+          stopIfAborted(signal);
+          const joins = { above: index > 0, below: index < parts.length - 1 };
+          const pixels = await paintFiltered(paint, part, filters, joins);
+          const tile = { path: `${path}-${index}.jpg`, rect: part.rect };
+          await io.store(tile.path, await encodeJpeg(pixels));
+          tiles.push(tile);
+        }
+      });
+      return { pageSize: page.size, tiles, untouchedFor: null };
+    },
+
+    async jpeg(page: Page, { region, box, filters, path }: DrawRequest): Promise<Size> {
+      const pixels = await pixelsOf(page, region, { ...box, height: Math.min(box.height, MAX_JPEG_HEIGHT) });
+      applyFilters(pixels, filters);
+      await io.store(path, await encodeJpeg(pixels));
+      return { width: pixels.width, height: pixels.height };
+    },
+
+    contentRect: async (page: Page) => findContent(await pixelsOf(page, WHOLE_PAGE, TRIM_BOX)),
+
+    async edgeColor(page: Page, { region, filters }: PageView): Promise<string> {
+      const pixels = await pixelsOf(page, region, EDGE_BOX);
+      applyFilters(pixels, filters);
+      return averageEdgeColor(pixels);
+    },
+  };
+}
+
+function plan(page: Page, region: Rect, box: Size): Drawing {
+  return 'render' in page
+    ? planVector(page.size, region, box)
+    : planImage(page.image.header.size, region, box);
+}
+
+/** Sharpening looks one row up and down, so a slice borrows that row from each slice that it joins. */
+async function paintFiltered(
+  paint: Painter,
+  part: Drawing,
+  filters: ImageFilters,
+  joins: { above: boolean; below: boolean },
+): Promise<RgbaPixels> {
+  const { width, height } = part.size;
+  const above = Number(joins.above);
+  const pixels = await paint(rowsOf(part, -above, above + height + Number(joins.below)));
+  applyFilters(pixels, filters);
+  return { width, height, data: pixels.data.subarray(above * width * 4, (above + height) * width * 4) };
+}

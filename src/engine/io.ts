@@ -1,0 +1,32 @@
+import type { AssetLoader, ByteRange, ByteSource } from './byteSource';
+import type { BookRef } from './protocol/calls';
+
+export interface BookSource extends ByteSource {
+  /** Puts a range of the book in the page cache without passing it through the engine. */
+  storeRange(range: ByteRange, path: string): Promise<void>;
+}
+
+/** All that the engine can reach, as its host provides it. */
+export interface EngineIo {
+  /** This, and each read, rejects with 'file-gone' when the file is not there. */
+  openBook(book: BookRef): Promise<BookSource>;
+  /** Null when the page cache does not hold the file. */
+  openCached(path: string): Promise<ByteSource | null>;
+  store(path: string, blob: Blob): Promise<void>;
+  loadAsset: AssetLoader;
+}
+
+export const toBlob = (bytes: Uint8Array) => new Blob([bytes as Uint8Array<ArrayBuffer>]);
+
+export function blobSource(blob: Blob): ByteSource {
+  return {
+    size: blob.size,
+    read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+  };
+}
+
+export function memorySource(bytes: Uint8Array): ByteSource {
+  return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
+}
+
+export const readAll = (source: ByteSource) => source.read(0, source.size);

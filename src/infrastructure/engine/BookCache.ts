@@ -1,0 +1,101 @@
+import type { StoredPicture } from '@/src/engine/protocol/calls';
+import type { BookIndex, Rect, Size } from '@/src/engine/protocol/values';
+import { RecentMap } from '@/src/shared/RecentMap';
+
+/** Raise it when cached pictures, listings or this record change in meaning. */
+const VERSION = 1;
+const MAX_ANSWERS = 200;
+
+export interface Answers {
+  picture: StoredPicture;
+  contentRect: Rect;
+  edgeColor: string;
+}
+
+interface Saved {
+  version: number;
+  index: BookIndex | null;
+  /** Width and height of each page, with zeros for an unknown one. */
+  sizes: number[];
+  files: [name: string, bytes: number][];
+  answers: [key: string, answer: Answers[keyof Answers]][];
+}
+
+/** What is known of one book, and which files its cache folder holds. */
+export class BookCache {
+  index: BookIndex | null = null;
+  /** By name within the folder. */
+  readonly files = new RecentMap<string, number>();
+  private sizes: number[] = [];
+  private readonly answers = new RecentMap<string, Answers[keyof Answers]>();
+
+  /** Text that is damaged, or from another version, gives an empty cache. */
+  static parse(text: string | null): BookCache {
+    try {
+      const saved: Saved | null = JSON.parse(text ?? 'null');
+      const cache = new BookCache();
+      if (saved?.version !== VERSION) return cache;
+      cache.index = saved.index;
+      cache.sizes = [...saved.sizes];
+      for (const [name, bytes] of saved.files) cache.files.set(name, bytes);
+      for (const [key, answer] of saved.answers) cache.answers.set(key, answer);
+      return cache;
+    } catch {
+      return new BookCache();
+    }
+  }
+
+  serialize(): string {
+    const { index, sizes, files, answers } = this;
+    return JSON.stringify({
+      version: VERSION,
+      index,
+      sizes,
+      files: [...files],
+      answers: [...answers],
+    } as Saved);
+  }
+
+  get bytes(): number {
+    return [...this.files.values()].reduce((sum, bytes) => sum + bytes, 0);
+  }
+
+  /** Forgets the files used longest ago until `bytes` of them are gone, and names them. The newest stays. */
+  shed(bytes: number): string[] {
+    const names: string[] = [];
+    for (const [name, size] of this.files) {
+      if (bytes <= 0 || this.files.size === 1) break;
+      this.files.delete(name);
+      names.push(name);
+      bytes -= size;
+    }
+    return names;
+  }
+
+  pageSize(page: number): Size | null {
+    const width = this.sizes[page * 2 - 2];
+    const height = this.sizes[page * 2 - 1];
+    return width && height ? { width, height } : null;
+  }
+
+  pageSizes(firstPage = 1, lastPage = this.index?.pageCount ?? this.sizes.length / 2): (Size | null)[] {
+    return Array.from({ length: lastPage - firstPage + 1 }, (_, index) => this.pageSize(firstPage + index));
+  }
+
+  setPageSize(page: number, { width, height }: Size) {
+    while (this.sizes.length < page * 2) this.sizes.push(0);
+    this.sizes.splice(page * 2 - 2, 2, width, height);
+  }
+
+  answer<Kind extends keyof Answers>(kind: Kind, key: string) {
+    return this.answers.use(`${kind} ${key}`) as Answers[Kind] | undefined;
+  }
+
+  setAnswer<Kind extends keyof Answers>(kind: Kind, key: string, answer: Answers[Kind]) {
+    this.answers.set(`${kind} ${key}`, answer);
+    for (const [oldest] of this.answers) {
+      if (this.answers.size <= MAX_ANSWERS) break;
+      this.answers.delete(oldest);
+    }
+  }
+}

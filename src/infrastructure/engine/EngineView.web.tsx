@@ -1,0 +1,4 @@
+/** A Worker needs no view. */
+export function EngineView() {
+  return null;
+}

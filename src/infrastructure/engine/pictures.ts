@@ -1,0 +1,119 @@
+import type { PageView, StoredPicture } from '@/src/engine/protocol/calls';
+import { EngineError } from '@/src/engine/protocol/errors';
+import { isNeutral, isWholePage, NEUTRAL_FILTERS, WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
+import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { files } from '@/src/infrastructure/files/files';
+import { temporaryPath } from '@/src/infrastructure/files/paths';
+import { newId } from '@/src/infrastructure/store/id';
+
+import { SHOWN_AS_IS } from './cachedFiles';
+import type { BookFile, JobOptions, PagePicture, PictureRequest } from './contract';
+import { bookRef, queue, schedule, supervisor } from './jobs';
+import { pageCache, pictureUri } from './pageCache';
+
+/** Keeps a strip's thumbnail within one texture. */
+const MAX_THUMBNAIL_HEIGHT = 4096;
+
+export function pageView(file: BookFile, request: Omit<PictureRequest, 'box'>): PageView {
+  const { page, region = WHOLE_PAGE, filters = NEUTRAL_FILTERS } = request;
+  return { book: bookRef(file), page, region, filters };
+}
+
+/** Names a view of a page, within its book. */
+export function viewKey({ page, region: { x, y, w, h }, filters }: PageView, box?: Size): string {
+  const { brightness, contrast, gamma, grayscale, sharpen } = filters;
+  const look = isNeutral(filters) ? [] : [brightness, contrast, gamma, grayscale, sharpen];
+  return [page, x, y, w, h, box?.width, box?.height, ...look].join();
+}
+
+/** Makes a file until it is there to be shown: the system may purge the cache between the two steps. */
+async function untilShown<Result>(make: () => Promise<Result | null>): Promise<Result> {
+  const result = (await make()) ?? (await make());
+  if (result === null) throw new EngineError('disk-full', 'The page cache keeps nothing');
+  return result;
+}
+
+async function withUris({ pageSize, tiles }: StoredPicture): Promise<PagePicture | null> {
+  const uris = await Promise.all(tiles.map(({ path }) => pictureUri(path)));
+  const found = tiles.flatMap(({ rect }, index) => (uris[index] ? [{ uri: uris[index], rect }] : []));
+  return found.length === tiles.length ? { pageSize, tiles: found } : null;
+}
+
+async function cachedPicture(view: PageView, box: Size): Promise<PagePicture | null> {
+  const cache = await pageCache.book(view.book.folder);
+  const untouched = isNeutral(view.filters) ? cache.answer('picture', `${view.page}`) : undefined;
+  const fits = untouched && (untouched.untouchedFor === 'any-region' || isWholePage(view.region));
+  const stored = fits ? untouched : cache.answer('picture', viewKey(view, box));
+  return stored ? withUris(stored) : null;
+}
+
+export async function picture(
+  file: BookFile,
+  request: PictureRequest,
+  job: JobOptions,
+): Promise<PagePicture> {
+  const view = pageView(file, request);
+  const { folder } = view.book;
+  const box = { width: Math.round(request.box.width), height: Math.round(request.box.height) };
+  const key = viewKey(view, box);
+  if (job.priority === 'screen' || job.priority === 'neighbour') queue.noteTurn();
+  pageCache.markShown(folder);
+
+  const draw = async (signal: AbortSignal) => {
+    // A new name each time, as image views remember a picture by its URI.
+    const path = `${folder}/${view.page}-${newId().slice(0, 8)}`;
+    const stored = await supervisor.call('picture', { ...view, box, path, shownAsIs: SHOWN_AS_IS }, signal);
+    await pageCache.update(folder, (cache) => {
+      cache.setPageSize(view.page, stored.pageSize);
+      cache.setAnswer('picture', stored.untouchedFor ? `${view.page}` : key, stored);
+    });
+    return withUris(stored);
+  };
+
+  return (
+    (await cachedPicture(view, box)) ??
+    schedule(['picture', view.book, key], job, (signal) =>
+      untilShown(async () => (await cachedPicture(view, box)) ?? draw(signal)),
+    )
+  );
+}
+
+export async function thumbnail(
+  file: BookFile,
+  page: number,
+  width: number,
+  job: JobOptions,
+): Promise<string> {
+  const view = pageView(file, { page });
+  const box = { width: Math.round(width), height: MAX_THUMBNAIL_HEIGHT };
+  const path = `${view.book.folder}/${page}-w${box.width}.jpg`;
+  return (
+    (await pictureUri(path)) ??
+    schedule(['thumbnail', path], job, (signal) =>
+      untilShown(async () => {
+        await supervisor.call('jpeg', { ...view, box, path }, signal);
+        return pictureUri(path);
+      }),
+    )
+  );
+}
+
+export function saveJpeg(
+  file: BookFile,
+  request: PictureRequest,
+  to: StoredPath,
+  job: JobOptions,
+): Promise<Size> {
+  const view = pageView(file, request);
+  return schedule(['saveJpeg', view, request.box, to], job, async (signal) => {
+    const path = temporaryPath();
+    try {
+      const size = await supervisor.call('jpeg', { ...view, box: request.box, path }, signal);
+      await files.move(path, to);
+      return size;
+    } catch (error) {
+      await Promise.allSettled([files.remove(path)]);
+      throw error;
+    }
+  });
+}
