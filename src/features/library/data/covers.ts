@@ -6,12 +6,12 @@ import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract'
 import { engine } from '@/src/infrastructure/engine/engine';
 import { files } from '@/src/infrastructure/files/files';
 import { newId } from '@/src/infrastructure/store/id';
-import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+import type { AppDispatch, AppThunk, RootState } from '@/src/infrastructure/store/state';
 
 import { fileOf, type Book } from '../domain/book';
 import { autoCrop, coverRecipe, isWide, needsCover } from '../domain/cover';
 import { selectBook } from './booksSlice';
-import { coverFolder, coverMade, selectCover } from './coversSlice';
+import { coverFolder, coverLost, coverMade, selectCover } from './coversSlice';
 
 /** Sharp in the largest cell of the grid. */
 const COVER_PIXELS: Size = { width: 480, height: 720 };
@@ -89,12 +89,48 @@ export const makeCover =
   (dispatch) =>
     (lastInLine = lastInLine.then(() => dispatch(drawCover(bookId, job))));
 
+async function makeEach(
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  ids: readonly string[],
+  job: JobOptions,
+) {
+  for (const id of ids) {
+    if (job.signal?.aborted) return;
+    if (selectNeedsCover(getState(), id)) await dispatch(makeCover(id, job));
+  }
+}
+
 /** Makes the covers that these books lack. Await it before removing their files. */
 export const keepCovers =
-  (bookIds: readonly string[], job: JobOptions = { priority: 'visible' }): AppThunk<Promise<void>> =>
+  (bookIds: readonly string[]): AppThunk<Promise<void>> =>
+  (dispatch, getState) =>
+    makeEach(dispatch, getState, bookIds, { priority: 'visible' });
+
+/** Goes through the whole library a shard at a time, leaving the thread free in between. */
+export const makeRemainingCovers =
+  (signal: AbortSignal): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    for (const bookId of bookIds) {
-      if (job.signal?.aborted) return;
-      if (selectNeedsCover(getState(), bookId)) await dispatch(makeCover(bookId, job));
+    for (const shard of Object.values(getState().books)) {
+      await makeEach(dispatch, getState, Object.keys(shard), { priority: 'background', signal });
+      if (signal.aborted) return;
+      await new Promise((resolve) => setTimeout(resolve, 0));
     }
+  };
+
+const rechecked = new Set<string>();
+
+/**
+ * For a picture that would not load, as after a restore that brought no files: it is made again, once a
+ * launch. A book without its file keeps the record, as the picture cannot be replaced.
+ */
+export const recheckCover =
+  (bookId: string): AppThunk =>
+  (dispatch, getState) => {
+    const book = selectBook(getState(), bookId);
+    const cover = selectCover(getState(), bookId);
+    if (!cover || !book?.localPath || book.customCover !== null || rechecked.has(bookId)) return;
+    rechecked.add(bookId);
+    dispatch(coverLost(bookId));
+    void discard(cover.path);
   };

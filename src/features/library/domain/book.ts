@@ -80,3 +80,13 @@ export function createBook(facts: NewBookFacts & Partial<Book>): Book {
 export function fileOf(book: Pick<Book, 'localPath' | 'fileSize' | 'fileHash'>) {
   return book.localPath === null ? null : { path: book.localPath, size: book.fileSize, hash: book.fileHash };
 }
+
+/** From 0 to 1. */
+export function readFraction({ lastPage, pageCount }: Book): number {
+  return pageCount === 0 ? 0 : Math.min(lastPage / pageCount, 1);
+}
+
+/** A Ghost or a Missing book: only importing or relinking its file brings it back. */
+export function isFileAbsent({ storageState }: Book): boolean {
+  return storageState === 'ghost' || storageState === 'missing';
+}

@@ -30,6 +30,7 @@ const VALUES: Record<Facet, (book: Book) => readonly string[]> = {
 /** "Sci-Fi" and "sci-fi" are one value. */
 const valueKey = perName((value) => foldText(value).trim());
 const orderKey = perName(naturalKey);
+const byName = (a: string, b: string) => compareKeys(orderKey(a), orderKey(b));
 
 export function isSameFilter(a: Filter, b: Filter): boolean {
   return a.facet === b.facet && valueKey(a.value) === valueKey(b.value);
@@ -84,7 +85,15 @@ export function countFacet(
 
   const counted = Array.from(tallies.values(), ({ value, count }) => ({ facet, value, count }));
   if (facet === 'status') return counted;
-  return counted.sort((a, b) => b.count - a.count || compareKeys(orderKey(a.value), orderKey(b.value)));
+  return counted.sort((a, b) => b.count - a.count || byName(a.value, b.value));
+}
+
+/** The values that hold the query, in natural order. */
+export function findValues(values: readonly CountedFilter[], query: string): CountedFilter[] {
+  const wanted = foldText(query).trim();
+  return values
+    .filter(({ value }) => valueKey(value).includes(wanted))
+    .sort((a, b) => byName(a.value, b.value));
 }
 
 export interface Section {
@@ -106,6 +115,6 @@ export function genreSections(books: readonly Book[]): Section[] {
     if (section) section.books.push(book);
     else sections.set(valueKey(book.genre), { genre: book.genre, books: [book] });
   }
-  const named = [...sections.values()].sort((a, b) => compareKeys(orderKey(a.genre), orderKey(b.genre)));
+  const named = [...sections.values()].sort((a, b) => byName(a.genre, b.genre));
   return withoutGenre.length > 0 ? [...named, { genre: null, books: withoutGenre }] : named;
 }

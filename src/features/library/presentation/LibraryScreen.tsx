@@ -1,3 +1,71 @@
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Screen } from '@/components/ui/Screen';
+
+import { BackgroundCovers } from './cover/BackgroundCovers';
+import { EmptyLibrary } from './EmptyLibrary';
+import { BookGrid, type BookGridHandle } from './grid/BookGrid';
+import { GridSizeSheet } from './header/GridSizeSheet';
+import { LibraryHeader, type LibrarySheet } from './header/LibraryHeader';
+import { SortSheet } from './header/SortSheet';
+import { useBookMenu } from './menu/useBookMenu';
+import { NoResults } from './NoResults';
+import { SideMenu } from './sideMenu/SideMenu';
+import { useSelection } from './useSelection';
+import { useShelf } from './useShelf';
+
 export function LibraryScreen() {
-  return null;
+  const shelf = useShelf();
+  const selection = useSelection();
+  const { handlers, menu } = useBookMenu();
+  const grid = useRef<BookGridHandle>(null);
+  const [sheet, setSheet] = useState<LibrarySheet | null>(null);
+  const closeSheet = () => setSheet(null);
+  const openSheet = (name: LibrarySheet) => {
+    Keyboard.dismiss();
+    setSheet(name);
+  };
+  const { toggle } = selection;
+  const selectingHandlers = { onPress: toggle, onMenu: toggle };
+
+  return (
+    <Screen testID="library">
+      <View style={styles.columns}>
+        <SideMenu
+          shelf={shelf}
+          open={sheet === 'sideMenu'}
+          handlers={handlers}
+          onJump={(book) => grid.current?.jumpTo(book)}
+          onClose={closeSheet}
+        />
+        <View style={styles.main}>
+          <LibraryHeader shelf={shelf} selection={selection} onOpen={openSheet} />
+          {shelf.all.length === 0 ? (
+            <EmptyLibrary />
+          ) : shelf.shown.length === 0 ? (
+            <NoResults shelf={shelf} />
+          ) : (
+            <BookGrid
+              ref={grid}
+              books={shelf.shown}
+              sort={shelf.sort}
+              request={JSON.stringify([shelf.query, shelf.filters, shelf.sort])}
+              selectedIds={selection.ids}
+              handlers={selection.ids ? selectingHandlers : handlers}
+            />
+          )}
+        </View>
+      </View>
+      {sheet === 'sort' && <SortSheet sort={shelf.sort} onClose={closeSheet} />}
+      {sheet === 'gridSize' && <GridSizeSheet onClose={closeSheet} />}
+      {menu}
+      <BackgroundCovers />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,38 @@
+import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { t } from '@/src/infrastructure/localization';
+
+import type { Book } from '../domain/book';
+import { secondaryClick } from './menu/secondaryClick';
+import { bookLabel } from './wording';
+
+export interface BookHandlers {
+  onPress: (book: Book) => void;
+  /** At touch-down, before it is known to be a tap. */
+  onTouch?: (book: Book) => void;
+  onMenu: (book: Book) => void;
+}
+
+const LONG_PRESS_MS = 400;
+const MENU_ACTION = [{ name: 'longpress', label: t('library.cover.menu') }];
+
+/** A book wherever it is listed: a tap opens it, and a long press or a right click gives its menu. */
+export function BookTouchable({
+  book,
+  handlers,
+  ...props
+}: TouchableProps & { book: Book; handlers: BookHandlers }) {
+  const showMenu = () => handlers.onMenu(book);
+  return (
+    <Touchable
+      aria-label={bookLabel(book)}
+      accessibilityActions={MENU_ACTION}
+      onAccessibilityAction={showMenu}
+      delayLongPress={LONG_PRESS_MS}
+      onPress={() => handlers.onPress(book)}
+      onPressIn={() => handlers.onTouch?.(book)}
+      onLongPress={showMenu}
+      {...secondaryClick(showMenu)}
+      {...props}
+    />
+  );
+}

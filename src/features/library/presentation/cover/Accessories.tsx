@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/icons';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/src/infrastructure/localization';
+import { darkPalette, lightPalette } from '@/src/infrastructure/theme/palettes';
+import { clamp } from '@/src/shared/numbers';
+
+import { isFileAbsent, readFraction, type Book, type StorageState } from '../../domain/book';
+
+const STORAGE_ICONS: Record<Exclude<StorageState, 'local'>, IconName> = {
+  cloudOnly: 'cloud',
+  downloading: 'download',
+  ghost: 'ghost',
+  missing: 'warning',
+};
+const NARROWEST_WITH_WORDS = 90;
+
+/** Marks drawn over a cover. They lie on the artwork, so their colours are the same in both themes. */
+export function Accessories({ book, width }: { book: Book; width: number }) {
+  const { status, storageState } = book;
+  const size = Math.round(clamp(width / 5, 12, 24));
+  const inset = Math.round(size / 4);
+  const badge = { minWidth: size, height: size, top: inset };
+  const named = isFileAbsent(book) && width >= NARROWEST_WITH_WORDS;
+  return (
+    <>
+      {storageState !== 'local' && (
+        <View
+          testID={`badge-${storageState}`}
+          style={[styles.badge, badge, named && styles.named, { left: inset }]}
+        >
+          <Icon
+            name={STORAGE_ICONS[storageState]}
+            size={size * 0.64}
+            color={storageState === 'missing' ? darkPalette.warning : INK}
+          />
+          {named && (
+            <Text variant="caption" allowFontScaling={false} style={styles.name}>
+              {t(`library.storage.${storageState}`)}
+            </Text>
+          )}
+        </View>
+      )}
+      {status === 'unread' && (
+        <View
+          testID="badge-unread"
+          style={[styles.dot, { top: inset, right: inset, width: size / 2, height: size / 2 }]}
+        />
+      )}
+      {status === 'finished' && (
+        <View testID="badge-finished" style={[styles.badge, styles.finished, badge, { right: inset }]}>
+          <Icon name="check" size={size * 0.64} color={INK} />
+        </View>
+      )}
+      {status === 'reading' && (
+        <View testID="cover-progress" style={[styles.track, { height: Math.max(3, size / 4) }]}>
+          <View style={[styles.read, { width: `${readFraction(book) * 100}%` }]} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const INK = lightPalette.onPrimary;
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 12,
+    backgroundColor: '#121212D9',
+  },
+  named: { gap: 3, paddingLeft: 5, paddingRight: 7 },
+  name: { color: INK, fontSize: 11 },
+  finished: { backgroundColor: lightPalette.success },
+  dot: {
+    position: 'absolute',
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: INK,
+    backgroundColor: lightPalette.accent,
+  },
+  track: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: '#121212B3' },
+  read: { height: '100%', backgroundColor: lightPalette.accent },
+});

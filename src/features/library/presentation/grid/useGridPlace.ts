@@ -1,0 +1,51 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import type { Book } from '../../domain/book';
+import { rowOfBook, type GridRow } from '../../domain/grid';
+
+interface GridState {
+  rows: readonly GridRow[];
+  /** Changes when the same books are laid out anew, which keeps the first visible cover. */
+  shape: string;
+  /** Changes when other books, or another order, are asked for, which starts from the top. */
+  request: string;
+}
+
+/** Keeps the grid's place, and moves it to a book. */
+export function useGridPlace({ rows, shape, request }: GridState) {
+  const list = useRef<FlashListRef<GridRow>>(null);
+  /** The book at the top, or null at the very start. */
+  const anchor = useRef<string | null>(null);
+  const jumpsUnderWay = useRef(0);
+
+  const firstVisibleRow = () => Math.max(0, list.current?.getFirstVisibleIndex() ?? 0);
+
+  const scrollToBook = (bookId: string) => {
+    const row = rowOfBook(rows, bookId);
+    if (row < 0 || !list.current) return;
+    anchor.current = bookId;
+    jumpsUnderWay.current++;
+    const index = rows[row - 1]?.kind === 'heading' ? row - 1 : row;
+    void list.current.scrollToIndex({ index, animated: false }).then(() => jumpsUnderWay.current--);
+  };
+
+  const onScroll = () => {
+    if (jumpsUnderWay.current > 0) return;
+    const index = firstVisibleRow();
+    const row = rows[index]?.kind === 'heading' ? rows[index + 1] : rows[index];
+    if (index === 0 || row?.kind !== 'books') anchor.current = null;
+    // Taking each new row's first book would creep backwards over a series of resizes.
+    else if (!row.books.some(({ id }) => id === anchor.current)) anchor.current = row.books[0]?.id ?? null;
+  };
+
+  useEffect(() => {
+    anchor.current = null;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [request]);
+
+  const returnToAnchor = useEffectEvent(() => anchor.current && scrollToBook(anchor.current));
+  useEffect(() => void returnToAnchor(), [shape]);
+
+  return { list, onScroll, firstVisibleRow, jumpTo: (book: Book) => scrollToBook(book.id) };
+}

@@ -1,0 +1,142 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SearchBar } from '@/components/form/SearchBar';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useImportPicker } from '@/src/features/importing/presentation/useImportPicker';
+import { t } from '@/src/infrastructure/localization';
+import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
+import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
+
+import type { Selection } from '../useSelection';
+import type { Shelf } from '../useShelf';
+import { FilterChips } from './FilterChips';
+
+export type LibrarySheet = 'sideMenu' | 'sort' | 'gridSize';
+
+interface LibraryHeaderProps {
+  shelf: Shelf;
+  selection: Selection;
+  onOpen: (sheet: LibrarySheet) => void;
+}
+
+/** From this width, a short window has the whole header on one line. */
+const ONE_LINE_WIDTH = 640;
+
+function SelectionActions({ shelf, selection }: Omit<LibraryHeaderProps, 'onOpen'>) {
+  const { ids } = selection;
+  const everyPicked = shelf.shown.length > 0 && shelf.shown.every(({ id }) => ids?.has(id));
+  return (
+    <View style={styles.group}>
+      <Button
+        small
+        variant="ghost"
+        label={t(everyPicked ? 'library.select.none' : 'library.select.all')}
+        onPress={everyPicked ? selection.start : () => selection.add(shelf.shown)}
+      />
+      <Button
+        small
+        label={t('library.select.batchEdit')}
+        disabled={!ids?.size}
+        onPress={selection.batchEdit}
+      />
+    </View>
+  );
+}
+
+export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) {
+  const { width, wide, short, fontScale } = useWindowClass();
+  const pickFiles = useImportPicker();
+  const { sort, filters } = shelf;
+  const oneLine = short && width >= ONE_LINE_WIDTH * fontScale;
+
+  const search = (
+    <SearchBar
+      testID="library-search"
+      label={t('library.search')}
+      value={shelf.query}
+      onChangeText={shelf.setQuery}
+      style={oneLine && styles.inlineSearch}
+      trailing={
+        !wide && (
+          <IconButton
+            icon="sliders"
+            label={t('library.sideMenu.title')}
+            count={filters.length}
+            onPress={() => onOpen('sideMenu')}
+          />
+        )
+      }
+    />
+  );
+  const count = (
+    <Text testID="library-count" aria-live="polite" variant="small" tone="muted">
+      {t('library.count', { count: shelf.shown.length })}
+    </Text>
+  );
+  const shelfActions = selection.ids ? (
+    <SelectionActions shelf={shelf} selection={selection} />
+  ) : (
+    <Button
+      small
+      variant="ghost"
+      icon={sort.direction === 'ascending' ? 'arrowUp' : 'arrowDown'}
+      label={t(`library.field.${sort.field}`)}
+      aria-label={t('library.sort.title')}
+      onPress={() => onOpen('sort')}
+      style={!oneLine && styles.flush}
+    />
+  );
+  const tools = selection.ids ? (
+    <Button small variant="ghost" label={t('common.done')} onPress={selection.end} style={styles.flush} />
+  ) : (
+    <View style={[styles.group, styles.flush]}>
+      <IconButton icon="grid" label={t('library.gridSize.title')} onPress={() => onOpen('gridSize')} />
+      <IconButton icon="select" label={t('library.select.start')} onPress={selection.start} />
+      <IconButton icon="import" label={t('tabs.import')} onPress={() => pickFiles()} />
+    </View>
+  );
+
+  return (
+    <View>
+      <ScreenHeader
+        maxWidth="100%"
+        title={selection.ids ? t('library.select.count', { count: selection.ids.size }) : t('tabs.Library')}
+        actions={
+          <>
+            {oneLine && count}
+            {oneLine && search}
+            {oneLine && shelfActions}
+            {tools}
+          </>
+        }
+      >
+        {!oneLine && search}
+      </ScreenHeader>
+      {!oneLine && (
+        <View style={[styles.summary, !short && styles.tucked]}>
+          {count}
+          {shelfActions}
+        </View>
+      )}
+      <FilterChips shelf={shelf} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center' },
+  flush: { marginRight: -space.md },
+  inlineSearch: { flex: 2, marginLeft: space.md, marginRight: space.xs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
+  },
+  tucked: { marginTop: -space.sm },
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Book } from '../../domain/book';
+import type { BookHandlers } from '../BookTouchable';
+import { BookMenu } from './BookMenu';
+
+/** What a touch on a listed book does. Render `menu` once, anywhere in the screen. */
+export function useBookMenu() {
+  const navigation = useNavigation();
+  const [bookId, setBookId] = useState<string | null>(null);
+  const open = (book: Book) => {
+    Keyboard.dismiss();
+    navigation.navigate('Reader', { bookId: book.id });
+  };
+  const handlers: BookHandlers = {
+    onPress: open,
+    onMenu(book) {
+      Keyboard.dismiss();
+      void impactAsync(ImpactFeedbackStyle.Medium);
+      setBookId(book.id);
+    },
+  };
+  const menu = bookId !== null && <BookMenu bookId={bookId} onOpen={open} onClose={() => setBookId(null)} />;
+  return { handlers, menu };
+}

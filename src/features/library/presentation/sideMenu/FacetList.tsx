@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SearchBar } from '@/components/form/SearchBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { t } from '@/src/infrastructure/localization';
+import { space } from '@/src/infrastructure/theme/scales';
+
+import { countFacet, findValues, isSameFilter } from '../../domain/filters';
+import { filterName } from '../wording';
+import type { FacetProps } from './FacetChips';
+import { ValueRow } from './ValueRow';
+
+/** Every value of one facet, which may be thousands of authors. */
+export function FacetList({
+  facet,
+  books,
+  filters,
+  onToggle,
+  clearance,
+  onBack,
+}: FacetProps & { clearance: number; onBack: () => void }) {
+  const [query, setQuery] = useState('');
+  const counted = countFacet(books, filters, facet);
+  return (
+    <>
+      <View style={styles.header}>
+        <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+        <SearchBar
+          label={t(`library.field.${facet}`)}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
+      </View>
+      <FlashList
+        data={findValues(counted, query)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: clearance }}
+        renderItem={({ item }) => (
+          <ValueRow
+            testID={`filter-${facet}-${item.value}`}
+            name={filterName(item)}
+            count={item.count}
+            checked={filters.some((filter) => isSameFilter(filter, item))}
+            onPress={() => onToggle(item)}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.lg,
+    paddingBottom: space.sm,
+  },
+  search: { flex: 1 },
+});

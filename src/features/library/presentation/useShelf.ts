@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+
+import { useAppSelector } from '@/src/infrastructure/store/state';
+
+import { sortedBooks } from '../data/sortedBooks';
+import type { Book } from '../domain/book';
+import { filterBooks, toggleFilter, type Filter } from '../domain/filters';
+import { searchBooks, searchText } from '../domain/search';
+import { useWhileFocused } from './useWhileFocused';
+
+const NO_FILTERS: readonly Filter[] = [];
+const PREPARE_AFTER_MS = 300;
+const PREPARED_AT_ONCE = 500;
+
+/** Folds the books' text in short steps after the covers are up, so the first keystroke is as quick as any. */
+function prepareSearch(books: readonly Book[]) {
+  const prepareFrom = (start: number) => {
+    const end = start + PREPARED_AT_ONCE;
+    books.slice(start, end).forEach(searchText);
+    if (end < books.length) timer = setTimeout(prepareFrom, 0, end);
+  };
+  let timer = setTimeout(prepareFrom, PREPARE_AFTER_MS, 0);
+  return () => clearTimeout(timer);
+}
+
+function useSortedBooks() {
+  const table = useWhileFocused((state) => state.books);
+  const sort = useAppSelector((state) => state.libraryView.sort);
+  const all = sortedBooks(table, sort);
+  useEffect(() => prepareSearch(all), [all]);
+  return { all, sort };
+}
+
+/** The library as the user has sorted, searched and filtered it. */
+export function useShelf() {
+  const { all, sort } = useSortedBooks();
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const found = searchBooks(all, query);
+  const shown = filterBooks(found, filters);
+  return {
+    all,
+    /** What matches the search, before the filters. */
+    found,
+    shown,
+    sort,
+    query,
+    filters,
+    setQuery,
+    toggleFilter: (filter: Filter) => setFilters((current) => toggleFilter(current, filter)),
+    clearFilters: () => setFilters(NO_FILTERS),
+  };
+}
+
+export type Shelf = ReturnType<typeof useShelf>;
