@@ -1,0 +1,34 @@
+const { performance } = require('node:perf_hooks');
+
+const { chromium } = require('@playwright/test');
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+const KILLED = 'The system has killed this process';
+
+/** Lends the tests what cannot be loaded inside Jest's sandbox: Chromium, Yoga and a precise clock. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { loadYoga } = await import('yoga-layout/load');
+    this.global.bundledAssets = [];
+    this.global.testHost = {
+      killedMessage: KILLED,
+      performance,
+      yoga: await loadYoga(),
+      browser: () => (this.browser ??= chromium.connect(process.env.CHROMIUM_ENDPOINT)),
+    };
+  }
+
+  /** A killed app's code unwinds with errors that nothing on a phone would live to see. */
+  handleTestEvent({ name }, state) {
+    const isLive = (error) => !String(error?.[0] ?? error).includes(KILLED);
+    const test = state.currentlyRunningTest;
+    if (name === 'hook_success' && test) test.errors = test.errors.filter(isLive);
+    if (name === 'run_finish') state.unhandledErrors = state.unhandledErrors.filter(isLive);
+  }
+
+  async teardown() {
+    await (await this.browser)?.close();
+    await super.teardown();
+  }
+};

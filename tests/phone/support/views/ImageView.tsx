@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+
+import { createElement, useEffect, useEffectEvent } from 'react';
+import sharp from 'sharp';
+
+import { device } from '../device';
+
+/** Android refuses to draw a larger bitmap. */
+const MAX_DECODED_BYTES = 100 * 1024 ** 2;
+
+/** Accepts only what every supported phone decodes, which rules out HEIF and JPEG XL. */
+async function decode(uri: string) {
+  const image = sharp(await readFile(device.pathOf(uri)), { failOn: 'error' });
+  const { autoOrient: size, compression } = await image.metadata();
+  if (compression === 'hevc') throw new Error('No decoder for HEIF');
+  if (size.width * size.height * 4 > MAX_DECODED_BYTES) throw new Error('The bitmap is too large to draw');
+  await image.resize(8, 8).raw().toBuffer();
+  return size;
+}
+
+/** The native half of expo-image. It really decodes its file before it reports a load. */
+export function ImageView(props) {
+  const uri = props.source?.[0]?.uri;
+  const report = useEffectEvent((event: string, nativeEvent: object) => props[event]?.({ nativeEvent }));
+  useEffect(() => {
+    if (!uri?.includes('://')) return;
+    let shown = true;
+    decode(uri).then(
+      (size) => {
+        if (!shown) return;
+        report('onLoad', { cacheType: 'none', source: { url: uri, ...size } });
+        report('onDisplay', {});
+      },
+      (error) => shown && report('onError', { error: error.message }),
+    );
+    return () => void (shown = false);
+  }, [uri]);
+  return createElement('ExpoImage', { ...props, uri });
+}
