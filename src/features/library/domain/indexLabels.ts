@@ -15,8 +15,10 @@ export function labelTargets(sorted: readonly Book[], sort: Sort): Map<string, B
   const firsts = new Map<string, Book>();
   for (const book of sorted) {
     const key = sortKey(book, sort.field);
-    const initial = typeof key === 'string' ? key.charAt(0) : OTHER;
-    const label = initial >= 'a' && initial <= 'z' ? initial.toUpperCase() : OTHER;
+    const initial = typeof key === 'string' ? key.charAt(0) : null;
+    // Other scripts sort after Z, and empty values last: neither lies where # does.
+    if (initial === null || initial > 'z') continue;
+    const label = initial < 'a' ? OTHER : initial.toUpperCase();
     if (!firsts.has(label)) firsts.set(label, book);
   }
   const labels = indexLabels(sort);

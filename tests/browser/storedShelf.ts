@@ -1,0 +1,32 @@
+import type { Book } from '@/src/features/library/domain/book';
+import { withRows } from '@/src/infrastructure/store/table';
+
+import type { App } from './support/app';
+
+/** Starts the app on a library of these records, with the fields of any other slices. */
+export async function launchWith(app: App, books: Book[], slices: Record<string, object> = {}) {
+  const table = withRows(
+    {},
+    books.map((book) => [book.id, book]),
+  );
+  const values = Object.entries({ ...slices, books: table }).flatMap(([slice, fields]) =>
+    Object.entries(fields).map(([field, value]) => [`${slice}/${field}`, JSON.stringify(value)]),
+  );
+  // The store is written from a page of the same origin on which the app is not running.
+  await app.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await app.page.goto('/blank');
+  await app.page.evaluate(
+    (pairs) =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('library');
+        request.onupgradeneeded = () => request.result.createObjectStore('values');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('values', 'readwrite');
+          for (const [key, text] of pairs) transaction.objectStore('values').put(text, key);
+          transaction.oncomplete = resolve;
+        };
+      }),
+    values,
+  );
+  await app.launch();
+}
