@@ -1,3 +1,4 @@
+import { RecentMap } from '../../shared/RecentMap';
 import type { EngineIo } from '../io';
 import type { BookRef } from '../protocol/calls';
 import { EngineError, engineErrorCode } from '../protocol/errors';
@@ -15,7 +16,7 @@ interface Session {
   users: number;
 }
 
-export async function openBook(ref: BookRef, io: EngineIo): Promise<Book> {
+async function openBook(ref: BookRef, io: EngineIo): Promise<Book> {
   const source = await io.openBook(ref);
   if (source.size === 0) throw new EngineError('empty');
   const format = sniffFormat(await source.read(0, FORMAT_HEAD_BYTES));
@@ -25,7 +26,7 @@ export async function openBook(ref: BookRef, io: EngineIo): Promise<Book> {
 
 /** The open books. One that leaves the shelf is closed when its last job ends. */
 export function createShelf(io: EngineIo) {
-  const sessions = new Map<string, Session>();
+  const sessions = new RecentMap<string, Session>();
   let beingRead: string | null = null;
 
   async function closeIfUnused(session: Session) {
@@ -44,7 +45,6 @@ export function createShelf(io: EngineIo) {
     // The same content may come back under another path, as a relinked or downloaded book does.
     if (known && known.ref.path !== ref.path) void remove(known);
     const session = sessions.get(ref.folder) ?? { ref, book: openBook(ref, io), users: 0 };
-    sessions.delete(ref.folder);
     sessions.set(ref.folder, session);
     session.users++;
     for (const [folder, other] of sessions)

@@ -1,3 +1,4 @@
+import { RecentMap } from '../../shared/RecentMap';
 import type { PageImage } from '../book/Book';
 import type { AssetLoader } from '../byteSource';
 import { EngineError } from '../protocol/errors';
@@ -17,7 +18,7 @@ export type Bitmaps = ReturnType<typeof createBitmaps>;
 
 /** Decoded pages, shared between jobs and closed as soon as they are not worth keeping. */
 export function createBitmaps(loadAsset: AssetLoader) {
-  const recent = new Map<string, Decoded>();
+  const recent = new RecentMap<string, Decoded>();
 
   async function decode({ header, load }: PageImage): Promise<ImageBitmap> {
     const blob = await load();
@@ -42,7 +43,6 @@ export function createBitmaps(loadAsset: AssetLoader) {
     async using<Result>(image: PageImage, work: (bitmap: ImageBitmap) => Promise<Result>): Promise<Result> {
       const { width, height } = image.header.size;
       const decoded = recent.get(image.path) ?? { bitmap: decode(image), pixels: width * height, users: 0 };
-      recent.delete(image.path);
       recent.set(image.path, decoded);
       decoded.users++;
       try {

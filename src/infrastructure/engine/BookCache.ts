@@ -60,14 +60,15 @@ export class BookCache {
     return [...this.files.values()].reduce((sum, bytes) => sum + bytes, 0);
   }
 
-  /** Forgets the files used longest ago until `bytes` of them are gone, and names them. The newest stays. */
-  shed(bytes: number): string[] {
+  /** Forgets the files used longest ago until the rest fit, and names them. The latest always stays. */
+  shedTo(maxBytes: number): string[] {
     const names: string[] = [];
-    for (const [name, size] of this.files) {
-      if (bytes <= 0 || this.files.size === 1) break;
+    let excess = this.bytes - maxBytes;
+    for (const [name, bytes] of this.files) {
+      if (excess <= 0 || this.files.size === 1) break;
       this.files.delete(name);
       names.push(name);
-      bytes -= size;
+      excess -= bytes;
     }
     return names;
   }

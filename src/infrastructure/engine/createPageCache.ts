@@ -3,12 +3,11 @@ import { splitPath } from '@/src/infrastructure/files/paths';
 import { RecentMap } from '@/src/shared/RecentMap';
 
 import { BookCache } from './BookCache';
+import { planEviction } from './eviction';
 
 export const CACHE_ROOT = 'cache/pages';
 const LEDGER = `${CACHE_ROOT}/books.json`;
 const RECORD = 'book.json';
-/** Every book counts as this much at least, which bounds the ledger too. */
-const MIN_BOOK_BYTES = 2 * 1024 ** 2;
 const BOOKS_IN_MEMORY = 8;
 const SAVE_DELAY_MS = 300;
 
@@ -69,38 +68,42 @@ export function createPageCache(disk: Disk, maxBytes: number) {
     await disk.remove(folder);
   }
 
-  async function saveWithin(limit: (total: number) => number) {
-    const active = new Map<StoredPath, BookCache>();
+  /** Brings the ledger up to date with the books that changed, and returns them. */
+  async function takeChanges(): Promise<Set<StoredPath>> {
+    const changed = new Map<StoredPath, number>();
     for (const folder of [...unsaved]) {
       unsaved.delete(folder);
-      const cache = await book(folder);
+      const { bytes } = await book(folder);
       // A book with no file to its name was only imported, and reopens as fast without a record.
-      if (cache.files.size > 0) active.set(folder, cache);
+      if (bytes > 0) changed.set(folder, bytes);
     }
-    if (active.size === 0 && limit(0) > 0) return;
-
-    const known = ledger ?? (await readLedger());
-    const arrivals = [...active.keys()].filter((folder) => !known.has(folder));
-    const order = new Map([...arrivals.map((folder) => [folder, 0] as const), ...known]);
-    for (const [folder, cache] of active) order.set(folder, Math.max(cache.bytes, MIN_BOOK_BYTES));
-    const books = (ledger = new RecentMap(order));
-    for (const folder of shown) books.use(folder);
-    shown.clear();
-
-    const total = [...books.values()].reduce((sum, bytes) => sum + bytes, 0);
-    let excess = total - limit(total);
-    for (const [folder, bytes] of books) {
-      if (excess <= 0) break;
-      if (active.has(folder) || unsaved.has(folder)) continue;
-      await removeBook(folder);
-      excess -= bytes;
+    if (changed.size > 0) {
+      // A Map keeps each key's first place and its last value.
+      const known = ledger ?? (await readLedger());
+      const arrivals = [...changed].filter(([folder]) => !known.has(folder));
+      ledger = new RecentMap(new Map([...arrivals, ...known, ...changed]));
+      for (const folder of shown) ledger.use(folder);
+      shown.clear();
     }
-    for (const [folder, cache] of active) {
-      const before = cache.bytes;
-      for (const name of cache.shed(excess)) await disk.remove(`${folder}/${name}`);
-      excess -= before - cache.bytes;
+    return new Set(changed.keys());
+  }
+
+  async function saveWithin(limit: number, changed: Set<StoredPath>) {
+    const books = new Map((ledger ??= await readLedger()));
+    const allowances = planEviction(books, limit, changed);
+    for (const folder of new Set([...allowances.keys(), ...changed])) {
+      const allowance = allowances.get(folder) ?? Infinity;
+      if (allowance === 0) {
+        books.delete(folder);
+        await removeBook(folder);
+        continue;
+      }
+      const cache = await book(folder);
+      for (const name of cache.shedTo(allowance)) await disk.remove(`${folder}/${name}`);
+      books.set(folder, cache.bytes);
       await disk.writeText(`${folder}/${RECORD}`, cache.serialize());
     }
+    ledger = new RecentMap(books);
     await disk.writeText(LEDGER, JSON.stringify([...books]));
   }
 
@@ -113,7 +116,8 @@ export function createPageCache(disk: Disk, maxBytes: number) {
     if (timer) clearTimeout(timer);
     timer = null;
     await upkeep(async () => {
-      await saveWithin(() => maxBytes);
+      const changed = await takeChanges();
+      if (changed.size > 0) await saveWithin(maxBytes, changed);
       unloadAllBut(BOOKS_IN_MEMORY);
     });
   }
@@ -139,8 +143,8 @@ export function createPageCache(disk: Disk, maxBytes: number) {
       if (isCachePath(path)) await update(folder, (cache) => cache.files.set(name, bytes));
     },
 
-    /** Gives half of the cache back to a full disk. */
-    shrink: () => upkeep(() => saveWithin((total) => total / 2)),
+    /** Gives nearly all of the cache back to a full disk. */
+    shrink: () => upkeep(async () => saveWithin(maxBytes / 32, await takeChanges())),
 
     forget: (folder: StoredPath) => upkeep(() => removeBook(folder)),
 
