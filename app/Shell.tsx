@@ -1,13 +1,18 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
 
 import { DialogHost } from '@/components/ui/Dialog';
 import { PortalHost } from '@/components/ui/Portal';
 import { ToastHost } from '@/components/ui/Toast';
 import { CloudSync } from '@/src/features/cloud/presentation/CloudSync';
 import { ImportStatus } from '@/src/features/importing/presentation/ImportStatus';
+import { useIncomingFiles } from '@/src/features/importing/presentation/incoming/useIncomingFiles';
+import { resumeReading } from '@/src/features/reader/data/reading';
+import { StorageNotice } from '@/src/features/storage/presentation/StorageNotice';
+import { engine } from '@/src/infrastructure/engine/engine';
 import { useKeySource } from '@/src/infrastructure/keys/useKeySource';
 import { navigationRef } from '@/src/infrastructure/navigation/routes';
-import { useAppSelector } from '@/src/infrastructure/store/state';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { darkPalette } from '@/src/infrastructure/theme/palettes';
 import { PaletteContext } from '@/src/infrastructure/theme/theme';
 import { useColorChoice } from '@/src/infrastructure/theme/useColorChoice';
@@ -16,20 +21,31 @@ import { StackNavigator } from './StackNavigator';
 
 /** Everything that needs the stored library: the screens, and what works or floats beside them. */
 export function Shell() {
+  const dispatch = useAppDispatch();
   const colors = useColorChoice(useAppSelector((state) => state.appSettings.theme));
   const base = colors === darkPalette ? DarkTheme : DefaultTheme;
   useKeySource();
+  useIncomingFiles();
+  useEffect(() => engine.warmUp({ pdf: true }), []);
+
+  const returnToOpenBook = () => {
+    const bookId = dispatch(resumeReading());
+    if (bookId) navigationRef.navigate('Reader', { bookId });
+  };
+
   return (
     <PaletteContext value={colors}>
       <NavigationContainer
         ref={navigationRef}
         theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
         documentTitle={{ enabled: false }}
+        onReady={returnToOpenBook}
       >
         <StackNavigator />
         <ImportStatus />
         <CloudSync />
         <PortalHost />
+        <StorageNotice />
         <DialogHost />
         <ToastHost />
       </NavigationContainer>

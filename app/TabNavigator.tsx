@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 
 import { CurvedTabBar } from '@/components/ui/CurvedTabBar';
 import type { IconName } from '@/components/ui/icons';
+import { ImportDropArea } from '@/src/features/importing/presentation/incoming/ImportDropArea';
 import { useImportPicker } from '@/src/features/importing/presentation/useImportPicker';
 import { t } from '@/src/infrastructure/localization';
 import type { TabRoutes } from '@/src/infrastructure/navigation/routes';
@@ -33,7 +34,15 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
     testID: 'import-button',
     onPress: () => pickFiles(),
   } as const;
-  return <CurvedTabBar state={state} navigation={navigation} itemOf={itemOf} action={action} />;
+  return (
+    <CurvedTabBar
+      state={state}
+      navigation={navigation}
+      itemOf={itemOf}
+      action={action}
+      ActionFrame={ImportDropArea}
+    />
+  );
 }
 
 export function TabNavigator() {

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ComponentType, PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -18,6 +19,7 @@ interface Item {
 interface CurvedTabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   itemOf: (routeName: string) => Item;
   action: Item & { testID: string; onPress: () => void };
+  ActionFrame: ComponentType<PropsWithChildren>;
 }
 
 /** The bar's top edge, dipping under the centre button. */
@@ -29,7 +31,7 @@ function topEdge(width: number, buttonSize: number, rise: number): string {
   return `M 0 0.5 H ${width / 2 - reach} ${down} ${up} H ${width}`;
 }
 
-export function CurvedTabBar({ state, navigation, itemOf, action }: CurvedTabBarProps) {
+export function CurvedTabBar({ state, navigation, itemOf, action, ActionFrame }: CurvedTabBarProps) {
   const colors = usePalette();
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -72,14 +74,16 @@ export function CurvedTabBar({ state, navigation, itemOf, action }: CurvedTabBar
           {tabs.slice(half)}
         </View>
       </View>
-      <Touchable
-        aria-label={action.label}
-        testID={action.testID}
-        onPress={action.onPress}
-        style={[styles.action, { width: buttonSize, height: buttonSize, borderRadius: buttonSize / 2 }]}
-      >
-        <Icon name={action.icon} size={buttonSize / 2} color={colors.onPrimary} />
-      </Touchable>
+      <ActionFrame>
+        <Touchable
+          aria-label={action.label}
+          testID={action.testID}
+          onPress={action.onPress}
+          style={[styles.action, { width: buttonSize, height: buttonSize, borderRadius: buttonSize / 2 }]}
+        >
+          <Icon name={action.icon} size={buttonSize / 2} color={colors.onPrimary} />
+        </Touchable>
+      </ActionFrame>
     </View>
   );
 }

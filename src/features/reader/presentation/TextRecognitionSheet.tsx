@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Field } from '@/components/form/Field';
@@ -13,24 +13,20 @@ import { exportPage } from '@/src/features/sharing/data/outgoing';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { t } from '@/src/infrastructure/localization';
 import { SCRIPTS, type RecognizeText, type Script } from '@/src/infrastructure/ocr/contract';
+import { createCell } from '@/src/shared/cell';
 
 interface TextRecognitionSheetProps {
   file: BookFile;
   pages: readonly number[];
   recognize: RecognizeText;
-  script: Script;
-  onScript: (script: Script) => void;
   onClose: () => void;
 }
 
-export function TextRecognitionSheet({
-  file,
-  pages,
-  recognize,
-  script,
-  onScript,
-  onClose,
-}: TextRecognitionSheetProps) {
+// A reader of manga should not have to choose Japanese again on every page.
+const chosenScript = createCell<Script>('Latin');
+
+export function TextRecognitionSheet({ file, pages, recognize, onClose }: TextRecognitionSheetProps) {
+  const script = useSyncExternalStore(chosenScript.subscribe, chosenScript.get);
   const [result, setResult] = useState<{ request: string; text: string | null }>();
   const request = `${script} ${pages.join()}`;
 
@@ -63,7 +59,7 @@ export function TextRecognitionSheet({
           options={SCRIPTS}
           labelOf={(option) => t(`reader.ocr.scripts.${option}`)}
           value={script}
-          onChange={onScript}
+          onChange={chosenScript.set}
         />
       </Field>
       {text === undefined ? (

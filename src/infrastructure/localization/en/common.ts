@@ -26,6 +26,8 @@ export const tabs = {
   Notes: 'Notes',
   Settings: 'Settings',
   import: 'Import',
+  dropToImport: 'Drop to import',
+  dropOnButton: 'Drop on the + button to import',
 };
 
 /** Why a book or a page could not be read, by the engine's error code. */

@@ -9,7 +9,7 @@ export const reader = {
   thumbnails: 'Thumbnails',
   annotations: 'Bookmarks and highlights',
   settings: 'Settings',
-  sharePage: 'Share page',
+  share: 'Share page',
   recognition: 'Text recognition',
   slider: 'Page slider',
   sharedPageName: '%{title} - page %{page}',

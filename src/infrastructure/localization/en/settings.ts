@@ -17,6 +17,4 @@ export const settings = {
   restoreDefaults: 'Restore the original settings',
   appearance: 'Appearance',
   theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
-  dropToImport: 'Drop to import',
-  dropOnButton: 'Drop on the + button to import',
 };

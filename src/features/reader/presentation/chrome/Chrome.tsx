@@ -4,39 +4,56 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntrance } from '@/components/ui/entrances';
 import { IconButton } from '@/components/ui/IconButton';
-import type { IconName } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import type { Book } from '@/src/features/library/domain/book';
+import { sharePage } from '@/src/features/sharing/presentation/share';
 import { t } from '@/src/infrastructure/localization';
+import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
 import { radius, shadow, space } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
+import type { Panel } from '../ReaderPanel';
 import { PageSlider, type PageSliderProps } from './PageSlider';
 
 // From here the title and every tool fit on one line.
 const ONE_BAR_WIDTH = 620;
 
-export interface Tool {
-  icon: IconName;
-  label: string;
-  testID: string;
-  active?: boolean;
-  onPress: () => void;
-}
+const TOOLS = [
+  { name: 'toc', icon: 'contents' },
+  { name: 'search', icon: 'search' },
+  { name: 'thumbnails', icon: 'grid' },
+  { name: 'annotations', icon: 'notes' },
+  { name: 'share', icon: 'share' },
+  ...(recognizeText ? [{ name: 'recognition', icon: 'scanText' } as const] : []),
+  { name: 'settings', icon: 'sliders' },
+] as const;
 
-interface ChromeProps extends PageSliderProps {
-  title: string;
+interface ChromeProps extends Omit<PageSliderProps, 'pageCount'> {
+  book: Book;
   width: number;
-  bookmark: Tool;
-  tools: Tool[];
+  panel: Panel | null;
+  onPanel: (panel: Panel | null) => void;
   onClose: () => void;
 }
 
-export function Chrome({ title, width, bookmark, tools, onClose, ...slider }: ChromeProps) {
+export function Chrome({ book, width, panel, onPanel, onClose, ...slider }: ChromeProps) {
   const styles = useStyles();
   const entrance = useEntrance('fade');
   const { top, bottom, left, right } = useSafeAreaInsets();
   const oneBar = width >= ONE_BAR_WIDTH;
-  const buttons = tools.map((tool) => <IconButton key={tool.testID} {...tool} />);
+  const [page = 1] = slider.pages;
+  const buttons = TOOLS.map(({ name, icon }) => (
+    <IconButton
+      key={name}
+      icon={icon}
+      label={t(`reader.${name}`)}
+      testID={`reader-${name}`}
+      active={name === panel}
+      onPress={() =>
+        name === 'share' ? sharePage(book.title, slider.file, page) : onPanel(name === panel ? null : name)
+      }
+    />
+  ));
 
   return (
     <Animated.View style={[styles.layer, { width }, entrance]}>
@@ -54,9 +71,8 @@ export function Chrome({ title, width, bookmark, tools, onClose, ...slider }: Ch
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
-          {title}
+          {book.title}
         </Text>
-        <IconButton {...bookmark} />
         {oneBar && buttons}
       </View>
       <View
@@ -67,7 +83,7 @@ export function Chrome({ title, width, bookmark, tools, onClose, ...slider }: Ch
             : { paddingBottom: bottom + space.xs },
         ]}
       >
-        <PageSlider {...slider} />
+        <PageSlider {...slider} pageCount={book.pageCount} />
         {!oneBar && <View style={styles.tools}>{buttons}</View>}
       </View>
     </Animated.View>

@@ -1,0 +1,17 @@
+const { mkdir, writeFile } = require('node:fs/promises');
+const { dirname, join } = require('node:path');
+
+const { withDangerousMod } = require('expo/config-plugins');
+
+/** Writes a file of our own under android/app/src. */
+module.exports = function withAndroidFile(config, path, text) {
+  return withDangerousMod(config, [
+    'android',
+    async (mod) => {
+      const file = join(mod.modRequest.platformProjectRoot, 'app/src', path);
+      await mkdir(dirname(file), { recursive: true });
+      await writeFile(file, text);
+      return mod;
+    },
+  ]);
+};

@@ -1,0 +1,81 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { PANEL_WIDTH } from '@/components/ui/Sheet';
+import type { Book } from '@/src/features/library/domain/book';
+import type { BookFile } from '@/src/infrastructure/engine/contract';
+import { useKeys } from '@/src/infrastructure/keys/useKeys';
+import { useAppSelector } from '@/src/infrastructure/store/state';
+import { usePalette } from '@/src/infrastructure/theme/theme';
+import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
+
+import { selectReaderSettings } from '../data/readerSettingsSlice';
+import { commandForKey } from '../domain/keys';
+import { Chrome } from './chrome/Chrome';
+import { ReaderPanel, type Panel } from './ReaderPanel';
+import { useReading } from './useReading';
+import type { ViewerHandle } from './viewer/contract';
+import { Viewer } from './viewer/Viewer';
+
+export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile; startPage?: number }) {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const colors = usePalette();
+  const { width, height, wide, landscape } = useWindowClass();
+  const settings = useAppSelector((state) => selectReaderSettings(state, book.id));
+  const { pages, ...reading } = useReading(book, startPage);
+  const viewer = useRef<ViewerHandle>(null);
+  const [chromeShown, setChromeShown] = useState(false);
+  const [panel, setPanel] = useState<Panel | null>(null);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  const viewport = { width: wide && panel ? width - PANEL_WIDTH : width, height };
+  const rtl = settings.direction === 'rtl';
+  const goTo = (page: number) => viewer.current?.goTo(page);
+  const toggleChrome = () => setChromeShown((shown) => !shown);
+
+  useKeys(({ key, shift }) => {
+    // Tab moves through the controls, so they have to be there.
+    if (key === 'Tab') setChromeShown(true);
+    const command = commandForKey(key, shift, settings.direction);
+    if (!command) return 'passed';
+    if ('by' in command) viewer.current?.[command.kind](command.by);
+    else if (command.kind === 'chrome') toggleChrome();
+    else if (command.kind === 'search') setPanel('search');
+    else if (command.kind === 'bookmark') return 'passed';
+    else goTo(command.kind === 'first' ? 1 : book.pageCount);
+    return 'used';
+  }, focused);
+
+  return (
+    <View testID="reader" style={{ flex: 1, overflow: 'hidden', backgroundColor: colors.surface }}>
+      <StatusBar style="auto" hidden={focused && !chromeShown} />
+      <View style={viewport}>
+        <Viewer
+          ref={viewer}
+          {...{ file, settings, viewport, landscape }}
+          {...reading}
+          format={book.format}
+          pageCount={book.pageCount}
+          locked={false}
+          onMiddleTap={toggleChrome}
+        />
+      </View>
+      {chromeShown && (
+        <Chrome
+          {...{ book, file, pages, rtl, panel }}
+          width={viewport.width}
+          onPanel={setPanel}
+          onJump={goTo}
+          onClose={navigation.goBack}
+        />
+      )}
+      {panel && (
+        <ReaderPanel {...{ panel, book, file, pages, rtl }} onJump={goTo} onClose={() => setPanel(null)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+
+import type { Book } from '@/src/features/library/domain/book';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { clamp } from '@/src/shared/numbers';
+
+import { beginReading, endReading, finishBook, moveTo, passTrial } from '../data/reading';
+import type { Place } from '../domain/place';
+
+const TRIAL_MS = 3000;
+
+/** Keeps the book's place, status and history while it is open. */
+export function useReading(book: Book, startPage: number | undefined) {
+  const dispatch = useAppDispatch();
+  const { id, pageCount } = book;
+  const [initialPlace] = useState<Place>(() => ({
+    page: clamp(startPage ?? book.lastPage, 1, pageCount),
+    offset: startPage === undefined ? book.lastPageOffset : 0,
+  }));
+  const [pages, setPages] = useState([initialPlace.page]);
+
+  useEffect(() => {
+    dispatch(beginReading(id, initialPlace));
+    const trial = setTimeout(() => dispatch(passTrial()), TRIAL_MS);
+    return () => {
+      clearTimeout(trial);
+      dispatch(endReading());
+    };
+  }, [dispatch, id, initialPlace]);
+
+  const atEnd = pages.includes(pageCount);
+  useEffect(() => {
+    if (atEnd) dispatch(finishBook(id));
+  }, [atEnd, dispatch, id]);
+
+  return {
+    initialPlace,
+    pages,
+    onVisiblePages: setPages,
+    onNavigate: (place: Place) => void dispatch(moveTo(id, place)),
+  };
+}
