@@ -1,0 +1,44 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { pagesWithColor, readPicture } from '@/tests/support/colors';
+
+import { cloneFile } from '../support/disk';
+import { device, phone } from '../support/phone';
+
+export const JOB = { priority: 'screen' };
+export const BOX = { width: 780, height: 1688 };
+
+/** Starts the engine's host alone, and gives the engine of that launch. */
+export async function launchEngine() {
+  await phone.launch({ root: () => require('@/src/infrastructure/engine/EngineHost').EngineHost });
+  return require('@/src/infrastructure/engine/engine').engine;
+}
+
+export const onDisk = (stored: string) =>
+  device.pathOf(require('@/src/infrastructure/files/location').nativeUri(stored));
+
+/** Puts a file where the app keeps its books. */
+export function shelve({ path: source }: { path: string }) {
+  fs.mkdirSync(onDisk('books'), { recursive: true });
+  const hash = `book${fs.readdirSync(onDisk('books')).length}`;
+  const file = { path: `books/${hash}`, size: fs.statSync(source).size, hash };
+  cloneFile(source, onDisk(file.path));
+  return file;
+}
+
+export const scratchFile = () => path.join(device.disk.newFolder(), 'book');
+
+export const bytesAt = (uri: string) => fs.readFileSync(device.pathOf(uri));
+
+/** The colour that a picture's tiles show at a point of the page. */
+export async function colorAt({ tiles }, x: number, y: number) {
+  const { uri, rect } = tiles.findLast((tile) => tile.rect.y <= y);
+  return (await readPicture(bytesAt(uri))).colorAt((x - rect.x) / rect.w, (y - rect.y) / rect.h);
+}
+
+export async function expectPage(engine, book, file, page: number) {
+  const picture = await engine.picture(file, { page, box: BOX }, JOB);
+  expect(pagesWithColor(book, await colorAt(picture, ...book.expected.probe))).toContain(page);
+  return picture;
+}
