@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { NEUTRAL_FILTERS } from '@/src/engine/protocol/values';
 import { fixture, QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
-import { colorDistance } from '@/tests/support/colors';
+import { colorDistance, pagesInPicture, readPicture } from '@/tests/support/colors';
 import { writeSparseZip } from '@/tests/support/sparseZip';
 
 import { device, eventually, phone } from '../support/phone';
@@ -151,4 +151,21 @@ test("a scan's JPEG is handed over as it lies in the PDF", async () => {
   const engine = await launchEngine();
   const { tiles } = await expectPage(engine, book, shelve(book), 2);
   expect(fs.readFileSync(book.path).includes(bytesAt(tiles[0].uri))).toBe(true);
+});
+
+test('a WebView that decodes no AVIF, JPEG XL or HEIF still draws them', async () => {
+  const book = fixture('image-all-formats');
+  const engine = await launchEngine();
+  const file = shelve(book);
+  await engine.index(file, JOB);
+  phone.views('WebView')[0].parent.instance.injectJavaScript(`{
+    const decode = createImageBitmap;
+    createImageBitmap = (source) => (source instanceof Blob ? Promise.reject(new Error('old')) : decode(source));
+  }`);
+  for (const [index, name] of book.expected.pages.entries()) {
+    const thumbnail = engine.thumbnail(file, index + 1, 200, JOB);
+    if (!/\.(avif|jxl|hei[cf])$/.test(name))
+      await expect(thumbnail).rejects.toMatchObject({ code: 'bad-page' });
+    else expect(pagesInPicture(book, await readPicture(bytesAt(await thumbnail)))).toEqual([index + 1]);
+  }
 });
