@@ -72,7 +72,10 @@ test('after a restart the last page read is shown without starting the engine', 
   const file = shelve(book);
   await first.index(file, JOB);
   await expectPage(first, book, file, 7);
-  await require('@/src/infrastructure/engine/pageCache').pageCache.save();
+  device.setAppState('background');
+  await eventually(() =>
+    expect(fs.readFileSync(onDisk(`cache/pages/${file.hash}/book.json`), 'utf8')).toContain('"picture 7"'),
+  );
   phone.kill();
   device.disk.moveAppFolder();
 
