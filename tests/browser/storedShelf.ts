@@ -13,7 +13,9 @@ export async function launchWith(app: App, books: Book[], slices: Record<string,
     Object.entries(fields).map(([field, value]) => [`${slice}/${field}`, JSON.stringify(value)]),
   );
   // The store is written from a page of the same origin on which the app is not running.
-  await app.page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await app.page.route('**/blank', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
+  );
   await app.page.goto('/blank');
   await app.page.evaluate(
     (pairs) =>

@@ -55,7 +55,10 @@ export function Accessories({ book, width }: { book: Book; width: number }) {
         </View>
       )}
       {status === 'reading' && (
-        <View testID="cover-progress" style={[styles.track, { height: Math.max(3, size / 4) }]}>
+        <View
+          testID="cover-progress"
+          style={[styles.track, { height: Math.max(4, size / 4), left: inset, right: inset, bottom: inset }]}
+        >
           <View style={[styles.read, { width: `${readFraction(book) * 100}%` }]} />
         </View>
       )}
@@ -64,6 +67,7 @@ export function Accessories({ book, width }: { book: Book; width: number }) {
 }
 
 const INK = lightPalette.onPrimary;
+const SMOKE = `${darkPalette.background}D9`;
 
 const styles = StyleSheet.create({
   badge: {
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 12,
-    backgroundColor: '#121212D9',
+    backgroundColor: SMOKE,
   },
   named: { gap: 3, paddingLeft: 5, paddingRight: 7 },
   name: { color: INK, fontSize: 11 },
@@ -84,6 +88,6 @@ const styles = StyleSheet.create({
     borderColor: INK,
     backgroundColor: lightPalette.accent,
   },
-  track: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: '#121212B3' },
-  read: { height: '100%', backgroundColor: lightPalette.accent },
+  track: { position: 'absolute', padding: 1, borderRadius: 3, backgroundColor: SMOKE },
+  read: { height: '100%', minWidth: 3, borderRadius: 2, backgroundColor: lightPalette.accent },
 });

@@ -45,7 +45,7 @@ export function CoverCell({ book, width, captioned, accessories, selected, handl
       style={[styles.cell, { width }]}
     >
       <BookCover book={book} width={width}>
-        {accessories && <Accessories book={book} width={width} />}
+        {accessories && selected === undefined && <Accessories book={book} width={width} />}
         {!captioned && book.volume !== null && (
           <Text variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.volume}>
             {book.volume}

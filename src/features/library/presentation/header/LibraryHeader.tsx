@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchBar } from '@/components/form/SearchBar';
 import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -36,8 +37,8 @@ function SelectionActions({ shelf, selection }: Omit<LibraryHeaderProps, 'onOpen
         label={t(everyPicked ? 'library.select.none' : 'library.select.all')}
         onPress={everyPicked ? selection.start : () => selection.add(shelf.shown)}
       />
-      <Button
-        small
+      <Chip
+        selected
         label={t('library.select.batchEdit')}
         disabled={!ids?.size}
         onPress={selection.batchEdit}
@@ -50,6 +51,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
   const { width, wide, short, fontScale } = useWindowClass();
   const pickFiles = useImportPicker();
   const { sort, filters } = shelf;
+  const hasBooks = shelf.all.length > 0;
   const oneLine = short && width >= ONE_LINE_WIDTH * fontScale;
 
   const search = (
@@ -60,7 +62,8 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
       onChangeText={shelf.setQuery}
       style={oneLine && styles.inlineSearch}
       trailing={
-        !wide && (
+        !wide &&
+        hasBooks && (
           <IconButton
             icon="sliders"
             label={t('library.sideMenu.title')}
@@ -108,8 +111,8 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
           <>
             {oneLine && count}
             {oneLine && search}
-            {oneLine && shelfActions}
-            {tools}
+            {oneLine && hasBooks && shelfActions}
+            {hasBooks && tools}
           </>
         }
       >
@@ -118,7 +121,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
       {!oneLine && (
         <View style={[styles.summary, !short && styles.tucked]}>
           {count}
-          {shelfActions}
+          {hasBooks && shelfActions}
         </View>
       )}
       <FilterChips shelf={shelf} />

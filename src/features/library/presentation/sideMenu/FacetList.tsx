@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SearchBar } from '@/components/form/SearchBar';
@@ -7,30 +6,33 @@ import { IconButton } from '@/components/ui/IconButton';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { countFacet, findValues, isSameFilter } from '../../domain/filters';
+import { countFacet, findValues, isSameFilter, type Facet } from '../../domain/filters';
 import { filterName } from '../wording';
 import type { FacetProps } from './FacetChips';
 import { ValueRow } from './ValueRow';
 
+/** The facet whose values are all listed, and what has been typed to narrow them. */
+export interface Listing {
+  facet: Facet;
+  query: string;
+}
+
+interface FacetListProps extends FacetProps, Listing {
+  clearance: number;
+  onList: (listing: Listing | null) => void;
+}
+
 /** Every value of one facet, which may be thousands of authors. */
-export function FacetList({
-  facet,
-  books,
-  filters,
-  onToggle,
-  clearance,
-  onBack,
-}: FacetProps & { clearance: number; onBack: () => void }) {
-  const [query, setQuery] = useState('');
+export function FacetList({ facet, query, books, filters, onToggle, clearance, onList }: FacetListProps) {
   const counted = countFacet(books, filters, facet);
   return (
     <>
       <View style={styles.header}>
-        <IconButton icon="back" label={t('common.back')} onPress={onBack} />
+        <IconButton icon="back" label={t('common.back')} onPress={() => onList(null)} />
         <SearchBar
           label={t(`library.field.${facet}`)}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={(text) => onList({ facet, query: text })}
           style={styles.search}
         />
       </View>

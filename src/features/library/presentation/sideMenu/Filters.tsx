@@ -1,28 +1,33 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { FACETS, type Facet } from '../../domain/filters';
+import { FACETS } from '../../domain/filters';
 import type { Shelf } from '../useShelf';
 import { FacetChips } from './FacetChips';
-import { FacetList } from './FacetList';
+import { FacetList, type Listing } from './FacetList';
 
-export function Filters({ shelf, clearance }: { shelf: Shelf; clearance: number }) {
-  const [listed, setListed] = useState<Facet | null>(null);
+interface FiltersProps {
+  shelf: Shelf;
+  listing: Listing | null;
+  onList: (listing: Listing | null) => void;
+  clearance: number;
+}
+
+export function Filters({ shelf, listing, onList, clearance }: FiltersProps) {
   // Counting waits until the grid has shown a keystroke or a filter.
   const books = useDeferredValue(shelf.found);
   const filters = useDeferredValue(shelf.filters);
   const common = { books, filters, onToggle: shelf.toggleFilter };
-  if (listed)
-    return <FacetList {...common} facet={listed} clearance={clearance} onBack={() => setListed(null)} />;
+  if (listing) return <FacetList {...common} {...listing} clearance={clearance} onList={onList} />;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.groups, { paddingBottom: clearance }]}
     >
       {FACETS.map((facet) => (
-        <FacetChips key={facet} {...common} facet={facet} onShowAll={() => setListed(facet)} />
+        <FacetChips key={facet} {...common} facet={facet} onShowAll={() => onList({ facet, query: '' })} />
       ))}
     </ScrollView>
   );

@@ -17,6 +17,7 @@ import { SIDE_MENU_WIDTH } from '../grid/useGridLayout';
 import { HistoryList, HistorySwitch } from '../history/HistoryList';
 import { useHistory } from '../history/useHistory';
 import type { Shelf } from '../useShelf';
+import type { Listing } from './FacetList';
 import { Filters } from './Filters';
 import { Navigator } from './Navigator';
 
@@ -40,7 +41,9 @@ export function SideMenu({ shelf, open, handlers, onJump, onClose }: SideMenuPro
   const hasNavigator = useAppSelector((state) => state.appSettings.navigator);
   const history = useHistory();
   const [chosenPane, setPane] = useState<(typeof PANES)[number]>('filters');
-  if (!wide && !open) return null;
+  // Kept here, as the menu's contents are mounted anew when a resize makes it stand or slide.
+  const [listing, setListing] = useState<Listing | null>(null);
+  if (shelf.all.length === 0 || (!wide && !open)) return null;
 
   const pane = chosenPane === 'navigator' && !hasNavigator ? 'filters' : chosenPane;
   const clearance = wide ? tabClearance : space.lg;
@@ -62,7 +65,9 @@ export function SideMenu({ shelf, open, handlers, onJump, onClose }: SideMenuPro
         />
         {pane === 'history' && <HistorySwitch kind={history.kind} onChange={history.setKind} />}
       </View>
-      {pane === 'filters' && <Filters shelf={shelf} clearance={clearance} />}
+      {pane === 'filters' && (
+        <Filters shelf={shelf} listing={listing} onList={setListing} clearance={clearance} />
+      )}
       {pane === 'navigator' && (
         <Navigator shelf={shelf} clearance={clearance} onJump={closingFirst(onJump)} />
       )}
