@@ -37,6 +37,8 @@ export interface SheetProps extends PropsWithChildren {
   beside?: boolean;
   /** It slides over from the left in every window. */
   drawer?: boolean;
+  /** Where it would be a panel, it is a card only as tall as its content. */
+  compact?: boolean;
   testID?: string;
 }
 
@@ -59,11 +61,12 @@ function SheetLayer({
   peek,
   beside,
   drawer,
+  compact,
   testID,
   children,
 }: SheetProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
   const { wide, short, landscape, height } = useWindowClass();
   const edge = drawer ? 'left' : wide || (short && landscape) ? 'right' : 'bottom';
   const modal = !(beside && wide);
@@ -82,23 +85,28 @@ function SheetLayer({
       pulled.set(withTiming(0));
     });
 
-  const frame: ViewStyle =
-    edge === 'bottom'
-      ? { [list ? 'height' : 'maxHeight']: height * (peek ? 0.52 : 0.88), marginTop: insets.top + space.sm }
-      : {};
-  const padding: ViewStyle = {
-    paddingTop: edge === 'bottom' ? 0 : insets.top,
-    paddingBottom: insets.bottom,
-    paddingLeft: edge === 'left' ? insets.left : 0,
-    paddingRight: edge === 'right' ? insets.right : 0,
-  };
+  const shape = compact && edge === 'right' ? 'card' : edge;
+  const clearOfEdges = {
+    bottom: {
+      frame: { [list ? 'height' : 'maxHeight']: height * (peek ? 0.52 : 0.88), marginTop: top + space.sm },
+      surface: { paddingBottom: bottom },
+    },
+    left: { frame: {}, surface: { paddingTop: top, paddingBottom: bottom, paddingLeft: left } },
+    right: { frame: {}, surface: { paddingTop: top, paddingBottom: bottom, paddingRight: right } },
+    card: {
+      frame: { marginTop: top + space.md, marginBottom: bottom + space.md, marginRight: right + space.md },
+      surface: { borderRadius: radius.sheet },
+    },
+  }[shape] satisfies Record<string, ViewStyle>;
 
   return (
     <View style={styles.layer}>
       {modal && <Scrim clear={peek} onPress={onClose} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.anchor}>
-        <Animated.View style={[styles[edge], frame, entrance]}>
-          <Animated.View style={[styles.surface, edge === 'bottom' && styles.rounded, padding, pulledStyle]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.anchor, shape === 'bottom' && styles.low]}>
+        <Animated.View style={[styles[shape], clearOfEdges.frame, entrance]}>
+          <Animated.View
+            style={[styles.surface, edge === 'bottom' && styles.rounded, clearOfEdges.surface, pulledStyle]}
+          >
             <View
               ref={scope}
               role="dialog"
@@ -135,10 +143,12 @@ function SheetLayer({
 
 const useStyles = themedStyles((colors) => ({
   layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
-  anchor: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  anchor: { flex: 1, pointerEvents: 'box-none' },
+  low: { justifyContent: 'flex-end' },
   bottom: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
   left: { flex: 1, alignSelf: 'flex-start', width: 340, maxWidth: '88%' },
   right: { flex: 1, alignSelf: 'flex-end', width: PANEL_WIDTH, maxWidth: '88%' },
+  card: { flexShrink: 1, alignSelf: 'flex-end', width: PANEL_WIDTH, maxWidth: '88%' },
   surface: { flexGrow: 1, flexShrink: 1, backgroundColor: colors.surface, boxShadow: shadow.sheet },
   rounded: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   fill: { flexGrow: 1, flexShrink: 1 },
