@@ -1,9 +1,9 @@
-import { opfsFile } from '../../shared/opfs';
 import { createHandlers } from '../handlers';
 import { blobSource, type EngineIo } from '../io';
 import type { EngineCalls, WorkerHostCalls } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
 import { createPeer, type Message } from '../protocol/peer';
+import { openOpfsBook, unlockBooks } from './opfsBooks';
 
 const HEARTBEAT_MS = 1000;
 
@@ -11,23 +11,19 @@ let lastSentAt = 0;
 
 function send(message: Message) {
   lastSentAt = performance.now();
+  unlockBooks();
   postMessage(message);
-}
-
-function fileGone(error: unknown): never {
-  throw new EngineError('file-gone', String(error));
 }
 
 const io: EngineIo = {
   async openBook({ path }) {
-    const file = await opfsFile(path).catch(fileGone);
-    const source = blobSource(file);
+    const { file, read } = await openOpfsBook(path);
     return {
       size: file.size,
       read(offset, length) {
         // The app sees none of these reads, and would take a long job for a hang.
         if (performance.now() - lastSentAt > HEARTBEAT_MS) send({ kind: 'alive' });
-        return source.read(offset, length).catch(fileGone);
+        return read(offset, length);
       },
       storeRange: ({ offset, length }, to) => io.store(to, file.slice(offset, offset + length)),
     };

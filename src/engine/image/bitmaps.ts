@@ -57,6 +57,8 @@ export function createBitmaps(loadAsset: AssetLoader) {
       }
     },
 
+    has: (image: PageImage) => recent.has(image.path),
+
     clear: () => keepOnly(0),
   };
 }

@@ -11,6 +11,8 @@ export interface ImageHeader {
   format: ImageFormat;
   /** As displayed, after the file's own orientation. */
   size: Size;
+  /** Whether EXIF, or its like, turns or mirrors it. */
+  reoriented: boolean;
 }
 
 /** A camera's EXIF block and an editor's profile can push the size far into the file. */
@@ -39,7 +41,7 @@ export function parseImageHeader(head: Uint8Array): ImageHeader | 'incomplete' |
     if (!stored || !(stored.width >= 1 && stored.height >= 1)) return null;
     const { width, height, orientation = 1 } = stored;
     const size = orientation > 4 ? { width: height, height: width } : { width, height };
-    return { format, size };
+    return { format, size, reoriented: orientation !== 1 };
   } catch (error) {
     // The readers leave bounds checks to DataView.
     if (error instanceof RangeError) return 'incomplete';

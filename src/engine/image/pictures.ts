@@ -16,7 +16,10 @@ import { cropPixels, encodeJpeg } from './canvas';
 import { applyFilters } from './filters';
 import { averageEdgeColor, findContent } from './margins';
 import { MAX_TEXTURE_SIDE, planImage, planVector, rowsOf, slices, untouchedUse, type Drawing } from './plan';
+import { decodeReduced } from './reducedJpeg';
 
+/** A larger image is searched for margins at half size or less: far quicker, and out by about a thousandth. */
+const MAX_EXACT_TRIM_PIXELS = 4_000_000;
 const TRIM_BOX: Size = { width: 2048, height: 8192 };
 const EDGE_BOX: Size = { width: 400, height: 2000 };
 /** One JPEG for sharing may be taller than a texture, up to what a canvas allows. */
@@ -31,8 +34,15 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
     return bitmaps.using(page.image, (bitmap) => work((drawing) => cropPixels(bitmap, drawing)));
   }
 
-  const pixelsOf = (page: Page, region: Rect, box: Size) =>
-    painting(page, (paint) => paint(plan(page, region, box)));
+  async function pixelsOf(page: Page, region: Rect, box: Size): Promise<RgbaPixels> {
+    const drawing = plan(page, region, box);
+    if ('image' in page && !bitmaps.has(page.image)) {
+      const scale = drawing.size.width / (drawing.rect.w * page.image.header.size.width);
+      const reduced = await decodeReduced(page.image, scale);
+      if (reduced) return cropPixels(reduced, drawing).finally(() => reduced.close());
+    }
+    return painting(page, (paint) => paint(drawing));
+  }
 
   return {
     async picture(
@@ -70,7 +80,7 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       return { width: pixels.width, height: pixels.height };
     },
 
-    contentRect: async (page: Page) => findContent(await pixelsOf(page, WHOLE_PAGE, TRIM_BOX)),
+    contentRect: async (page: Page) => findContent(await pixelsOf(page, WHOLE_PAGE, trimBox(page))),
 
     async edgeColor(page: Page, { region, filters }: PageView): Promise<string> {
       const pixels = await pixelsOf(page, region, EDGE_BOX);
@@ -84,6 +94,13 @@ function plan(page: Page, region: Rect, box: Size): Drawing {
   return 'render' in page
     ? planVector(page.size, region, box)
     : planImage(page.image.header.size, region, box);
+}
+
+function trimBox(page: Page): Size {
+  if ('render' in page) return TRIM_BOX;
+  const { width, height } = page.image.header.size;
+  if (width * height <= MAX_EXACT_TRIM_PIXELS) return { ...TRIM_BOX, width };
+  return { ...TRIM_BOX, width: Math.min(TRIM_BOX.width, Math.floor(width / 2)) };
 }
 
 /** Sharpening looks one row up and down, so a slice borrows that row from each slice that it joins. */

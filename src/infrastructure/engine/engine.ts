@@ -33,11 +33,12 @@ export const engine: PageEngine = {
 
   async index(file, job) {
     const book = bookRef(file);
-    const { index: known } = await pageCache.book(book.folder);
-    if (known) {
-      if ((await files.size(file.path).catch(asEngineError)) === null) throw new EngineError('file-gone');
-      return known;
-    }
+    const [{ index: known }, size] = await Promise.all([
+      pageCache.book(book.folder),
+      files.size(file.path).catch(asEngineError),
+    ]);
+    if (size === null) throw new EngineError('file-gone');
+    if (known) return known;
     const index = await ask('index', { book }, job);
     await pageCache.update(book.folder, (cache) => (cache.index = index));
     return index;

@@ -172,3 +172,18 @@ test('a WebView that decodes no AVIF, JPEG XL or HEIF still draws them', async (
     else expect(pagesInPicture(book, await readPicture(bytesAt(await thumbnail)))).toEqual([index + 1]);
   }
 });
+
+test('a large scan is trimmed to within four pixels, and never into its content', async () => {
+  const content = { left: 201, top: 333, width: 1803, height: 2501 };
+  const ink = { create: { ...content, channels: 3, background: 'navy' } };
+  const bytes = await sharp({ create: { width: 2403, height: 3401, channels: 3, background: 'white' } })
+    .composite([{ input: ink, left: content.left, top: content.top }])
+    .jpeg({ quality: 100, chromaSubsampling: '4:4:4' })
+    .toBuffer();
+  const path = scratchFile();
+  writeSparseZip(path, [{ name: '1.jpg', bytes }]);
+  const { x, y, w, h } = await (await launchEngine()).contentRect(shelve({ path }), 1, JOB);
+  const spare = [201 - x * 2403, 333 - y * 3401, (x + w) * 2403 - 2004, (y + h) * 3401 - 2834];
+  expect(Math.min(...spare)).toBeGreaterThanOrEqual(0);
+  expect(Math.max(...spare)).toBeLessThan(4);
+});
