@@ -6,7 +6,8 @@ export interface ArchiveEntry {
   name: string;
   /** Unpacked bytes. */
   size: number;
-  encrypted: boolean;
+  /** Why the entry cannot be unpacked, when its header already tells. */
+  refusal: 'password' | 'unsupported-compression' | null;
 }
 
 /** Rejects only with an EngineError. */

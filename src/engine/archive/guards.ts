@@ -11,8 +11,13 @@ export function checkEntryCount(count: number): void {
   if (count > MAX_ENTRIES) throw new EngineError('too-many-pages');
 }
 
+export function refusalOf(encrypted: boolean, supported: boolean): ArchiveEntry['refusal'] {
+  if (encrypted) return 'password';
+  return supported ? null : 'unsupported-compression';
+}
+
 export function checkReadable(entry: ArchiveEntry): void {
-  if (entry.encrypted) throw new EngineError('password');
+  if (entry.refusal) throw new EngineError(entry.refusal);
   if (entry.size > LIMITS.pageBytes) throw new EngineError('page-too-large');
 }
 

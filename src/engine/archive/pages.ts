@@ -17,7 +17,8 @@ export function listPages<Entry extends ArchiveEntry>(entries: readonly Entry[])
   const pages = visible.length > 0 ? visible : images;
   if (pages.length === 0) throw new EngineError('no-images');
   if (pages.length > LIMITS.pages) throw new EngineError('too-many-pages');
-  if (pages.every((page) => page.encrypted)) throw new EngineError('password');
+  const refusal = pages[0]?.refusal;
+  if (refusal && pages.every((page) => page.refusal)) throw new EngineError(refusal);
   return pages
     .map((entry) => ({ entry, key: orderKey(entry.name) }))
     .sort((a, b) => compareKeys(a.key, b.key) || compareKeys(a.entry.name, b.entry.name))

@@ -90,7 +90,6 @@ export class Unpacker {
 
   private block(entry: RarEntry, dataLength: number): Promise<Uint8Array> {
     checkReadable(entry);
-    if (entry.method === 'unsupported') throw new EngineError('unsupported-compression');
     if (dataLength > LIMITS.pageBytes) throw new EngineError('page-too-large');
     return this.source.read(entry.headerOffset, entry.dataOffset - entry.headerOffset + dataLength);
   }

@@ -77,7 +77,7 @@ function parseFile(header: Uint8Array, offset: number, solidArchive: boolean): R
   return {
     name: flags & FILE.unicode ? unpackRar4Name(name) : name,
     size: size(11, 36),
-    encrypted: (flags & FILE.encrypted) !== 0,
+    refusal: flags & FILE.encrypted ? 'password' : null,
     headerOffset: offset,
     dataOffset: offset + header.length,
     packedSize: size(7, 32),

@@ -1,4 +1,4 @@
-import { crc32 } from '../archive/guards';
+import { crc32, refusalOf } from '../archive/guards';
 import { withForwardSlashes } from '../archive/names';
 import { viewOf } from '../archive/readAhead';
 import type { ByteSource } from '../byteSource';
@@ -77,14 +77,17 @@ export async function listRar5(source: ByteSource): Promise<RarEntry[]> {
       if (type === BLOCK.encryption) throw new EngineError('password');
       if (type === BLOCK.main && fields.number() & MAIN.volume) throw new EngineError('multi-volume');
       if (type === BLOCK.file) {
-        const { folder, ...file } = parseFile(fields);
+        const { folder, compression, ...file } = parseFile(fields);
         const { encrypted, link } = parseExtra(new Fields(header.subarray(header.length - extraLength)));
-        const own = {
+        const stored = !(compression & COMPRESSION.method);
+        const own: RarEntry = {
           ...file,
-          encrypted,
+          refusal: refusalOf(encrypted, stored || canUnpack(compression)),
           headerOffset: offset,
           dataOffset: offset + header.length,
           packedSize,
+          method: stored ? 'stored' : 'rar5',
+          solid: (compression & COMPRESSION.solid) !== 0,
         };
         // RAR can keep identical pages once, and the others as links to the first.
         const content = link ? link.sameAs !== null && byName.get(link.sameAs) : own;
@@ -108,21 +111,13 @@ function parseFile(fields: Fields) {
   const crc = flags & FILE.crc ? fields.uint32() : null;
   const compression = fields.number();
   fields.number(); // The host system.
-  return {
-    name: fields.name(),
-    size,
-    crc,
-    method: methodOf(compression),
-    solid: (compression & COMPRESSION.solid) !== 0,
-    folder: (flags & FILE.folder) !== 0,
-  };
+  return { name: fields.name(), size, crc, compression, folder: (flags & FILE.folder) !== 0 };
 }
 
-function methodOf(compression: number): RarEntry['method'] {
-  if (!(compression & COMPRESSION.method)) return 'stored';
+function canUnpack(compression: number): boolean {
   // UnRAR allocates the whole dictionary, however small the entry.
   const dictionary = SMALLEST_DICTIONARY * 2 ** ((compression >> 10) & 0x1f);
-  return compression & COMPRESSION.version || dictionary > LIMITS.pageBytes ? 'unsupported' : 'rar5';
+  return !(compression & COMPRESSION.version) && dictionary <= LIMITS.pageBytes;
 }
 
 function parseExtra(records: Fields): { encrypted: boolean; link: { sameAs: string | null } | null } {

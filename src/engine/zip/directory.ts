@@ -7,10 +7,12 @@ import {
 } from '@zip.js/zip.js/index-native.js';
 
 import type { ArchiveEntry } from '../archive/ArchiveReader';
-import { checkEntryCount } from '../archive/guards';
+import { checkEntryCount, refusalOf } from '../archive/guards';
 import { legacyNameDecoder, withForwardSlashes } from '../archive/names';
 import type { ByteSource } from '../byteSource';
 import { EngineError } from '../protocol/errors';
+
+export const METHOD = { stored: 0, deflate: 8, deflate64: 9 };
 
 export interface ZipEntry extends ArchiveEntry {
   headerOffset: number;
@@ -75,7 +77,7 @@ export async function listZip(source: ByteSource): Promise<ZipEntry[]> {
   return files.map((file) => ({
     name: withForwardSlashes(file.filenameUTF8 ? file.filename : decode(file.rawFilename)),
     size: file.uncompressedSize,
-    encrypted: file.encrypted,
+    refusal: refusalOf(file.encrypted, Object.values(METHOD).includes(file.compressionMethod)),
     headerOffset: file.offset,
     packedSize: file.compressedSize,
     method: file.compressionMethod,

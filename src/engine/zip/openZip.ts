@@ -4,13 +4,9 @@ import type { ArchiveReader } from '../archive/ArchiveReader';
 import { checkReadable, failingAs, verified } from '../archive/guards';
 import { readAhead, viewOf } from '../archive/readAhead';
 import type { ByteRange, ByteSource } from '../byteSource';
-import { EngineError } from '../protocol/errors';
-import { listZip, type ZipEntry, zipFiles } from './directory';
+import { listZip, METHOD, type ZipEntry, zipFiles } from './directory';
 import { inflate } from './inflate';
 
-const STORED = 0;
-const DEFLATE = 8;
-const DEFLATE64 = 9;
 const LOCAL_SIGNATURE = 0x04034b50;
 const LOCAL_HEADER_BYTES = 30;
 /** Covers a local header's name and extra field, so that header and data come in one read. */
@@ -49,12 +45,11 @@ export async function openZip(
 
   async function unpack(entry: ZipEntry, length: number): Promise<Uint8Array> {
     checkReadable(entry);
-    if (entry.method === DEFLATE64) return inflate64(entry);
-    if (entry.method !== STORED && entry.method !== DEFLATE) throw new EngineError('unsupported-compression');
-    const expected = entry.method === STORED ? length : length + BLOCK_ALLOWANCE;
+    if (entry.method === METHOD.deflate64) return inflate64(entry);
+    const expected = entry.method === METHOD.stored ? length : length + BLOCK_ALLOWANCE;
     const from = readAhead(source, HEADER_ALLOWANCE + Math.min(entry.packedSize, expected));
     const packed = await packedRange(from, entry);
-    return entry.method === STORED ? from.read(packed.offset, length) : inflate(from, packed, length);
+    return entry.method === METHOD.stored ? from.read(packed.offset, length) : inflate(from, packed, length);
   }
 
   return {
@@ -65,7 +60,7 @@ export async function openZip(
     storedRange: (entry) =>
       failingAs('bad-page', async () => {
         checkReadable(entry);
-        const asItIs = entry.method === STORED && entry.packedSize === entry.size;
+        const asItIs = entry.method === METHOD.stored && entry.packedSize === entry.size;
         return asItIs ? packedRange(readAhead(source, 0), entry) : null;
       }),
     close() {},
