@@ -3,9 +3,7 @@ import type { EngineErrorCode } from '@/src/engine/protocol/errors';
 export const IMPORT_RESULTS = ['imported', 'duplicate', 'failed', 'cancelled'] as const;
 export type ImportResult = (typeof IMPORT_RESULTS)[number];
 
-/** Causes that arise before the engine sees the file. */
-export const TRANSFER_CAUSES = ['unreadable', 'incomplete', 'not-saved'] as const;
-export type FailureCause = EngineErrorCode | (typeof TRANSFER_CAUSES)[number];
+export type FailureCause = EngineErrorCode | 'unreadable' | 'incomplete' | 'not-saved';
 
 export interface ImportOutcome {
   name: string;

@@ -16,7 +16,7 @@ const numbersOf = (match: RegExpExecArray | null) =>
   match?.slice(1).map((digits) => (digits ? Number(digits) : undefined));
 
 /** Reads a date as people type it, so long as it can mean only one day. */
-export function parseDate(text: string): { date: string } | { problem: DateProblem } {
+export function parseDate(text: string): { value: string } | { problem: DateProblem } {
   const typed = text.normalize('NFKC').trim();
   let [year, month, day] = numbersOf(YEAR_FIRST.exec(typed) ?? COMPACT.exec(typed)) ?? [];
   if (year === undefined) {
@@ -26,5 +26,5 @@ export function parseDate(text: string): { date: string } | { problem: DateProbl
     else if (day && month && day <= 12 && day !== month) return { problem: 'dateAmbiguous' };
   }
   const date = calendarDate(year, month, day);
-  return date ? { date } : { problem: 'dateImpossible' };
+  return date ? { value: date } : { problem: 'dateImpossible' };
 }

@@ -1,0 +1,49 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { t } from '@/src/infrastructure/localization';
+import { space } from '@/src/infrastructure/theme/scales';
+
+import type { FailureCause, ImportOutcome } from '../domain/outcome';
+
+function describeCause(cause: FailureCause): string {
+  return cause === 'unreadable' || cause === 'incomplete' || cause === 'not-saved'
+    ? t(`importing.cause.${cause}`)
+    : t(`cause.${cause}`);
+}
+
+function Failure({ name, cause, bookId }: ImportOutcome) {
+  return (
+    <View testID="import-failure" style={styles.failure}>
+      <IconTile icon="error" danger />
+      <View style={styles.words}>
+        <Text variant="strong">{name}</Text>
+        {cause && <Text variant="small">{describeCause(cause)}</Text>}
+        <Text variant="note" tone="muted">
+          {t(bookId === null ? 'importing.notKept' : 'importing.kept')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function FailuresSheet({ failures, onClose }: { failures: ImportOutcome[]; onClose: () => void }) {
+  return (
+    <Sheet list title={t('importing.failures', { count: failures.length })} onClose={onClose}>
+      <FlatList
+        tabIndex={0}
+        data={failures}
+        renderItem={({ item }) => <Failure {...item} />}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
+  failure: { flexDirection: 'row', gap: space.md },
+  words: { flex: 1, gap: 2 },
+});
