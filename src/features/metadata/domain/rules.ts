@@ -61,3 +61,10 @@ export function matchRules(
   }
   return null;
 }
+
+export function areDefaultRules(rules: readonly ExtractionRule[]): boolean {
+  return (
+    rules.length === DEFAULT_RULES.length &&
+    rules.every(({ pattern, enabled }, index) => enabled && pattern === DEFAULT_RULES[index]?.pattern)
+  );
+}

@@ -1,3 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Dialog';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { selectBook } from '@/src/features/library/data/booksSlice';
+import { t } from '@/src/infrastructure/localization';
+import { newId } from '@/src/infrastructure/store/id';
+import { useAppDispatch, useAppSelector, type RootState } from '@/src/infrastructure/store/state';
+
+import { rulesReset, selectRules } from '../data/rulesSlice';
+import { areDefaultRules, matchRules, type ExtractionRule } from '../domain/rules';
+import { automaticMetadata } from '../domain/sources';
+import { Columns, COLUMNS_WIDTH } from './form/Columns';
+import { Section } from './form/Section';
+import { Preview, SampleField } from './rules/Preview';
+import { RuleRow } from './rules/RuleRow';
+import { RuleSheet } from './rules/RuleSheet';
+
+function selectNewestFileName(state: RootState) {
+  const [newest] = state.history.added;
+  return newest && selectBook(state, newest.bookId)?.fileName;
+}
+
 export function RulesScreen() {
-  return null;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const rules = useAppSelector(selectRules);
+  const newestFileName = useAppSelector(selectNewestFileName);
+  const [sample, setSample] = useState(newestFileName ?? t('metadata.rules.defaultSample'));
+  const [editing, setEditing] = useState<ExtractionRule | null>(null);
+  const winner = matchRules(sample, rules)?.rule;
+
+  // A new rule goes first, since it is written for names that the others get wrong.
+  const add = () => setEditing({ id: newId(), order: 0, pattern: '', enabled: true });
+
+  async function reset() {
+    const sure = await confirm({
+      title: t('metadata.rules.resetTitle'),
+      message: t('metadata.rules.resetMessage'),
+      confirmLabel: t('metadata.rules.resetConfirm'),
+      danger: true,
+    });
+    if (sure) dispatch(rulesReset());
+  }
+
+  return (
+    <Screen testID="rules">
+      <ScreenHeader
+        title={t('metadata.rules.title')}
+        maxWidth={COLUMNS_WIDTH}
+        onBack={() => navigation.goBack()}
+        actions={<Button small label={t('metadata.rules.add')} onPress={add} />}
+      />
+      <Columns
+        share={0.42}
+        first={
+          <Section title={t('metadata.rules.preview')} footer={t('metadata.rules.intro')}>
+            <SampleField value={sample} onChange={setSample} />
+            <Preview
+              matched={winner !== undefined}
+              verdict={
+                winner ? t('metadata.rules.ruleMatches', { number: winner.order + 1 }) : t('metadata.rules.noMatch')
+              }
+              fields={automaticMetadata(sample, rules)}
+            />
+          </Section>
+        }
+        second={
+          <>
+            <RowGroup title={t('metadata.rules.list')}>
+              {rules.length === 0 && <Row title={t('metadata.rules.none')} />}
+              {rules.map((rule) => (
+                <RuleRow
+                  key={rule.id}
+                  rule={rule}
+                  last={rule.order === rules.length - 1}
+                  matches={rule === winner}
+                  onEdit={() => setEditing(rule)}
+                />
+              ))}
+            </RowGroup>
+            {!areDefaultRules(rules) && (
+              <Button small variant="ghost" label={t('metadata.rules.reset')} onPress={reset} />
+            )}
+          </>
+        }
+      />
+      {editing && (
+        <RuleSheet rule={editing} sample={sample} onSample={setSample} onClose={() => setEditing(null)} />
+      )}
+    </Screen>
+  );
 }

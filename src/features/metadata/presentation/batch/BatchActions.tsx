@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+
+import { Row, RowGroup } from '@/components/ui/Row';
+import { showToast } from '@/components/ui/Toast';
+import type { Book } from '@/src/features/library/domain/book';
+import { useBookActions } from '@/src/features/library/presentation/useBookActions';
+import { t } from '@/src/infrastructure/localization';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { flushStorage } from '@/src/infrastructure/store/persistence';
+
+import { lastBatch, undoBatchEdit } from '../../data/edits';
+
+export function useUndo(): () => void {
+  const dispatch = useAppDispatch();
+  return () => {
+    dispatch(undoBatchEdit());
+    flushStorage().then(
+      () => showToast(t('metadata.batch.undone')),
+      () => showToast(t('metadata.notSaved')),
+    );
+  };
+}
+
+/** What acts at once, without Apply. */
+export function BatchActions({ books }: { books: Book[] }) {
+  const navigation = useNavigation();
+  const { deleteBooks, makeGhosts } = useBookActions();
+  const last = useSyncExternalStore(lastBatch.subscribe, lastBatch.get);
+  const undo = useUndo();
+  const leaveIfDone = (done: boolean) => done && navigation.isFocused() && navigation.goBack();
+
+  return (
+    <RowGroup>
+      {last && (
+        <Row
+          icon="undo"
+          title={t('metadata.batch.undo')}
+          note={t('metadata.batch.updated', { count: last.bookCount })}
+          onPress={undo}
+        />
+      )}
+      {books.some(({ storageState }) => storageState !== 'ghost') && (
+        <Row
+          icon="ghost"
+          title={t('metadata.batch.ghost')}
+          note={t('metadata.batch.ghostNote')}
+          onPress={() => makeGhosts(books).then(leaveIfDone)}
+        />
+      )}
+      <Row danger icon="delete" title={t('common.delete')} onPress={() => deleteBooks(books).then(leaveIfDone)} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import type { Book } from '@/src/features/library/domain/book';
+import { BookCover } from '@/src/features/library/presentation/cover/BookCover';
+import { t } from '@/src/infrastructure/localization';
+import { space } from '@/src/infrastructure/theme/scales';
+
+const SHOWN = 4;
+
+/** A reminder of which books are being edited. */
+export function Selection({ books }: { books: readonly Book[] }) {
+  const shown = books.slice(0, SHOWN);
+  return (
+    <View style={styles.selection}>
+      <View aria-hidden style={styles.covers}>
+        {shown.map((book) => (
+          <View key={book.id} style={styles.cover}>
+            <BookCover book={book} width={48} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={2}>
+          {shown.map(({ title }) => title).join(', ')}
+          {books.length > SHOWN && '…'}
+        </Text>
+        <Text variant="note" tone="muted">
+          {t('metadata.batch.intro')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const OVERLAP = 26;
+
+const styles = StyleSheet.create({
+  selection: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  covers: { flexDirection: 'row', paddingRight: OVERLAP },
+  cover: { marginRight: -OVERLAP },
+  words: { flex: 1, gap: 2 },
+});

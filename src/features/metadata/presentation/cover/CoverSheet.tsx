@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row, SwitchRow } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { fileOf, type Book } from '@/src/features/library/domain/book';
+import { BookCover } from '@/src/features/library/presentation/cover/BookCover';
+import { toFileError } from '@/src/infrastructure/files/failures';
+import { t } from '@/src/infrastructure/localization';
+import { pickImage } from '@/src/infrastructure/pickers/pickers';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
+
+import { chooseCover, replaceCover } from '../../data/customCover';
+import { CropSheet } from './CropSheet';
+
+function showPictureFailure(error: unknown) {
+  showToast(t(toFileError(error).code === 'disk-full' ? 'cause.disk-full' : 'metadata.cover.badImage'));
+}
+
+/** Each choice applies at once, and shows in the cover above it. */
+export function CoverSheet({ book, onClose }: { book: Book; onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const { short } = useWindowClass();
+  const [cropping, setCropping] = useState(false);
+  const file = book.pageCount > 0 ? fileOf(book) : null;
+  const { id, coverAuto, coverCrop, customCover } = book;
+
+  const chooseImage = () =>
+    pickImage()
+      .then((picture) => (picture ? dispatch(replaceCover(id, picture)) : undefined))
+      .catch(showPictureFailure);
+
+  if (cropping && file)
+    return (
+      <CropSheet
+        file={file}
+        initial={coverCrop}
+        onClose={() => setCropping(false)}
+        onApply={(rect) => {
+          setCropping(false);
+          void dispatch(chooseCover(id, { coverCrop: rect }));
+        }}
+      />
+    );
+
+  return (
+    <Sheet title={t('metadata.cover.title')} onClose={onClose} testID="cover-sheet">
+      <View style={styles.cover}>
+        <BookCover book={book} width={short ? 72 : 140} />
+      </View>
+      <View>
+        <SwitchRow
+          flush
+          icon="magic"
+          title={t('metadata.cover.auto')}
+          note={t('metadata.cover.autoNote')}
+          disabled={!file}
+          value={coverAuto && !coverCrop && !customCover}
+          onChange={(on) => dispatch(chooseCover(id, { coverAuto: on, coverCrop: null }))}
+        />
+        <Row
+          flush
+          chevron
+          icon="crop"
+          title={t('metadata.cover.manual')}
+          note={t('metadata.cover.manualNote')}
+          disabled={!file}
+          onPress={() => setCropping(true)}
+        />
+        <Row
+          flush
+          chevron
+          icon="image"
+          title={t('metadata.cover.image')}
+          note={t('metadata.cover.imageNote')}
+          onPress={chooseImage}
+        />
+        {(customCover !== null || (coverCrop !== null && file !== null)) && (
+          <Row
+            flush
+            icon="undo"
+            title={t(customCover ? 'metadata.cover.reset' : 'metadata.cover.removeCrop')}
+            onPress={() => dispatch(chooseCover(id, customCover ? {} : { coverCrop: null }))}
+          />
+        )}
+      </View>
+      {!file && (
+        <Text variant="note" tone="muted">
+          {t('metadata.cover.needsFile')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { alignItems: 'center' } });

@@ -1,0 +1,86 @@
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Sheet } from '@/components/ui/Sheet';
+import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
+import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
+import type { BookFile, PagePicture } from '@/src/infrastructure/engine/contract';
+import { engine } from '@/src/infrastructure/engine/engine';
+import { t } from '@/src/infrastructure/localization';
+import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
+
+import { CropCanvas } from './CropCanvas';
+
+const PICTURE_BOX = { width: 1200, height: 1600 };
+const PRESETS = [
+  ['whole', WHOLE_PAGE],
+  ['left', { ...WHOLE_PAGE, w: 0.5 }],
+  ['right', { ...WHOLE_PAGE, x: 0.5, w: 0.5 }],
+] as const;
+
+interface CropSheetProps {
+  file: BookFile;
+  initial: Rect | null;
+  onApply: (rect: Rect) => void;
+  onClose: () => void;
+}
+
+function useFirstPage({ path, size, hash }: BookFile) {
+  const [page, setPage] = useState<{ picture?: PagePicture; failure?: EngineErrorCode }>({});
+  useEffect(() => {
+    const job = new AbortController();
+    engine
+      .picture({ path, size, hash }, { page: 1, box: PICTURE_BOX }, { priority: 'screen', signal: job.signal })
+      .then(
+        (picture) => setPage({ picture }),
+        (error: unknown) => job.signal.aborted || setPage({ failure: engineErrorCode(error) }),
+      );
+    return () => job.abort();
+  }, [path, size, hash]);
+  return page;
+}
+
+/** The page fitted into the stage, with room for the handles that overhang its corners. */
+function fitted(page: Size, stage: Size): Size {
+  const scale = Math.min((stage.width - TOUCH_TARGET) / page.width, (stage.height - TOUCH_TARGET) / page.height);
+  return { width: page.width * scale, height: page.height * scale };
+}
+
+export function CropSheet({ file, initial, onApply, onClose }: CropSheetProps) {
+  const { picture, failure } = useFirstPage(file);
+  const [rect, setRect] = useState(initial ?? WHOLE_PAGE);
+  const [stage, setStage] = useState<Size | null>(null);
+
+  return (
+    <Sheet
+      list
+      title={t('metadata.cover.manual')}
+      onClose={onClose}
+      testID="crop-sheet"
+      action={<Button small label={t('common.done')} disabled={!picture} onPress={() => onApply(rect)} />}
+    >
+      <View testID="crop-stage" style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+        {failure ? (
+          <EmptyState danger icon="error" title={t('common.cantOpen')} message={t(`cause.${failure}`)} />
+        ) : picture && stage ? (
+          <CropCanvas picture={picture} size={fitted(picture.pageSize, stage)} rect={rect} onChange={setRect} />
+        ) : (
+          <ActivityIndicator aria-hidden />
+        )}
+      </View>
+      <ChipRow style={styles.presets}>
+        {PRESETS.map(([name, preset]) => (
+          <Chip key={name} label={t(`metadata.cover.presets.${name}`)} onPress={() => setRect(preset)} />
+        ))}
+      </ChipRow>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  presets: { justifyContent: 'center', paddingBottom: space.sm },
+});
