@@ -28,7 +28,7 @@ export function ImportStatus() {
   useEffect(() => {
     function report(outcomes: ImportOutcome[]) {
       const failed = outcomes.filter(({ result }) => result === 'failed');
-      const details = { label: t('importing.details'), onPress: () => setFailures(failed) };
+      const details = { label: t('importing.details'), onPress: () => setFailures(failed), stay: true };
       setProgress(null);
       showToast(summaryOf(outcomes), failed.length > 0 ? details : undefined);
     }

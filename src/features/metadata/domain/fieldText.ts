@@ -57,7 +57,7 @@ export const FIELD_READERS: { [Field in MetadataField]: (text: string) => Readin
   series: optional(readText),
   genre: optional(readText),
   publisher: optional(readText),
-  volume: optional((text) => {
+  volume: optional<number>((text) => {
     const number = VOLUME.exec(text.normalize('NFKC'))?.[1];
     return number ? { value: Number(number.replace(',', '.')) } : { problem: 'volume' };
   }),
