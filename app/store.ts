@@ -1,3 +1,4 @@
+import { recoverLibrary } from '@/src/features/library/data/files/recovery';
 import type { OpeningProblem } from '@/src/features/storage/presentation/StoreProblem';
 import { becomeSoleWriter } from '@/src/infrastructure/store/lifecycle';
 import { openStore, type AppStore } from '@/src/infrastructure/store/persistence';
@@ -26,6 +27,7 @@ export async function openLibrary() {
       opening.set({ step: 'elsewhere' });
     });
     const store = await openStore(storeDefinition);
+    void store.dispatch(recoverLibrary());
     opening.set({ step: 'open', store });
   } catch (error) {
     started = false;

@@ -3,9 +3,9 @@ import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 
 import { FileError, type CopyOptions } from './contract';
 import { stopIfCancelled } from './failures';
+import { createPacer } from './pacer';
 
 const CHUNK_BYTES = 1024 * 1024;
-const BURST_MS = 6;
 const POLL_MS = 200;
 
 /** Rejects as soon as the copy is cancelled, though native work that cannot be stopped runs on. */
@@ -29,15 +29,11 @@ export async function copyInChunks(source: File, target: File, options: CopyOpti
     const output = target.open(FileMode.WriteOnly);
     try {
       let copied = 0;
-      let burstStart = performance.now();
+      const pace = createPacer(() => options.onProgress?.(copied));
       for (let chunk = input.readBytes(CHUNK_BYTES); chunk.length > 0; chunk = input.readBytes(CHUNK_BYTES)) {
         output.writeBytes(chunk);
         copied += chunk.length;
-        if (performance.now() - burstStart >= BURST_MS) {
-          options.onProgress?.(copied);
-          await new Promise((resolve) => setTimeout(resolve, 0));
-          burstStart = performance.now();
-        }
+        await pace();
         stopIfCancelled(options);
       }
     } finally {

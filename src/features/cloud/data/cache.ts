@@ -1,0 +1,55 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectAllBooks, selectBook } from '@/src/features/library/data/booksSlice';
+import { evictDownloads, selectIsEvictable } from '@/src/features/library/data/files/removal';
+import type { Book } from '@/src/features/library/domain/book';
+import { engine } from '@/src/infrastructure/engine/engine';
+import { isOffline } from '@/src/infrastructure/network/connection';
+import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+
+import type { CloudFolder } from '../domain/cloudFolder';
+import { chooseEvictions, isDownload, MEGABYTE, stillInCloud, totalSize } from '../domain/eviction';
+
+const selectDownloads = createSelector(selectAllBooks, (books) => books.filter(isDownload));
+
+export const selectDownloadedBytes = createSelector(selectDownloads, totalSize);
+
+const selectExcess = (state: RootState) =>
+  selectDownloadedBytes(state) - state.appSettings.cacheLimitMB * MEGABYTE;
+
+/** Evicts what `choose` picks among the downloads whose cloud files are there right now. */
+const evict =
+  (folder: Pick<CloudFolder, 'list'>, choose: (replaceable: Book[]) => Book[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    // Offline, a provider lists what it remembers. A folder that cannot be read vouches for no file.
+    const listing = (await isOffline()) ? [] : await folder.list().catch(() => []);
+    const state = getState();
+    const evictable = selectAllBooks(state).filter((book) => selectIsEvictable(state, book));
+    await dispatch(evictDownloads(choose(stillInCloud(evictable, listing)).map(({ id }) => id)));
+  };
+
+/** Brings the downloads within the cache limit, as far as that is safe, sparing the one just made. */
+export const trimCache =
+  (folder: Pick<CloudFolder, 'list'>, sparedId?: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (selectExcess(getState()) <= 0) return;
+    const others = (books: Book[]) => books.filter(({ id }) => id !== sparedId);
+    await dispatch(evict(folder, (books) => chooseEvictions(others(books), selectExcess(getState()))));
+  };
+
+/** Resolves to false if the copy had to stay. */
+export const removeDownload =
+  (folder: CloudFolder, bookId: string): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    await dispatch(evict(folder, (books) => books.filter(({ id }) => id === bookId)));
+    return selectBook(getState(), bookId)?.storageState !== 'local';
+  };
+
+/** Drops cached pages and every download that can be fetched again. Resolves to how many had to stay. */
+export const clearCache =
+  (folder: CloudFolder): AppThunk<Promise<number>> =>
+  async (dispatch, getState) => {
+    if (selectDownloads(getState()).length > 0) await dispatch(evict(folder, (books) => books));
+    await engine.clearCache();
+    return selectDownloads(getState()).length;
+  };

@@ -1,0 +1,12 @@
+import { EventEmitter } from 'eventemitter3';
+
+export type DownloadFailure = 'offline' | 'lapsed' | 'gone' | 'disk-full' | 'refused';
+
+interface CloudEvents {
+  progress: [bookId: string, copiedBytes: number];
+  failed: [bookId: string, failure: DownloadFailure];
+  /** The first record is about to be dropped in favour of the second. */
+  merged: [droppedId: string, keptId: string];
+}
+
+export const cloudEvents = new EventEmitter<CloudEvents>();

@@ -1,0 +1,87 @@
+import { booksAdded, booksChanged, selectAllBooks } from '@/src/features/library/data/booksSlice';
+import { createBook, type Book } from '@/src/features/library/domain/book';
+import { selectRules } from '@/src/features/metadata/data/rulesSlice';
+import { automaticMetadata } from '@/src/features/metadata/domain/sources';
+import { createPacer } from '@/src/infrastructure/files/pacer';
+import { isOffline } from '@/src/infrastructure/network/connection';
+import { newId } from '@/src/infrastructure/store/id';
+import type { AppThunk } from '@/src/infrastructure/store/state';
+import { allRows } from '@/src/infrastructure/store/table';
+
+import { GrantLapsedError, type CloudFile, type CloudFolder } from '../domain/cloudFolder';
+import { reconcile } from '../domain/reconcile';
+import { trimCache } from './cache';
+import { scanStatusSet } from './cloudSlice';
+
+const recordsFor =
+  (cloudFiles: readonly CloudFile[]): AppThunk<Promise<Book[]>> =>
+  async (_dispatch, getState) => {
+    const rules = selectRules(getState());
+    const addedAt = new Date().toISOString();
+    const pace = createPacer();
+    const books: Book[] = [];
+    for (const { path, name, format, size } of cloudFiles) {
+      books.push(
+        createBook({
+          ...automaticMetadata(name, rules, { format }),
+          id: newId(),
+          fileName: name,
+          fileSize: size ?? 0,
+          format,
+          cloudPath: path,
+          storageState: 'cloudOnly',
+          importedDirectly: false,
+          addedAt,
+        }),
+      );
+      await pace();
+    }
+    return books;
+  };
+
+const scanOnce =
+  (folder: CloudFolder): AppThunk<Promise<number | null>> =>
+  async (dispatch, getState) => {
+    const grant = getState().cloud.folder;
+    const isWanted = () => getState().appSettings.syncEnabled && getState().cloud.folder === grant;
+    if (!isWanted()) return null;
+    dispatch(scanStatusSet('scanning'));
+    try {
+      const listing = await folder.list();
+      // A provider that cannot reach its server may list too little, with no error.
+      const trusted = !(await isOffline());
+      if (!isWanted()) return null;
+
+      const { added, changed } = reconcile(
+        selectAllBooks(getState()),
+        allRows(getState().cloudClaims),
+        listing,
+      );
+      if (trusted && changed.length > 0) dispatch(booksChanged(changed));
+      if (added.length > 0) dispatch(booksAdded(await dispatch(recordsFor(added))));
+      await dispatch(trimCache({ list: async () => listing }));
+      return added.length;
+    } catch (error) {
+      dispatch(scanStatusSet(error instanceof GrantLapsedError ? 'lapsed' : 'failed'));
+      return null;
+    } finally {
+      if (getState().cloudStatus.scan === 'scanning') dispatch(scanStatusSet('idle'));
+    }
+  };
+
+let lastInLine: Promise<unknown> = Promise.resolve();
+
+/**
+ * Brings the library in line with the cloud folder, after any scan that is running. Resolves to the number
+ * of new books, or to null if sync is off or the folder could not be listed; then no book has changed.
+ */
+export const scanCloud =
+  (folder: CloudFolder): AppThunk<Promise<number | null>> =>
+  (dispatch, getState) => {
+    const grant = getState().cloud.folder;
+    const scan = lastInLine.then(() =>
+      getState().cloud.folder === grant ? dispatch(scanOnce(folder)) : null,
+    );
+    lastInLine = scan;
+    return scan;
+  };

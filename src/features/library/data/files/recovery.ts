@@ -1,0 +1,63 @@
+import { resumeDownload } from '@/src/features/cloud/data/keepDownload';
+import { adoptFile } from '@/src/features/importing/data/adopt';
+import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { files } from '@/src/infrastructure/files/files';
+import { FOLDERS, temporaryPrefix } from '@/src/infrastructure/files/paths';
+import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+import { allRows } from '@/src/infrastructure/store/table';
+
+import { booksChanged, selectAllBooks, selectBook } from '../booksSlice';
+import { fileLost } from './missing';
+import { finishRemovals } from './removal';
+
+/** The disk is left to the first covers for this long. */
+const QUIET_MS = 1000;
+/** Each file is hashed from a megabyte held in memory. */
+const ADOPTED_AT_ONCE = 32;
+
+async function sweepTemporaryFiles() {
+  for (const name of await files.list(FOLDERS.temporary))
+    if (!name.startsWith(temporaryPrefix())) await files.remove(`${FOLDERS.temporary}/${name}`);
+}
+
+const pathsIn = async (folder: StoredPath) => (await files.list(folder)).map((name) => `${folder}/${name}`);
+
+const claimedPaths = (state: RootState) =>
+  [...selectAllBooks(state), ...allRows(state.removals)].map(({ localPath }) => localPath);
+
+/** Marks each record whose file is gone, and gives a record to each file that has none. */
+const matchFilesToRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  // Imports and removals may run during the listing, so only what holds before and after it counts.
+  const before = getState();
+  const [imported, downloaded] = await Promise.all([pathsIn(FOLDERS.books), pathsIn(FOLDERS.downloads)]);
+  const after = getState();
+
+  const present = new Set([...imported, ...downloaded]);
+  const lost = selectAllBooks(after).filter(
+    ({ id, localPath }) =>
+      localPath !== null && !present.has(localPath) && selectBook(before, id)?.localPath === localPath,
+  );
+  if (lost.length > 0) dispatch(booksChanged(lost.map(fileLost)));
+
+  const claimed = new Set([...claimedPaths(before), ...claimedPaths(after)]);
+  const adopt = async (path: StoredPath) => {
+    const resumed = downloaded.includes(path) && (await dispatch(resumeDownload(path)));
+    if (!resumed) await dispatch(adoptFile(path));
+  };
+  const strays = [...present].filter((path) => !claimed.has(path));
+  for (let start = 0; start < strays.length; start += ADOPTED_AT_ONCE)
+    await Promise.allSettled(strays.slice(start, start + ADOPTED_AT_ONCE).map(adopt));
+};
+
+/** Ends what the last launch left half done. Records are put right at once, and files after a pause. */
+export const recoverLibrary = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const interrupted = selectAllBooks(getState()).filter(({ storageState }) => storageState === 'downloading');
+  dispatch(booksChanged(interrupted.map(({ id }) => ({ id, changes: { storageState: 'cloudOnly' } }))));
+
+  const removals = allRows(getState().removals);
+  if (removals.length > 0) await dispatch(finishRemovals(removals));
+
+  await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
+  // Whatever fails here is still there to be found at the next launch.
+  await Promise.allSettled([sweepTemporaryFiles(), dispatch(matchFilesToRecords())]);
+};

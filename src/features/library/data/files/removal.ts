@@ -1,0 +1,112 @@
+import { engine } from '@/src/infrastructure/engine/engine';
+import { files } from '@/src/infrastructure/files/files';
+import { flushStorage } from '@/src/infrastructure/store/persistence';
+import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+
+import { fileOf, type Book } from '../../domain/book';
+import { booksChanged, booksRemoved, selectBook } from '../booksSlice';
+import { keepCovers } from '../covers';
+import { coverFolder } from '../coversSlice';
+import { removalsEnded, removalsPlanned, type Removal } from './removalsSlice';
+
+/** Files go this many at a time, and the library shows each step. */
+const STEP = 100;
+
+/** Removing books is how a user makes room, so it goes on when the disk is too full to store the intent. */
+const saveIfPossible = () => Promise.allSettled([flushStorage()]);
+
+/** A download that is not open, and that the user has not since imported by hand. */
+export function selectIsEvictable(state: RootState, book: Book): boolean {
+  const open = state.session.current?.bookId === book.id;
+  return book.storageState === 'local' && book.cloudPath !== null && !book.importedDirectly && !open;
+}
+
+async function removeFiles(removal: Removal) {
+  const file = fileOf(removal);
+  if (file) {
+    await Promise.allSettled([engine.forget(file)]);
+    await files.remove(file.path);
+  }
+  if (removal.outcome === 'deleted') await files.remove(coverFolder(removal.bookId));
+}
+
+/** Resolves to the removals whose files are gone. */
+async function removeAllFiles(removals: readonly Removal[]): Promise<Removal[]> {
+  const results = await Promise.allSettled(removals.map(removeFiles));
+  return removals.filter((_removal, index) => results[index]?.status === 'fulfilled');
+}
+
+const idsOf = (removals: readonly Removal[]) => removals.map(({ bookId }) => bookId);
+
+const inSteps = <Item>(items: readonly Item[]) =>
+  Array.from({ length: Math.ceil(items.length / STEP) }, (_, step) =>
+    items.slice(step * STEP, (step + 1) * STEP),
+  );
+
+/** The records go at once. A file that will not go keeps its intent, and is tried again at the next launch. */
+const finishDeleting =
+  (removals: readonly Removal[]): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    if (removals.length === 0) return;
+    dispatch(booksRemoved(idsOf(removals)));
+    const done: Removal[] = [];
+    for (const step of inSteps(removals)) done.push(...(await removeAllFiles(step)));
+    // The intent must outlast the records on disk, or a kill could leave some of them behind.
+    const [saved] = await saveIfPossible();
+    if (saved.status === 'fulfilled') dispatch(removalsEnded(idsOf(done)));
+  };
+
+/** The file goes before the record changes, so that a new import of it cannot land in the way. */
+const finishDetaching =
+  (removals: readonly Removal[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const stillStands = ({ bookId, outcome, localPath }: Removal) => {
+      const book = selectBook(getState(), bookId);
+      return book?.localPath === localPath && (outcome === 'ghost' || selectIsEvictable(getState(), book));
+    };
+    for (const step of inSteps(removals)) {
+      const done = await removeAllFiles(step.filter(stillStands));
+      const changed = done.map(({ bookId, outcome }) => ({
+        id: bookId,
+        changes: { localPath: null, storageState: outcome === 'ghost' ? 'ghost' : 'cloudOnly' } as const,
+      }));
+      dispatch(booksChanged(changed));
+      // A delete that came meanwhile has an intent of its own under the same id.
+      dispatch(removalsEnded(idsOf(step).filter((id) => selectBook(getState(), id))));
+    }
+  };
+
+export const finishRemovals =
+  (removals: readonly Removal[]): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await Promise.all([
+      dispatch(finishDeleting(removals.filter(({ outcome }) => outcome === 'deleted'))),
+      dispatch(finishDetaching(removals.filter(({ outcome }) => outcome !== 'deleted'))),
+    ]);
+    await saveIfPossible();
+  };
+
+const remove =
+  (bookIds: readonly string[], outcome: Removal['outcome']): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (outcome !== 'deleted') await dispatch(keepCovers(bookIds));
+    const removals = bookIds.flatMap((bookId): Removal[] => {
+      const book = selectBook(getState(), bookId);
+      if (!book) return [];
+      const { localPath, cloudPath, fileSize, fileHash } = book;
+      return [{ bookId, outcome, localPath, cloudPath, fileSize, fileHash }];
+    });
+    if (removals.length === 0) return;
+    dispatch(removalsPlanned(removals));
+    await saveIfPossible();
+    await dispatch(finishRemovals(removals));
+  };
+
+/** Removes the files, the records, and everything kept about these books. It never rejects. */
+export const deleteBooks = (bookIds: readonly string[]) => remove(bookIds, 'deleted');
+
+/** Removes the files, and keeps the records, covers and notes. A book whose file will not go stays as it is. */
+export const makeGhosts = (bookIds: readonly string[]) => remove(bookIds, 'ghost');
+
+/** Returns downloads to the cloud. The caller must just have seen their cloud files. */
+export const evictDownloads = (bookIds: readonly string[]) => remove(bookIds, 'cloudOnly');
