@@ -2,6 +2,9 @@ import type { ReaderSettings } from './settings';
 
 export const BACKGROUND_COLORS = { white: '#ffffff', black: '#000000', sepia: '#f4ecd8' } as const;
 
+/** Lies under every picture, as some have transparent parts. It is also the adjuster's blank. */
+export const PAPER = '#ffffff';
+
 /** A dynamic background is black until its page's edge has been measured. */
 export function plainBackground({ background, customColor }: ReaderSettings): string {
   if (background === 'custom') return customColor ?? BACKGROUND_COLORS.black;

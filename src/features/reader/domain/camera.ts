@@ -23,9 +23,11 @@ export function isZoomed(pose: Pose): boolean {
   return pose.scale > 1.01;
 }
 
-export function samePose(a: Pose, b: Pose): boolean {
+export function samePose(a: Pose, b: Pose, tolerance = 1): boolean {
   'worklet';
-  return Math.abs(a.x - b.x) < 1 && Math.abs(a.y - b.y) < 1 && Math.abs(a.scale - b.scale) < 0.001;
+  return (
+    Math.abs(a.x - b.x) < tolerance && Math.abs(a.y - b.y) < tolerance && Math.abs(a.scale - b.scale) < 0.001
+  );
 }
 
 function clampShift(shift: number, start: number, length: number, room: number): number {

@@ -68,3 +68,7 @@ export function snap(points: number, pixelRatio: number): number {
   'worklet';
   return Math.round(points * pixelRatio) / pixelRatio;
 }
+
+export function relativeTo(box: Box, origin: Point): Box {
+  return { ...box, x: box.x - origin.x, y: box.y - origin.y };
+}

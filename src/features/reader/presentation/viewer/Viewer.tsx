@@ -1,5 +1,103 @@
-import type { ViewerProps } from './contract';
+import { useEffect, useImperativeHandle, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-export function Viewer(_props: ViewerProps) {
-  return null;
+import { settingsFor } from '../../data/pages/pictureRequests';
+import { pairsPages } from '../../domain/spreads';
+import type { ViewerProps } from './contract';
+import { Overlays } from './Overlays';
+import { ScreenReaderTarget } from './ScreenReaderTarget';
+import { SheetView } from './SheetView';
+import { TouchSurface } from './TouchSurface';
+import { useBackground } from './useBackground';
+import { useSettled } from './useSettled';
+import { ViewerController } from './ViewerController';
+
+const SETTLE_MS = 200;
+
+export function Viewer({
+  ref,
+  file: { path, size, hash },
+  format,
+  pageCount,
+  settings: bookSettings,
+  viewport: { width, height },
+  landscape,
+  initialPlace,
+  locked,
+  renderOverlay,
+  onNavigate,
+  onVisiblePages,
+  ...pointerListeners
+}: ViewerProps) {
+  const { scale: pixelRatio } = useWindowDimensions();
+  const file = { path, size, hash };
+  const viewport = { width, height };
+  const settings = settingsFor(format, bookSettings);
+  const paired = pairsPages(settings, landscape);
+
+  const [controller] = useState(
+    () => new ViewerController(file, { viewport, pixelRatio, settings, pageCount, paired }, initialPlace),
+  );
+  const { motion, measures } = controller;
+  const state = useSyncExternalStore(controller.state.subscribe, controller.state.get);
+  const { scene } = state;
+
+  useImperativeHandle(ref, () => controller, [controller]);
+  useLayoutEffect(
+    () => controller.listen({ onNavigate, onVisiblePages }),
+    [controller, onNavigate, onVisiblePages],
+  );
+  useLayoutEffect(() => () => controller.close(), [controller]);
+  useLayoutEffect(
+    () => controller.configure({ viewport: { width, height }, pixelRatio, settings, pageCount, paired }),
+    [controller, width, height, pixelRatio, settings, pageCount, paired],
+  );
+  useEffect(() => {
+    if (!paired) return;
+    const survey = new AbortController();
+    void measures.survey(pageCount, survey.signal);
+    return () => survey.abort();
+  }, [measures, paired, pageCount]);
+
+  // Only the pages on screen follow a filter's slider; their neighbours wait for it to stop.
+  const settledViewport = useSettled(viewport, SETTLE_MS);
+  const settledFilters = useSettled(settings.filters, SETTLE_MS);
+  const room = { viewport: settledViewport, pixelRatio, settings };
+  const live = { file, measures, room, filters: settings.filters };
+  const settled = { file, measures, room, filters: settledFilters };
+  const backgroundColor = useBackground(live, scene.current, settings);
+
+  return (
+    <View style={[styles.viewer, viewport, { backgroundColor }]}>
+      <ScreenReaderTarget
+        spread={scene.current.spread}
+        pageCount={pageCount}
+        onTurn={controller.turn}
+        onMenu={pointerListeners.onMiddleTap}
+      />
+      <TouchSurface
+        controller={controller}
+        state={state}
+        locked={locked}
+        sizeKey={`${settledViewport.width} ${settledViewport.height}`}
+        {...pointerListeners}
+      >
+        {/* Earlier sheets lie on top of later ones. */}
+        {scene.sheets.toReversed().map((sheet) => (
+          <SheetView
+            key={sheet.turn}
+            motion={motion}
+            source={state.onScreen.includes(sheet.turn) ? live : settled}
+            state={state}
+            sheet={sheet}
+          />
+        ))}
+        {renderOverlay && <Overlays motion={motion} state={state} render={renderOverlay} />}
+      </TouchSurface>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  viewer: { overflow: 'hidden' },
+});

@@ -1,16 +1,7 @@
 /** Between the camera's pose and the reader's place, which is what outlives a change of layout. */
 import type { Rect } from '@/src/engine/protocol/values';
 
-import {
-  centredOn,
-  clampPose,
-  isZoomed,
-  pointUnder,
-  samePose,
-  START_POSE,
-  visibleBox,
-  type Pose,
-} from './camera';
+import { centredOn, clampPose, isZoomed, pointUnder, samePose, visibleBox, type Pose } from './camera';
 import { BLANK_PAGE, uncropped, type Frame } from './fitting';
 import { boxOf, centreOf, contains, fractionOf, partOf, type Box, type Point } from './geometry';
 import { isContinuous, type Scene, type Sheet } from './scene';
@@ -58,11 +49,15 @@ export function offsetIn(scene: Scene, sheet: Sheet, pose: Pose): number {
 }
 
 /** Keeps the zoom of `from`, and moves it so that `offset` of the current sheet has gone by. */
-export function poseAtOffset(scene: Scene, offset: number, from: Pose = START_POSE): Pose {
+export function poseAtOffset(scene: Scene, offset: number, from: Pose): Pose {
   const sheet = spanOf(scene.current.box, scene);
   const window = windowSpan(scene, from);
   const into = Math.max(offset * sheet.length, -window.length / 2);
   return advanced(scene, from, sheet.start + into - window.start);
+}
+
+export function fitsOnScreen(scene: Scene, pose: Pose): boolean {
+  return spanOf(scene.current.box, scene).length <= windowSpan(scene, pose).length + 1;
 }
 
 /** A screenful further on, or null when there is no more to show. */
@@ -117,9 +112,9 @@ export function zoomFocusOf(scene: Scene, pose: Pose): ZoomFocus | null {
 }
 
 /** The pose that brings back a place, or the focus of a zoom, in a new layout. */
-export function restoredPose(scene: Scene, offset: number, focus: ZoomFocus | null): Pose {
+export function restoredPose(scene: Scene, offset: number, focus: ZoomFocus | null, from: Pose): Pose {
   const frame = focus && frameOf(scene, focus.page);
-  if (!frame) return poseAtOffset(scene, offset);
+  if (!frame) return poseAtOffset(scene, offset, from);
   return centredOn(partOf(uncropped(frame), { ...focus, w: 0, h: 0 }), focus.scale, scene.limits);
 }
 

@@ -1,0 +1,32 @@
+import { PixelRatio } from 'react-native';
+
+import { WHOLE_PAGE, type BookFormat, type Size } from '@/src/engine/protocol/values';
+import type { BookFile } from '@/src/infrastructure/engine/contract';
+import { engine } from '@/src/infrastructure/engine/engine';
+
+import { pictureBox } from '../../domain/fitting';
+import type { ReaderSettings } from '../../domain/settings';
+import { pairsPages } from '../../domain/spreads';
+import { pictureRequest, settingsFor } from './pictureRequests';
+
+interface Opening {
+  file: BookFile;
+  format: BookFormat;
+  page: number;
+  settings: ReaderSettings;
+  /** The window that the viewer will fill. */
+  viewport: Size;
+}
+
+/** Starts on the very picture that the viewer will ask for first, before the viewer exists. */
+export function preloadPage({ file, format, page, settings, viewport }: Opening): void {
+  const job = { priority: 'screen' } as const;
+  const room = { viewport, settings, pixelRatio: PixelRatio.get() };
+  const facing = page > 1 && pairsPages(settings, viewport.width > viewport.height);
+  const box = pictureBox(room, settings.sizing, facing, WHOLE_PAGE);
+  const work = settingsFor(format, settings).trim
+    ? engine.contentRect(file, page, job)
+    : engine.picture(file, pictureRequest(page, box, settings.filters), job);
+  // The viewer meets the same failure, and shows it.
+  work.catch(() => {});
+}

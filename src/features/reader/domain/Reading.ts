@@ -1,0 +1,184 @@
+import type { Rect } from '@/src/engine/protocol/values';
+import { clamp } from '@/src/shared/numbers';
+
+import { clampPose, isZoomed, START_POSE, type Pose } from './camera';
+import type { PageFacts, Room } from './fitting';
+import type { Place } from './place';
+import {
+  fitsOnScreen,
+  offsetIn,
+  poseAtOffset,
+  poseShowing,
+  restoredPose,
+  sheetBeingRead,
+  steppedPose,
+  zoomFocusOf,
+  type ZoomFocus,
+} from './poses';
+import { isContinuous, layOut, sheetAt, sheetWith, type Cursor, type Scene } from './scene';
+import { spreadAt, type Pairing } from './spreads';
+
+export interface Layout extends Room {
+  pageCount: number;
+  paired: boolean;
+}
+
+export interface Measures extends PageFacts {
+  loners: readonly number[];
+  /** False while sizes that are already known are still being fetched. */
+  recalled: boolean;
+}
+
+const pairingKey = ({ pageCount, paired, settings }: Layout) =>
+  [pageCount, paired, paired && settings.spreadAdjuster].join();
+
+function geometryKey(layout: Layout): string {
+  const { width, height } = layout.viewport;
+  const { axis, style, direction, sizing, trim } = layout.settings;
+  return [pairingKey(layout), width, height, layout.pixelRatio, axis, style, direction, sizing, trim].join();
+}
+
+/** Where the reader is in an open book. Only navigation changes `place`; a new layout is derived from it. */
+export class Reading {
+  place: Place;
+  scene: Scene;
+  /** Where the camera is, or is heading. */
+  pose = START_POSE;
+
+  private focus: ZoomFocus | null = null;
+  private spot: Rect | null = null;
+  /** The page by which the current spread was entered, until that spread is measured and so stays as it is. */
+  private pairingAround: number | null;
+
+  constructor(
+    private layout: Layout,
+    private readonly measures: Measures,
+    { page, offset }: Place,
+  ) {
+    this.place = { page: clamp(page, 1, layout.pageCount), offset };
+    this.pairingAround = this.place.page;
+    this.scene = this.sceneAround({ turn: 0, spread: spreadAt(this.place.page, this.pairing), start: 0 });
+    this.restorePose(START_POSE);
+  }
+
+  /** Returns true if the pages have moved. */
+  configure(layout: Layout): boolean {
+    const before = this.layout;
+    if (layout === before) return false;
+    this.layout = layout;
+    if (pairingKey(layout) !== pairingKey(before)) this.pairingAround = this.place.page;
+    if (layout.settings.sizing !== before.settings.sizing) this.focus = null;
+    this.layOutAgain();
+    const moved = geometryKey(layout) !== geometryKey(before);
+    if (moved) this.restorePose(START_POSE);
+    return moved;
+  }
+
+  /** Takes in new sizes or margins. A camera that the reader is moving is left alone. */
+  remeasure(pages: readonly number[], steering: boolean): void {
+    const last = this.scene.sheets.at(-1)?.spread.last ?? 0;
+    if (this.pairingAround === null && pages.every((page) => page > last + 1)) return;
+    this.layOutAgain();
+    const { first, last: end } = this.scene.current.spread;
+    if (this.place.page < first || this.place.page > end) this.place = { page: first, offset: 0 };
+    if (!steering) this.restorePose(this.pose);
+  }
+
+  /** Returns false at the end of the book. */
+  turn(direction: 1 | -1): boolean {
+    return (this.scene.current.strip && this.scroll(direction)) || this.turnOrScroll(direction);
+  }
+
+  step(direction: 1 | -1): boolean {
+    return (!fitsOnScreen(this.scene, this.pose) && this.scroll(direction)) || this.turnOrScroll(direction);
+  }
+
+  /** Goes to the start of a sheet of the scene. Returns false if there is none at that turn. */
+  arriveAt(turn: number): boolean {
+    const sheet = sheetAt(this.scene, turn);
+    if (!sheet) return false;
+    const keepsZoom = isContinuous(this.layout) && isZoomed(this.pose);
+    this.enter(sheet);
+    this.place = { page: sheet.spread.first, offset: 0 };
+    this.pose = poseAtOffset(this.scene, 0, keepsZoom ? this.pose : START_POSE);
+    this.focus = zoomFocusOf(this.scene, this.pose);
+    return true;
+  }
+
+  goTo(wantedPage: number, spot?: Rect): void {
+    const page = clamp(wantedPage, 1, this.layout.pageCount);
+    const near = sheetWith(this.scene, page);
+    this.enter(
+      near ?? { turn: this.scene.current.turn, spread: spreadAt(page, this.pairing), start: 0 },
+      page,
+    );
+    this.place = { page, offset: 0 };
+    this.focus = null;
+    this.spot = spot ?? null;
+    this.restorePose(START_POSE);
+  }
+
+  /** The reader has panned, zoomed or scrolled. */
+  lookFrom(pose: Pose): void {
+    if (isContinuous(this.layout)) this.catchUpWith(pose);
+    const { scene } = this;
+    this.pose = clampPose(pose, scene.limits);
+    this.focus = zoomFocusOf(scene, this.pose);
+    this.spot = null;
+    const { first, last } = scene.current.spread;
+    const page = [this.focus?.page, this.place.page].find((each) => each === first || each === last) ?? first;
+    this.place = { page, offset: offsetIn(scene, scene.current, this.pose) };
+  }
+
+  private get pairing(): Pairing {
+    const { pageCount, paired, settings } = this.layout;
+    return { pageCount, paired, adjuster: settings.spreadAdjuster, loners: this.measures.loners };
+  }
+
+  private turnOrScroll(direction: 1 | -1): boolean {
+    if (this.arriveAt(this.scene.current.turn + direction)) return true;
+    return isContinuous(this.layout) && this.scroll(direction);
+  }
+
+  private scroll(direction: 1 | -1): boolean {
+    const pose = steppedPose(this.scene, this.pose, direction);
+    if (pose) this.lookFrom(pose);
+    return pose !== null;
+  }
+
+  /** A fast scroll can pass every sheet of the scene, so this walks on until one is under the camera. */
+  private catchUpWith(pose: Pose): void {
+    let heading = 0;
+    for (;;) {
+      const sheet = sheetBeingRead(this.scene, pose);
+      const direction = Math.sign(sheet.turn - this.scene.current.turn);
+      if (direction === 0 || direction === -heading) return;
+      heading = direction;
+      this.enter(sheet);
+    }
+  }
+
+  private enter(cursor: Cursor, byPage?: number): void {
+    const backwards = cursor.turn < this.scene.current.turn;
+    this.pairingAround = byPage ?? (backwards ? cursor.spread.last : cursor.spread.first);
+    this.spot = null;
+    this.scene = this.sceneAround(cursor);
+  }
+
+  private layOutAgain(): void {
+    const { current } = this.scene;
+    const spread = this.pairingAround === null ? current.spread : spreadAt(this.pairingAround, this.pairing);
+    this.scene = this.sceneAround({ ...current, spread });
+  }
+
+  private sceneAround(cursor: Cursor): Scene {
+    const scene = layOut(cursor, this.pairing, this.measures, this.layout);
+    if (scene.current.measured && (this.measures.recalled || !this.layout.paired)) this.pairingAround = null;
+    return scene;
+  }
+
+  private restorePose(from: Pose): void {
+    const pose = restoredPose(this.scene, this.place.offset, this.focus, from);
+    this.pose = this.spot ? poseShowing(this.scene, pose, this.place.page, this.spot) : pose;
+  }
+}

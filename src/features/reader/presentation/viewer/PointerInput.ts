@@ -1,0 +1,126 @@
+import type { WheelTick } from '@/src/infrastructure/wheel/contract';
+
+import { canPan, isZoomed, panned, zoomed } from '../../domain/camera';
+import { boxOf, fractionOf, type Point } from '../../domain/geometry';
+import { pagePointAt, pointOnPage } from '../../domain/poses';
+import { isContinuous } from '../../domain/scene';
+import { tapAction } from '../../domain/tapZones';
+import { readingSign } from '../../domain/turnStyles';
+import type { ViewerProps } from './contract';
+import { poseOf, steer } from './motion';
+import type { ViewerController } from './ViewerController';
+
+export type PointerListeners = Pick<
+  ViewerProps,
+  'onMiddleTap' | 'onPageTap' | 'onPageLongPress' | 'onPageLongPressDrag'
+>;
+
+const DOUBLE_TAP_MS = 260;
+const DOUBLE_TAP_REACH = 48;
+const DOUBLE_TAP_ZOOM = 2.5;
+
+/** A wheel that has been quiet this long starts a new gesture. */
+const WHEEL_PAUSE_MS = 160;
+const WHEEL_TURN_DISTANCE = 30;
+/** A mouse's notches are this large and all alike. A trackpad's glide fades instead. */
+const WHEEL_NOTCH = 100;
+const WHEEL_POINTS_PER_DOUBLING = 140;
+
+/** What taps, long presses and the wheel do. */
+export class PointerInput {
+  private listeners: PointerListeners | null = null;
+  private waitingTap: { at: Point; act(): void; timer: ReturnType<typeof setTimeout> } | null = null;
+  private heldPage: number | null = null;
+  private wheel = { time: -Infinity, by: 0, total: 0, did: null as 'pan' | 'turn' | null };
+
+  constructor(private readonly controller: ViewerController) {}
+
+  listen(listeners: PointerListeners | null): void {
+    this.listeners = listeners;
+  }
+
+  tap(at: Point): void {
+    const waiting = this.waitingTap;
+    if (waiting) {
+      clearTimeout(waiting.timer);
+      this.waitingTap = null;
+      if (Math.hypot(at.x - waiting.at.x, at.y - waiting.at.y) < DOUBLE_TAP_REACH) return this.toggleZoom(at);
+      waiting.act();
+    }
+
+    const { scene, pose } = this.controller.reading;
+    const point = pagePointAt(scene, pose, at);
+    if (point && this.listeners?.onPageTap?.(point.page, point.x, point.y)) return;
+
+    const action = tapAction(fractionOf(boxOf(scene.room.viewport), at), scene.room.settings);
+    const act = () => {
+      this.waitingTap = null;
+      if (action.kind === 'menu') this.listeners?.onMiddleTap();
+      else this.controller[action.kind](action.direction);
+    };
+    // Edges act at once. On a zoomed page they wait, as a double tap anywhere leaves the zoom.
+    if (action.kind !== 'menu' && !isZoomed(pose)) act();
+    else this.waitingTap = { at, act, timer: setTimeout(act, DOUBLE_TAP_MS) };
+  }
+
+  hold(at: Point): void {
+    const { scene, pose } = this.controller.reading;
+    const point = pagePointAt(scene, pose, at);
+    this.heldPage = point?.page ?? null;
+    if (point) this.listeners?.onPageLongPress?.(point.page, point.x, point.y);
+  }
+
+  dragHeld(at: Point): void {
+    const { scene, pose } = this.controller.reading;
+    const point = this.heldPage === null ? null : pointOnPage(scene, pose, at, this.heldPage);
+    if (point) this.listeners?.onPageLongPressDrag?.(point.page, point.x, point.y);
+  }
+
+  turnWheel(tick: WheelTick): void {
+    const { motion, reading } = this.controller;
+    const { room, limits } = reading.scene;
+    const pose = poseOf(motion);
+    if (tick.zoom) {
+      const growth = 2 ** (-tick.byY / WHEEL_POINTS_PER_DOUBLING);
+      return steer(motion, zoomed(pose, pose.scale * growth, tick, limits));
+    }
+
+    const sideways = Math.abs(tick.byX) > Math.abs(tick.byY);
+    const leftwards = readingSign({ ...room.settings, axis: 'horizontal' });
+    const forward = sideways ? tick.byX * leftwards : tick.byY;
+    const wheel = this.continueWheel(tick.time, forward);
+    if (wheel.did === 'turn') return;
+
+    // A wheel that has nothing to scroll up or down scrolls across, in reading order.
+    const crosses =
+      !sideways && !canPan(pose, 'vertical', 1, limits) && !canPan(pose, 'vertical', -1, limits);
+    const byX = crosses ? forward * leftwards : tick.byX;
+    const pans =
+      sideways || crosses
+        ? canPan(pose, 'horizontal', -byX, limits)
+        : canPan(pose, 'vertical', -tick.byY, limits);
+    if (pans || wheel.did === 'pan' || isContinuous(room)) {
+      wheel.did = 'pan';
+      steer(motion, panned(pose, -byX, -tick.byY, limits));
+    } else if (Math.abs(wheel.total) >= WHEEL_TURN_DISTANCE && !isZoomed(pose)) {
+      wheel.did = 'turn';
+      this.controller.turn(wheel.total > 0 ? 1 : -1);
+    }
+  }
+
+  /** One glide on a trackpad turns one page, and a scroll that reaches a page's end stops there. */
+  private continueWheel(time: number, by: number) {
+    const before = this.wheel;
+    const anotherNotch = before.did === 'turn' && Math.abs(by) >= WHEEL_NOTCH && by === before.by;
+    const fresh = anotherNotch || time - before.time > WHEEL_PAUSE_MS || by * before.by < 0;
+    this.wheel = { time, by, total: by + (fresh ? 0 : before.total), did: fresh ? null : before.did };
+    return this.wheel;
+  }
+
+  private toggleZoom(at: Point): void {
+    const { scene, pose } = this.controller.reading;
+    const fullWidth = scene.current.strip ? scene.room.viewport.width / scene.current.box.width : 0;
+    const scale = isZoomed(pose) ? 1 : Math.max(DOUBLE_TAP_ZOOM, fullWidth);
+    this.controller.glideTo(zoomed(pose, scale, at, scene.limits));
+  }
+}

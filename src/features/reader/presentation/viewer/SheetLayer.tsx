@@ -1,0 +1,80 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { START_POSE } from '../../domain/camera';
+import type { Room } from '../../domain/fitting';
+import { snap } from '../../domain/geometry';
+import { readingSign, turnLook } from '../../domain/turnStyles';
+import { poseOf, type Motion } from './motion';
+
+interface SheetLayerProps extends PropsWithChildren {
+  motion: Motion;
+  room: Room;
+  turn: number;
+  hidden: boolean;
+  /** Hides the sheets beneath during a turn. A layer without one floats above all the sheets. */
+  backdrop?: string;
+}
+
+const STACK_SHADE = 0.45;
+
+/** Moves one sheet: by its style during a turn, and by the camera under pan and zoom. */
+export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: SheetLayerProps) {
+  const { pixelRatio, settings } = room;
+  const { width, height } = room.viewport;
+  const { style } = settings;
+  const paged = style !== 'continuous';
+  const floats = backdrop === undefined;
+  const [screenX, screenY] =
+    settings.axis === 'horizontal' ? [width * readingSign(settings), 0] : [0, height];
+
+  const turning = useAnimatedStyle(() => {
+    const { shift, scale, opacity, covered } = turnLook(style, turn - motion.position.get());
+    return {
+      opacity: floats ? opacity * (1 - covered) ** 8 : opacity,
+      transform: [
+        { translateX: snap(shift * screenX, pixelRatio) },
+        { translateY: snap(shift * screenY, pixelRatio) },
+        { scale },
+      ],
+    };
+  });
+
+  const camera = useAnimatedStyle(() => {
+    const parked = motion.parked.get();
+    const resting = parked?.turn === turn ? parked.pose : START_POSE;
+    const { x, y, scale } = !paged || motion.owner.get() === turn ? poseOf(motion) : resting;
+    return {
+      transform: [{ translateX: snap(x, pixelRatio) }, { translateY: snap(y, pixelRatio) }, { scale }],
+    };
+  });
+
+  const opaque = paged && !floats;
+  return (
+    <Animated.View
+      aria-hidden={hidden}
+      style={[styles.layer, opaque && styles.clipped, opaque && { backgroundColor: backdrop }, turning]}
+      // Without it, Android fades each picture of the sheet by itself, and the backdrop shows through.
+      needsOffscreenAlphaCompositing={style === 'crossfade' || style === 'zoomFade'}
+    >
+      <Animated.View style={[styles.layer, styles.camera, camera]}>{children}</Animated.View>
+      {opaque && style === 'stack' && <Shade motion={motion} turn={turn} />}
+    </Animated.View>
+  );
+}
+
+/** In a stack, a page lies in the shade of the one above it. */
+function Shade({ motion, turn }: Pick<SheetLayerProps, 'motion' | 'turn'>) {
+  const depth = useAnimatedStyle(() => ({
+    opacity: STACK_SHADE * turnLook('stack', turn - motion.position.get()).covered,
+  }));
+  return <Animated.View style={[styles.shade, depth]} />;
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  clipped: { overflow: 'hidden' },
+  camera: { transformOrigin: '0 0' },
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: '#000000', pointerEvents: 'none' },
+});

@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import type { PagePicture } from '@/src/infrastructure/engine/contract';
+
+import { overlap, partOf, snap, type Box } from '../../domain/geometry';
+
+export type Tile = PagePicture['tiles'][number];
+
+export function positioned({ x, y, width, height }: Box) {
+  return { position: 'absolute', left: x, top: y, width, height } as const;
+}
+
+/** A strip is far too large to keep decoded whole. */
+export function tilesNear(picture: PagePicture, page: Box, near: Box): Tile[] {
+  const { tiles } = picture;
+  return tiles.length === 1 ? tiles : tiles.filter(({ rect }) => overlap(partOf(page, rect), near));
+}
+
+interface TilesProps {
+  tiles: Tile[];
+  /** Where the whole page lies in the parent. */
+  page: Box;
+  pixelRatio: number;
+  /** A phone decodes an image for its layout, so a zoomed one is laid out large and scaled back. */
+  magnified?: number;
+  onLoad?(uri: string): void;
+  onError(): void;
+}
+
+export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError }: TilesProps) {
+  const large = { x: 0, y: 0, width: page.width * magnified, height: page.height * magnified };
+  const boxOfTile = ({ rect }: Tile): Box => {
+    const { x, y, width, height } = partOf(large, rect);
+    // Each slice runs one pixel under the next, or a zoom would open a hairline between them.
+    const lap = rect.y + rect.h < 1 - 1e-9 ? 1 / pixelRatio : 0;
+    const top = snap(y, pixelRatio);
+    return { x, y: top, width, height: snap(y + height, pixelRatio) - top + lap };
+  };
+  const shrunk = magnified !== 1 && { transform: [{ scale: 1 / magnified }] };
+  return (
+    <View aria-hidden style={[styles.page, positioned({ ...large, x: page.x, y: page.y }), shrunk]}>
+      {tiles.map((tile) => (
+        <Image
+          key={`${tile.rect.x} ${tile.rect.y}`}
+          source={{ uri: tile.uri }}
+          style={positioned(boxOfTile(tile))}
+          // Android decodes "cover" down to the layout, and "fill" at full size within its drawing limit.
+          contentFit={magnified === 1 && tiles.length === 1 ? 'cover' : 'fill'}
+          cachePolicy="memory"
+          loading="eager"
+          draggable={false}
+          accessibilityLabel=""
+          onLoad={() => onLoad?.(tile.uri)}
+          onError={onError}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { pointerEvents: 'none', transformOrigin: '0 0' },
+});

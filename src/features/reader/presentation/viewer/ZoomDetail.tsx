@@ -1,0 +1,44 @@
+import { pictureRequest } from '../../data/pages/pictureRequests';
+import { visibleBox, type Pose } from '../../domain/camera';
+import { uncropped, type Frame } from '../../domain/fitting';
+import { fractionOf, grown, overlap, relativeTo } from '../../domain/geometry';
+import type { PageSource } from './pageSource';
+import { Tiles } from './Tiles';
+import { usePicture } from './usePicture';
+
+interface ZoomDetailProps {
+  source: PageSource;
+  frame: Frame;
+  strip: boolean;
+  pose: Pose;
+}
+
+/** In screens around what is visible, so that a little panning stays sharp. A strip is scrolled further. */
+const MARGIN = 0.15;
+const STRIP_MARGIN = 2;
+
+/** The visible part of a zoomed page, drawn again at the screen's own resolution. */
+export function ZoomDetail({ source, frame, strip, pose }: ZoomDetailProps) {
+  const { file, room, filters } = source;
+  const whole = uncropped(frame);
+  const visible = visibleBox(pose, room.viewport);
+  const around = grown(visible, MARGIN * visible.width, (strip ? STRIP_MARGIN : MARGIN) * visible.height);
+  const wanted = overlap(around, frame.box);
+  const pixels = (points: number) => Math.ceil(points * pose.scale * room.pixelRatio);
+  const request = wanted && {
+    ...pictureRequest(frame.page, { width: pixels(wanted.width), height: pixels(wanted.height) }, filters),
+    region: fractionOf(whole, wanted),
+  };
+  const { picture, attempt, failure, onUnloadable } = usePicture(file, request, 'screen');
+  if (!picture || failure) return null;
+  return (
+    <Tiles
+      key={attempt}
+      tiles={picture.tiles}
+      page={relativeTo(whole, frame.box)}
+      pixelRatio={room.pixelRatio}
+      magnified={pose.scale}
+      onError={onUnloadable}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import type { ImageFilters } from '@/src/engine/protocol/values';
+import type { BookFile } from '@/src/infrastructure/engine/contract';
+
+import type { PageMeasures } from '../../data/pages/PageMeasures';
+import type { Room } from '../../domain/fitting';
+
+/** What a page needs in order to ask for its picture. */
+export interface PageSource {
+  file: BookFile;
+  measures: PageMeasures;
+  /** Trails the real room during a resize, so that pictures scale meanwhile and are redrawn once. */
+  room: Room;
+  filters: ImageFilters;
+}

@@ -1,0 +1,62 @@
+import type { Size } from '@/src/engine/protocol/values';
+
+import { canPan, visibleBox, type Pose } from '../../domain/camera';
+import { grown, overlap, type Box } from '../../domain/geometry';
+import { isContinuous, type Scene, type Sheet } from '../../domain/scene';
+import type { Axis } from '../../domain/settings';
+import { turnLook } from '../../domain/turnStyles';
+
+/** What is on screen at this moment, which trails the reading while something glides. */
+export interface Seen {
+  position: number;
+  pose: Pose;
+}
+
+/** The little that React needs to know of the motion. It changes far less often than once a frame. */
+export interface ViewState {
+  scene: Scene;
+  /** The turns of the sheets that show. */
+  onScreen: number[];
+  /** Slices of a strip that lie in here are kept decoded. */
+  near: Box;
+  /** Where the camera last came to rest. */
+  rested: Pose;
+  moving: boolean;
+  /** Whether there is more of the page to pan to. */
+  overflows: Record<Axis, boolean>;
+}
+
+/** Moves a whole screen at a time, so that scrolling seldom changes it. */
+export function nearBox(pose: Pose, viewport: Size): Box {
+  const { width, height } = viewport;
+  const { x, y } = visibleBox(pose, viewport);
+  const screen = { x: Math.round(x / width) * width, y: Math.round(y / height) * height, width, height };
+  return grown(screen, width, 1.5 * height);
+}
+
+export function viewStateOf(
+  scene: Scene,
+  { position, pose }: Seen,
+  rested: Pose,
+  moving: boolean,
+): ViewState {
+  const { room, limits, current } = scene;
+  const visible = visibleBox(pose, room.viewport);
+  const shows = (sheet: Sheet) =>
+    isContinuous(room)
+      ? overlap(sheet.box, visible) !== null
+      : turnLook(room.settings.style, sheet.turn - position).opacity > 0;
+  const overflows = (axis: Axis) => canPan(pose, axis, 1, limits) || canPan(pose, axis, -1, limits);
+  return {
+    scene,
+    onScreen: scene.sheets.filter((sheet) => sheet === current || shows(sheet)).map((sheet) => sheet.turn),
+    near: nearBox(pose, room.viewport),
+    rested,
+    moving: moving || (!isContinuous(room) && position !== current.turn),
+    overflows: { horizontal: overflows('horizontal'), vertical: overflows('vertical') },
+  };
+}
+
+export function sameViewState({ scene, ...state }: ViewState, { scene: otherScene, ...other }: ViewState) {
+  return scene === otherScene && JSON.stringify(state) === JSON.stringify(other);
+}
