@@ -50,7 +50,7 @@ const cover = page(CREAM, [
   place([780, 842], 0.46, star('glad')),
   sea(1530, 80),
   place([230, 1590], 0.9, boat, -6),
-  place([1010, 1528], 0.52, pip('glad', 'waving')),
+  place([950, 1462], 0.52, pip('glad', 'waving')),
   lettering([600, 170], 64, SKY, 'THE', 600),
   lettering([600, 340], 176, CREAM, 'BORROWED'),
   lettering([600, 560], 250, GOLD, 'STAR'),
@@ -140,8 +140,8 @@ const visitor = page(CREAM, [
     outlined(7, shape('M-10 980L320 970L420 940L620 960V1100H-10Z', '#3B3F6B')),
     place([170, 985], 1.25, pip('wide', 'down')),
     place([450, 860], 1.05, star('glad')),
-    balloon([390, 150], [500, 300], 'I slipped. Do you\nhave a way up?'),
-    balloon([245, 420], [190, 580], 'I have 212 steps.\nCan you shine?'),
+    balloon([340, 170], [520, 760], 'I slipped. Do you\nhave a way up?'),
+    balloon([215, 430], [185, 580], '212 steps.\nCan you shine?'),
   ),
 ]);
 

@@ -35,7 +35,7 @@ async function drawComic(tab: Page, { file, comicInfo, pages }: Comic): Promise<
     await tab.setViewportSize({ width, height: PAGE.height });
     await show(tab, `<body style="margin: 0; overflow: hidden">${svg}`);
     entries[`${index + 1}.png`] = await sharp(await tab.screenshot())
-      .png({ palette: true, colors: 128, dither: 0, effort: 10 })
+      .png({ palette: true, colors: 64, dither: 0, effort: 10 })
       .toBuffer();
   }
   writeFileSync(path.join(OUTPUT, file), zipSync(entries, { level: 0, mtime: '2027-01-01T12:00' }));

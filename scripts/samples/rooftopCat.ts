@@ -63,7 +63,7 @@ const nap = page(PAPER, [
     speedLines,
     petals(30),
     place([262, 340], 1.4, crane, 8),
-    soundEffect([290, 600], 84, PAPER, 'flit flit', 8),
+    soundEffect([290, 600], 84, PAPER, 'flap flap', 8),
   ),
   panel(
     [60, 1030, 525, 710],
@@ -122,7 +122,7 @@ const market = page(PAPER, [
     burst([420, 290], 330, INK),
     place([680, 330], 1.2, leaping('wide')),
     place([270, 320], 1, crane),
-    caption([760, 75], PAPER, 'to the very last roof in town.'),
+    caption([730, 75], PAPER, 'to the very last roof in town.'),
   ),
 ]);
 
