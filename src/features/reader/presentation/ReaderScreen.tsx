@@ -1,3 +1,93 @@
-export function ReaderScreen(_props: { bookId: string; page?: number }) {
-  return null;
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type PropsWithChildren } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { CloudDownload } from '@/src/features/cloud/presentation/CloudDownload';
+import { useRelink } from '@/src/features/importing/presentation/useRelink';
+import { selectBook } from '@/src/features/library/data/booksSlice';
+import type { Book } from '@/src/features/library/domain/book';
+import { useDismiss } from '@/src/infrastructure/keys/useKeys';
+import { t } from '@/src/infrastructure/localization';
+import { useAppSelector } from '@/src/infrastructure/store/state';
+
+import { OpenBook } from './OpenBook';
+import { useBookFile } from './useBookFile';
+
+export function ReaderScreen({ bookId, page }: { bookId: string; page?: number }) {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const book = useAppSelector((state) => selectBook(state, bookId));
+  useDismiss(navigation.goBack, { active: focused });
+
+  const deleted = book === undefined;
+  useEffect(() => {
+    if (deleted && focused) navigation.goBack();
+  }, [deleted, focused, navigation]);
+
+  return (
+    book && (
+      <BookByState key={`${bookId} ${book.localPath} ${book.fileHash} ${page}`} book={book} page={page} />
+    )
+  );
+}
+
+function BookByState({ book, page }: { book: Book; page?: number }) {
+  const navigation = useNavigation();
+  const relink = useRelink();
+  const { file, failure, retry } = useBookFile(book);
+
+  if (book.storageState === 'cloudOnly' || book.storageState === 'downloading') {
+    return (
+      <Notice book={book}>
+        <CloudDownload bookId={book.id} />
+      </Notice>
+    );
+  }
+  if (!file) {
+    return (
+      <Notice book={book}>
+        <EmptyState
+          icon="ghost"
+          title={t('reader.absent.title')}
+          message={t('reader.absent.message', { fileName: book.fileName })}
+        >
+          <Button icon="link" label={t('reader.absent.relink')} onPress={() => relink(book)} />
+        </EmptyState>
+      </Notice>
+    );
+  }
+  if (failure) {
+    return (
+      <Notice book={book}>
+        <EmptyState danger icon="error" title={t('common.cantOpen')} message={t(`cause.${failure}`)}>
+          <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+          <Button
+            variant="secondary"
+            label={t('reader.details')}
+            onPress={() => navigation.navigate('BookDetail', { bookId: book.id })}
+          />
+        </EmptyState>
+      </Notice>
+    );
+  }
+  if (book.pageCount === 0) {
+    return (
+      <Notice book={book}>
+        <EmptyState icon="book" title={t('reader.opening')} />
+      </Notice>
+    );
+  }
+  return <OpenBook book={book} file={file} startPage={page} />;
+}
+
+function Notice({ book, children }: PropsWithChildren<{ book: Book }>) {
+  const navigation = useNavigation();
+  return (
+    <Screen testID="reader">
+      <ScreenHeader title={book.title} maxWidth="100%" onBack={navigation.goBack} />
+      {children}
+    </Screen>
+  );
 }
