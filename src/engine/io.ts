@@ -1,4 +1,5 @@
 import type { AssetLoader, ByteRange, ByteSource } from './byteSource';
+import type { RgbaPixels } from './pdf/PdfBook';
 import type { BookRef } from './protocol/calls';
 
 export interface BookSource extends ByteSource {
@@ -13,6 +14,7 @@ export interface EngineIo {
   /** Null when the page cache does not hold the file. */
   openCached(path: string): Promise<ByteSource | null>;
   store(path: string, blob: Blob): Promise<void>;
+  storeJpeg(path: string, pixels: RgbaPixels): Promise<void>;
   loadAsset: AssetLoader;
 }
 

@@ -31,7 +31,8 @@ export async function openComicArchive(
     if (openSolidPage) {
       const cached = await openSolidPage(path, signal);
       const header = await readImageHeader(entry.size, (length) => cached.read(0, length));
-      return { header, path, load: async () => toBlob(await readAll(cached)), store: async () => {} };
+      const load = async () => toBlob(await readAll(cached));
+      return { header, path, load, store: async () => io.store(path, await load()) };
     }
 
     const header = await readImageHeader(entry.size, (length) => reader.readStart(entry, length));

@@ -1,5 +1,6 @@
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
+import { jpegDataUrl } from '../image/canvas';
 import { toBlob, type EngineIo } from '../io';
 import { BRIDGE_CHUNK_BYTES, type EngineCalls, type WebViewHostCalls } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
@@ -15,10 +16,12 @@ function fromBase64(base64: string): Uint8Array<ArrayBuffer> {
   return bytes;
 }
 
+const base64Of = (dataUrl: string) => dataUrl.slice(dataUrl.indexOf(',') + 1);
+
 function toBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+    reader.onload = () => resolve(base64Of(String(reader.result)));
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(blob);
   });
@@ -58,6 +61,8 @@ const io: EngineIo = {
       await app.call('store', { path, offset, size: blob.size, base64 });
     }
   },
+
+  storeJpeg: (path, pixels) => io.store(path, toBlob(fromBase64(base64Of(jpegDataUrl(pixels))))),
 
   async loadAsset(name) {
     const inlined = document.getElementById(name)?.textContent;

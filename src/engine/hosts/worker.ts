@@ -1,4 +1,5 @@
 import { createHandlers } from '../handlers';
+import { jpegBlob } from '../image/canvas';
 import { blobSource, type EngineIo } from '../io';
 import type { EngineCalls, WorkerHostCalls } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
@@ -35,6 +36,8 @@ const io: EngineIo = {
   },
 
   store: (path, blob) => app.call('store', { path, blob }),
+
+  storeJpeg: async (path, pixels) => io.store(path, await jpegBlob(pixels)),
 
   async loadAsset(name) {
     const response = await fetch(await app.call('assetUrl', { name }));

@@ -1,4 +1,4 @@
-import type { Page } from '../book/Book';
+import type { Page, PageImage } from '../book/Book';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
 import type { DrawRequest, ImageFormat, PageView, StoredPicture } from '../protocol/calls';
@@ -12,30 +12,42 @@ import {
   type Size,
 } from '../protocol/values';
 import type { Bitmaps } from './bitmaps';
-import { cropPixels, encodeJpeg } from './canvas';
+import { cropPixels } from './canvas';
 import { applyFilters } from './filters';
 import { averageEdgeColor, findContent } from './margins';
-import { MAX_TEXTURE_SIDE, planImage, planVector, rowsOf, slices, untouchedUse, type Drawing } from './plan';
+import { onOneCanvas, planImage, planVector, rowsOf, slices, untouchedUse, type Drawing } from './plan';
 import { decodeReduced } from './reducedJpeg';
 
 /** A larger image is searched for margins at half size or less: far quicker, and out by about a thousandth. */
 const MAX_EXACT_TRIM_PIXELS = 4_000_000;
 const TRIM_BOX: Size = { width: 2048, height: 8192 };
 const EDGE_BOX: Size = { width: 400, height: 2000 };
-/** One JPEG for sharing may be taller than a texture, up to what a canvas allows. */
-const MAX_JPEG_HEIGHT = 4 * MAX_TEXTURE_SIDE;
 
 type Painter = (drawing: Drawing) => Promise<RgbaPixels>;
 
 /** Everything that is made from a page's pixels. */
 export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
+  const storing = new Map<string, Promise<void>>();
+
+  /** A second write would empty the file under a view that is reading it. */
+  function storeOnce({ path, store }: PageImage): Promise<void> {
+    const stored =
+      storing.get(path) ??
+      io
+        .openCached(path)
+        .then((cached) => (cached ? undefined : store()))
+        .finally(() => storing.delete(path));
+    storing.set(path, stored);
+    return stored;
+  }
+
   function painting<Result>(page: Page, work: (paint: Painter) => Promise<Result>): Promise<Result> {
     if ('render' in page) return work(({ rect, size }) => page.render(rect, size));
     return bitmaps.using(page.image, (bitmap) => work((drawing) => cropPixels(bitmap, drawing)));
   }
 
   async function pixelsOf(page: Page, region: Rect, box: Size): Promise<RgbaPixels> {
-    const drawing = plan(page, region, box);
+    const drawing = onOneCanvas(plan(page, region, box));
     if ('image' in page && !bitmaps.has(page.image)) {
       const scale = drawing.size.width / (drawing.rect.w * page.image.header.size.width);
       const reduced = await decodeReduced(page.image, scale);
@@ -53,7 +65,7 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       if ('image' in page && isNeutral(filters) && shownAsIs.includes(page.image.header.format)) {
         const untouchedFor = untouchedUse(page.image.header.size);
         if (untouchedFor === 'any-region' || (untouchedFor && isWholePage(region))) {
-          await page.image.store();
+          await storeOnce(page.image);
           return { pageSize: page.size, tiles: [{ path: page.image.path, rect: WHOLE_PAGE }], untouchedFor };
         }
       }
@@ -66,7 +78,7 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
           const joins = { above: index > 0, below: index < parts.length - 1 };
           const pixels = await paintFiltered(paint, part, filters, joins);
           const tile = { path: `${path}-${index}.jpg`, rect: part.rect };
-          await io.store(tile.path, await encodeJpeg(pixels));
+          await io.storeJpeg(tile.path, pixels);
           tiles.push(tile);
         }
       });
@@ -74,9 +86,9 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
     },
 
     async jpeg(page: Page, { region, box, filters, path }: DrawRequest): Promise<Size> {
-      const pixels = await pixelsOf(page, region, { ...box, height: Math.min(box.height, MAX_JPEG_HEIGHT) });
+      const pixels = await pixelsOf(page, region, box);
       applyFilters(pixels, filters);
-      await io.store(path, await encodeJpeg(pixels));
+      await io.storeJpeg(path, pixels);
       return { width: pixels.width, height: pixels.height };
     },
 

@@ -8,6 +8,8 @@ const SLICE_HEIGHT = 2048;
 const MAX_DRAWN_PIXELS = 64_000_000;
 /** Image views shrink a page to their own size, but iOS decodes all of it first. */
 const MAX_UNTOUCHED_PIXELS = 40_000_000;
+/** What iOS allows a canvas. */
+const CANVAS = { height: 16_384, pixels: 16_000_000 };
 const STRIP_RATIO = 3;
 
 /** A part of a page and the pixels to draw it in. */
@@ -37,6 +39,12 @@ export function planImage(image: Size, region: Rect, box: Size): Drawing {
 /** Fits a region of a PDF page into `box`. */
 export function planVector(page: Size, rect: Rect, box: Size): Drawing {
   return { rect, size: fit({ width: page.width * rect.w, height: page.height * rect.h }, box, Infinity) };
+}
+
+/** Shrinks a drawing that is to be made in one piece. */
+export function onOneCanvas({ rect, size }: Drawing): Drawing {
+  const maxScale = Math.min(1, Math.sqrt(CANVAS.pixels / (size.width * size.height)));
+  return { rect, size: fit(size, { width: size.width, height: CANVAS.height }, maxScale) };
 }
 
 /** Cuts a drawing that is too tall for one texture, on whole rows. */

@@ -90,6 +90,6 @@ export function createPeer<Local, Remote>(
   };
 }
 
-export function stopIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new EngineError('cancelled');
+export function stopIfAborted(signal?: AbortSignal): void {
+  if (signal?.aborted) throw new EngineError('cancelled');
 }

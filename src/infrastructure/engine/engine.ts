@@ -2,10 +2,10 @@ import { EngineError } from '@/src/engine/protocol/errors';
 import { files } from '@/src/infrastructure/files/files';
 
 import type { Answers } from './BookCache';
-import type { PageEngine } from './contract';
+import type { JobOptions, PageEngine } from './contract';
 import { cacheFolder } from './createPageCache';
 import { asEngineError } from './failures';
-import { ask, bookRef, supervisor } from './jobs';
+import { ask, bookRef, fromCache, supervisor } from './jobs';
 import { pageCache } from './pageCache';
 import { pageView, picture, saveJpeg, thumbnail, viewKey } from './pictures';
 
@@ -16,9 +16,10 @@ async function remembered<Kind extends keyof Answers>(
   folder: string,
   kind: Kind,
   key: string,
+  job: JobOptions,
   compute: () => Promise<Answers[Kind]>,
 ): Promise<Answers[Kind]> {
-  const known = (await pageCache.book(folder)).answer(kind, key);
+  const known = (await fromCache(pageCache.book(folder), job)).answer(kind, key);
   if (known) return known;
   const answer = await compute();
   await pageCache.update(folder, (cache) => cache.setAnswer(kind, key, answer));
@@ -34,7 +35,7 @@ export const engine: PageEngine = {
   async index(file, job) {
     const book = bookRef(file);
     const [{ index: known }, size] = await Promise.all([
-      pageCache.book(book.folder),
+      fromCache(pageCache.book(book.folder), job),
       files.size(file.path).catch(asEngineError),
     ]);
     if (size === null) throw new EngineError('file-gone');
@@ -50,7 +51,7 @@ export const engine: PageEngine = {
 
   async pageSizes(file, firstPage, lastPage, job) {
     const book = bookRef(file);
-    const sizes = (await pageCache.book(book.folder)).pageSizes(firstPage, lastPage);
+    const sizes = (await fromCache(pageCache.book(book.folder), job)).pageSizes(firstPage, lastPage);
     const unknown = sizes.flatMap((size, index) => (size ? [] : [firstPage + index]));
     for (let start = 0; start < unknown.length; start += SIZES_PER_JOB) {
       const pages = unknown.slice(start, start + SIZES_PER_JOB);
@@ -71,12 +72,14 @@ export const engine: PageEngine = {
 
   contentRect(file, page, job) {
     const book = bookRef(file);
-    return remembered(book.folder, 'contentRect', `${page}`, () => ask('contentRect', { book, page }, job));
+    return remembered(book.folder, 'contentRect', `${page}`, job, () =>
+      ask('contentRect', { book, page }, job),
+    );
   },
 
   edgeColor(file, request, job) {
     const view = pageView(file, request);
-    return remembered(view.book.folder, 'edgeColor', viewKey(view), () => ask('edgeColor', view, job));
+    return remembered(view.book.folder, 'edgeColor', viewKey(view), job, () => ask('edgeColor', view, job));
   },
 
   outline: (file, job) => ask('outline', { book: bookRef(file) }, job),

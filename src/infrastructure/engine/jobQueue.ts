@@ -1,4 +1,5 @@
 import { EngineError, engineErrorCode } from '@/src/engine/protocol/errors';
+import { stopIfAborted } from '@/src/engine/protocol/peer';
 
 import type { JobOptions, JobPriority } from './contract';
 
@@ -87,7 +88,7 @@ export function createJobQueue() {
       { priority, signal }: JobOptions,
       work: (signal: AbortSignal) => Promise<Result>,
     ): Promise<Result> {
-      if (signal?.aborted) throw new EngineError('cancelled');
+      stopIfAborted(signal);
       const job = jobs.get(key) ?? { key, work, waiters: new Set(), priority, controller: null };
       jobs.set(key, job);
       let leave = () => {};

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 import type { BookRef, EngineCalls } from '@/src/engine/protocol/calls';
-import type { ParamsOf } from '@/src/engine/protocol/peer';
+import { stopIfAborted, type ParamsOf } from '@/src/engine/protocol/peer';
 
 import type { BookFile, JobOptions } from './contract';
 import { cacheFolder } from './createPageCache';
@@ -27,6 +27,13 @@ export function schedule<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
 ) {
   return queue.run(JSON.stringify(identity), job, work).catch(asEngineError);
+}
+
+/** A look in the cache skips the queue, and is cancelled like a job all the same. */
+export async function fromCache<Result>(lookUp: Promise<Result>, { signal }: JobOptions): Promise<Result> {
+  const result = await lookUp;
+  stopIfAborted(signal);
+  return result;
 }
 
 /** A job that is one call to the engine. */

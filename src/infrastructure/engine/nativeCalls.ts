@@ -32,7 +32,8 @@ export async function localAssetUri(name: string): Promise<string> {
 
 /** Checks for room first: on a full disk iOS crashes in an append, and cuts a range copy short unannounced. */
 async function prepareToWrite(path: StoredPath, bytes: number) {
-  if (Paths.availableDiskSpace < bytes) throw new EngineError('disk-full');
+  // iOS gives null when it cannot tell.
+  if ((Paths.availableDiskSpace ?? Infinity) < bytes) throw new EngineError('disk-full');
   new Directory(nativeUri(splitPath(path).folder)).create({ intermediates: true, idempotent: true });
 }
 

@@ -8,7 +8,7 @@ import { newId } from '@/src/infrastructure/store/id';
 
 import { SHOWN_AS_IS } from './cachedFiles';
 import type { BookFile, JobOptions, PagePicture, PictureRequest } from './contract';
-import { bookRef, queue, schedule, supervisor } from './jobs';
+import { bookRef, fromCache, queue, schedule, supervisor } from './jobs';
 import { pageCache, pictureUri } from './pageCache';
 
 /** Keeps a strip's thumbnail within one texture. */
@@ -71,7 +71,7 @@ export async function picture(
   };
 
   return (
-    (await cachedPicture(view, box)) ??
+    (await fromCache(cachedPicture(view, box), job)) ??
     schedule(['picture', view.book, key], job, (signal) =>
       untilShown(async () => (await cachedPicture(view, box)) ?? draw(signal)),
     )
@@ -88,7 +88,7 @@ export async function thumbnail(
   const box = { width: Math.round(width), height: MAX_THUMBNAIL_HEIGHT };
   const path = `${view.book.folder}/${page}-w${box.width}.jpg`;
   return (
-    (await pictureUri(path)) ??
+    (await fromCache(pictureUri(path), job)) ??
     schedule(['thumbnail', path], job, (signal) =>
       untilShown(async () => {
         await supervisor.call('jpeg', { ...view, box, path }, signal);

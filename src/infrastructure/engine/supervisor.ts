@@ -1,9 +1,9 @@
 import type { EngineCalls } from '@/src/engine/protocol/calls';
 import { EngineError, engineErrorCode } from '@/src/engine/protocol/errors';
-import type { Caller, Peer } from '@/src/engine/protocol/peer';
+import { stopIfAborted, type Caller, type Peer } from '@/src/engine/protocol/peer';
 
-/** How long a working engine may say nothing. The slowest decoder needs most of it for the largest page. */
-export const SILENCE_LIMIT_SECONDS = 45;
+/** How long a working engine may say nothing. A WASM decoder may need much of it for a very large page. */
+export const SILENCE_LIMIT_SECONDS = 30;
 
 export interface LinkEvents {
   onMessage(): void;
@@ -49,7 +49,7 @@ export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, i
   }
 
   const attempt: Caller<EngineCalls> = async (method, params, signal) => {
-    if (signal?.aborted) throw new EngineError('cancelled');
+    stopIfAborted(signal);
     const used = (link ??= start());
     if (callsInFlight++ === 0) watch();
     try {

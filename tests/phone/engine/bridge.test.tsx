@@ -43,7 +43,14 @@ test('the last pages of a 5 GB ZIP64 book arrive untouched, and a stored one nev
   const before = device.bridge.toEngine + device.bridge.fromEngine;
   expect([await isUntouched(1), await isUntouched(2)]).toEqual([true, true]);
   expect(device.bridge.toEngine + device.bridge.fromEngine - before).toBeLessThan(20_000);
+
+  const written = device.disk.bytesWritten;
+  await Promise.all(
+    [100, 200].map((width) => engine.picture(file, { page: 3, box: { width, height: 900 } }, JOB)),
+  );
   expect(await isUntouched(3)).toBe(true);
+  // Once on its way in from past 2 GiB, and once to the cache.
+  expect((device.disk.bytesWritten - written) / pages[2].length).toBeLessThan(2.3);
   expect(fs.readdirSync(onDisk('temporary'))).toEqual([]);
 });
 
@@ -85,6 +92,11 @@ test('after a restart the last page read is shown without starting the engine', 
   const { pageSize } = await expectPage(engine, book, file, 7);
   expect((await engine.knownPageSizes(file))[6]).toEqual(pageSize);
   expect([device.bridge.messages, phone.views('WebView')]).toEqual([messages, []]);
+
+  const controller = new AbortController();
+  const cancelled = engine.picture(file, { page: 7, box: BOX }, { ...JOB, signal: controller.signal });
+  controller.abort();
+  await expect(cancelled).rejects.toMatchObject({ code: 'cancelled' });
 
   fs.rmSync(onDisk(file.path));
   await expect(engine.index(file, JOB)).rejects.toMatchObject({ code: 'file-gone' });
@@ -162,6 +174,7 @@ test('a WebView that decodes no AVIF, JPEG XL or HEIF still draws them', async (
   const file = shelve(book);
   await engine.index(file, JOB);
   phone.views('WebView')[0].parent.instance.injectJavaScript(`{
+    delete window.ImageDecoder;
     const decode = createImageBitmap;
     createImageBitmap = (source) => (source instanceof Blob ? Promise.reject(new Error('old')) : decode(source));
   }`);
