@@ -1,0 +1,18 @@
+import type { Size } from '@/src/engine/protocol/values';
+import { selectBook } from '@/src/features/library/data/booksSlice';
+import { fileOf } from '@/src/features/library/domain/book';
+import type { AppThunk } from '@/src/infrastructure/store/state';
+
+import { preloadPage } from './pages/preloadPage';
+import { selectReaderSettings } from './readerSettingsSlice';
+
+/** Starts on the page that a book will open at, while the finger is still on its cover. */
+export const preloadBook =
+  (bookId: string, viewport: Size): AppThunk =>
+  (_dispatch, getState) => {
+    const book = selectBook(getState(), bookId);
+    const file = book && fileOf(book);
+    if (!book || !file) return;
+    const settings = selectReaderSettings(getState(), bookId);
+    preloadPage({ file, format: book.format, page: book.lastPage, settings, viewport });
+  };
