@@ -51,6 +51,11 @@ export function Sheet(props: SheetProps) {
   );
 }
 
+/** Controls that stay put above a sheet's list. */
+export function SheetHead({ children }: PropsWithChildren) {
+  return <View style={useStyles().head}>{children}</View>;
+}
+
 // One tree serves every shape, so a resize keeps whatever the sheet holds.
 function SheetLayer({
   title,
@@ -172,6 +177,7 @@ const useStyles = themedStyles((colors) => ({
   },
   title: { flex: 1 },
   list: { flex: 1 },
+  head: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
   footer: {
     padding: space.lg,

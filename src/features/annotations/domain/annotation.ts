@@ -1,3 +1,5 @@
+import type { Rect } from '@/src/engine/protocol/values';
+
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
 
@@ -18,4 +20,31 @@ export interface Highlight extends Annotation {
   rects: number[][];
   text: string;
   color: string;
+}
+
+export type AnnotationKind = 'bookmarks' | 'highlights';
+
+export const HIGHLIGHT_COLORS = {
+  yellow: '#ffd60a',
+  green: '#5fd97a',
+  blue: '#5cb8ff',
+  pink: '#ff8fb8',
+  orange: '#ffa94d',
+} as const;
+
+export const isHighlight = (annotation: Bookmark | Highlight): annotation is Highlight =>
+  'rects' in annotation;
+
+export const rectOf = ([x = 0, y = 0, w = 0, h = 0]: number[]): Rect => ({ x, y, w, h });
+
+export function highlightAt(
+  highlights: readonly Highlight[],
+  page: number,
+  x: number,
+  y: number,
+): Highlight | undefined {
+  const covers = (rect: Rect) => x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
+  return highlights.findLast(
+    (highlight) => highlight.page === page && highlight.rects.map(rectOf).some(covers),
+  );
 }

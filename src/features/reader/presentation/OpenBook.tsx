@@ -5,6 +5,9 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PANEL_WIDTH } from '@/components/ui/Sheet';
+import type { Rect } from '@/src/engine/protocol/values';
+import { MatchBar } from '@/src/features/annotations/presentation/search/MatchBar';
+import { useAnnotating } from '@/src/features/annotations/presentation/useAnnotating';
 import type { Book } from '@/src/features/library/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { useKeys } from '@/src/infrastructure/keys/useKeys';
@@ -14,7 +17,7 @@ import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { selectReaderSettings } from '../data/readerSettingsSlice';
 import { commandForKey } from '../domain/keys';
-import { Chrome } from './chrome/Chrome';
+import { Chrome, CHROME_REACH } from './chrome/Chrome';
 import { ReaderPanel, type Panel } from './ReaderPanel';
 import { useReading } from './useReading';
 import type { ViewerHandle } from './viewer/contract';
@@ -34,7 +37,10 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
 
   const viewport = { width: wide && panel ? width - PANEL_WIDTH : width, height };
   const rtl = settings.direction === 'rtl';
-  const goTo = (page: number) => viewer.current?.goTo(page);
+  const goTo = (page: number, spot?: Rect) => viewer.current?.goTo(page, spot);
+  const lift = chromeShown ? CHROME_REACH : 0;
+  const annotating = useAnnotating({ book, file, pages, lift, goTo });
+  const { search } = annotating;
   const toggleChrome = () => setChromeShown((shown) => !shown);
 
   useKeys(({ key, shift }) => {
@@ -45,7 +51,7 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
     if ('by' in command) viewer.current?.[command.kind](command.by);
     else if (command.kind === 'chrome') toggleChrome();
     else if (command.kind === 'search') setPanel('search');
-    else if (command.kind === 'bookmark') return 'passed';
+    else if (command.kind === 'bookmark') annotating.addBookmark();
     else goTo(command.kind === 'first' ? 1 : book.pageCount);
     return 'used';
   }, focused);
@@ -60,21 +66,38 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
           {...reading}
           format={book.format}
           pageCount={book.pageCount}
-          locked={false}
+          {...annotating.viewerProps}
           onMiddleTap={toggleChrome}
         />
+        {search.current !== null && !annotating.viewerProps.locked && (
+          <MatchBar
+            current={search.current}
+            count={search.hits.length}
+            lift={lift}
+            onChoose={annotating.showHit}
+            onList={() => setPanel('search')}
+            onEnd={() => search.setQuery('')}
+          />
+        )}
+        {annotating.controls}
       </View>
       {chromeShown && (
         <Chrome
           {...{ book, file, pages, rtl, panel }}
           width={viewport.width}
+          bookmarked={annotating.bookmarked}
+          onBookmark={annotating.addBookmark}
           onPanel={setPanel}
           onJump={goTo}
           onClose={navigation.goBack}
         />
       )}
       {panel && (
-        <ReaderPanel {...{ panel, book, file, pages, rtl }} onJump={goTo} onClose={() => setPanel(null)} />
+        <ReaderPanel
+          {...{ panel, book, file, pages, rtl, annotating }}
+          onJump={goTo}
+          onClose={() => setPanel(null)}
+        />
       )}
     </View>
   );

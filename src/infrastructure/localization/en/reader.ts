@@ -24,8 +24,6 @@ export const reader = {
   opening: 'Opening…',
   thumbnailModes: { all: 'Overview', bookmarks: 'Bookmarks' },
   bookmarkedPage: 'Page %{page}, bookmarked',
-  noBookmarks: 'No bookmarks yet',
-  noBookmarksHint: 'Tap the bookmark at the top of a page, or press B.',
   dragOut: {
     prepare: 'Drag out',
     hint: 'Hold and drag this file into another app',

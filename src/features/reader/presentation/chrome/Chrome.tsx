@@ -17,6 +17,8 @@ import { PageSlider, type PageSliderProps } from './PageSlider';
 
 // From here the title and every tool fit on one line.
 const ONE_BAR_WIDTH = 620;
+/** The most that the bars cover of the page's top or foot, beyond the safe area. */
+export const CHROME_REACH = 96;
 
 const TOOLS = [
   { name: 'toc', icon: 'contents' },
@@ -32,11 +34,22 @@ interface ChromeProps extends Omit<PageSliderProps, 'pageCount'> {
   book: Book;
   width: number;
   panel: Panel | null;
+  bookmarked: boolean;
+  onBookmark: () => void;
   onPanel: (panel: Panel | null) => void;
   onClose: () => void;
 }
 
-export function Chrome({ book, width, panel, onPanel, onClose, ...slider }: ChromeProps) {
+export function Chrome({
+  book,
+  width,
+  panel,
+  bookmarked,
+  onBookmark,
+  onPanel,
+  onClose,
+  ...slider
+}: ChromeProps) {
   const styles = useStyles();
   const entrance = useEntrance('fade');
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -73,6 +86,12 @@ export function Chrome({ book, width, panel, onPanel, onClose, ...slider }: Chro
         >
           {book.title}
         </Text>
+        <IconButton
+          icon={bookmarked ? 'bookmarkFilled' : 'bookmark'}
+          label={t(bookmarked ? 'reader.editBookmark' : 'reader.bookmark')}
+          testID="reader-bookmark"
+          onPress={onBookmark}
+        />
         {oneBar && buttons}
       </View>
       <View

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Swatches } from '@/components/form/Swatches';
 import { TextField } from '@/components/form/TextField';
-import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/src/infrastructure/localization';
-import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
-import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { space } from '@/src/infrastructure/theme/scales';
 
 import { parseHexColor } from '../../domain/settings';
 
@@ -18,30 +17,24 @@ export function CustomColorField({
   color: string | null;
   onChange: (color: string) => void;
 }) {
-  const styles = useStyles();
   const [typed, setTyped] = useState<string | null>(null);
   const [typing, setTyping] = useState(false);
   const invalid = !typing && typed !== null && parseHexColor(typed) === null;
 
   return (
-    <View style={styles.field}>
-      <View role="radiogroup" aria-label={t('reader.form.customColor')} style={styles.swatches}>
-        {SWATCHES.map((swatch) => (
-          <Touchable
-            key={swatch}
-            role="radio"
-            aria-checked={swatch === color}
-            aria-label={t('reader.form.swatch', { color: swatch })}
-            onPress={() => {
-              setTyped(null);
-              onChange(swatch);
-            }}
-            style={[styles.ring, swatch === color && styles.chosen]}
-          >
-            <View style={[styles.swatch, { backgroundColor: swatch }]} />
-          </Touchable>
-        ))}
-      </View>
+    <View style={{ gap: space.sm }}>
+      <Swatches
+        label={t('reader.form.customColor')}
+        swatches={SWATCHES.map((swatch) => ({
+          color: swatch,
+          label: t('reader.form.swatch', { color: swatch }),
+        }))}
+        value={color}
+        onChange={(swatch) => {
+          setTyped(null);
+          onChange(swatch);
+        }}
+      />
       <TextField
         label={t('reader.form.customColor')}
         testID="customColor"
@@ -60,18 +53,3 @@ export function CustomColorField({
     </View>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  field: { gap: space.sm },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  ring: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    padding: 3,
-    borderRadius: TOUCH_TARGET / 2,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  chosen: { borderColor: colors.primary },
-  swatch: { flex: 1, borderRadius: TOUCH_TARGET / 2, borderWidth: 1, borderColor: colors.track },
-}));

@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Segments } from '@/components/ui/Segments';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, SheetHead } from '@/components/ui/Sheet';
 import { bookmarks } from '@/src/features/annotations/data/annotationSlices';
 import type { Book } from '@/src/features/library/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
-import { space } from '@/src/infrastructure/theme/scales';
 
 import { ThumbnailGrid } from './ThumbnailGrid';
 
@@ -32,7 +30,7 @@ export function ThumbnailsSheet({ book, onClose, ...grid }: ThumbnailsSheetProps
     mode === 'all' ? Array.from({ length: book.pageCount }, (_, index) => index + 1) : [...bookmarked];
   return (
     <Sheet list beside title={t('reader.thumbnails')} onClose={onClose}>
-      <View style={{ paddingHorizontal: space.lg, paddingBottom: space.md }}>
+      <SheetHead>
         <Segments
           tabs
           testID="thumbnails"
@@ -42,9 +40,13 @@ export function ThumbnailsSheet({ book, onClose, ...grid }: ThumbnailsSheetProps
           value={mode}
           onChange={setMode}
         />
-      </View>
+      </SheetHead>
       {pages.length === 0 ? (
-        <EmptyState icon="bookmark" title={t('reader.noBookmarks')} message={t('reader.noBookmarksHint')} />
+        <EmptyState
+          icon="bookmark"
+          title={t('annotations.list.empty.bookmarks')}
+          message={t('annotations.list.emptyHint.bookmarks')}
+        />
       ) : (
         <ThumbnailGrid key={mode} pages={pages} bookmarked={bookmarked} {...grid} />
       )}

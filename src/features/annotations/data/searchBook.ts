@@ -1,0 +1,52 @@
+import type { SearchHit } from '@/src/engine/protocol/values';
+import type { BookFile } from '@/src/infrastructure/engine/contract';
+import { engine } from '@/src/infrastructure/engine/engine';
+
+export interface SearchProgress {
+  hits: SearchHit[];
+  searchedPages: number;
+  hasText: boolean;
+}
+
+/** Small enough that a page turn never waits long behind one. */
+const PAGES_PER_JOB = 12;
+const REPORT_MS = 120;
+/** More would be a single letter's worth, which nobody reads through. */
+const MAX_HITS = 20_000;
+
+/** Reports the matches so far as they come, and resolves when the search is over. */
+export async function searchBook(
+  file: BookFile,
+  pageCount: number,
+  query: string,
+  signal: AbortSignal,
+  report: (progress: SearchProgress) => void,
+): Promise<void> {
+  const searchAfter = (page: number) => {
+    const batch = engine.search(file, query, page + 1, Math.min(page + PAGES_PER_JOB, pageCount), {
+      priority: 'visible',
+      signal,
+    });
+    // The batch asked for ahead may never be awaited.
+    batch.catch(() => {});
+    return batch;
+  };
+  const hits: SearchHit[] = [];
+  let hasText = false;
+  let reportedAt = -Infinity;
+  let next = searchAfter(0);
+  for (let searchedPages = 0, over = false; !over;) {
+    const current = next;
+    searchedPages = Math.min(searchedPages + PAGES_PER_JOB, pageCount);
+    // The engine starts on the next batch while this one's answer travels.
+    if (searchedPages < pageCount) next = searchAfter(searchedPages);
+    const batch = await current;
+    const firstHits = hits.length === 0 && batch.hits.length > 0;
+    batch.hits.forEach((hit) => hits.push(hit));
+    hasText ||= batch.hasText;
+    over = searchedPages === pageCount || hits.length >= MAX_HITS;
+    if (!over && !firstHits && performance.now() - reportedAt < REPORT_MS) continue;
+    reportedAt = performance.now();
+    report({ hits: [...hits], searchedPages, hasText });
+  }
+}

@@ -1,0 +1,58 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { showToast } from '@/components/ui/Toast';
+import { useDismiss } from '@/src/infrastructure/keys/useKeys';
+import { t } from '@/src/infrastructure/localization';
+
+import { newAnnotation } from '../../data/editAnnotations';
+import { HIGHLIGHT_COLORS, type Highlight } from '../../domain/annotation';
+import { lineRects, quotedText } from '../../domain/selection';
+import { FloatingBar } from './FloatingBar';
+import type { Selection } from './useSelection';
+
+interface SelectionBarProps {
+  bookId: string;
+  selection: Selection;
+  lift: number;
+  onHighlight: (draft: Highlight) => void;
+  onClear: () => void;
+}
+
+export function SelectionBar({
+  bookId,
+  selection: { page, text, range },
+  lift,
+  onHighlight,
+  onClear,
+}: SelectionBarProps) {
+  useDismiss(onClear);
+  const lines = lineRects(text, range);
+  const quote = quotedText(text, range);
+  const copy = async () => {
+    await setStringAsync(quote);
+    showToast(t('annotations.selection.copied'));
+    onClear();
+  };
+  const highlight = () =>
+    onHighlight({
+      ...newAnnotation(bookId, page),
+      text: quote,
+      color: HIGHLIGHT_COLORS.yellow,
+      rects: lines.map(({ x, y, w, h }) => [x, y, w, h]),
+    });
+  return (
+    <FloatingBar edge={(lines.at(-1)?.y ?? 0) > 0.75 ? 'top' : 'bottom'} lift={lift}>
+      <Button
+        small
+        variant="ghost"
+        icon="highlight"
+        label={t('annotations.selection.highlight')}
+        onPress={highlight}
+      />
+      <Button small variant="ghost" icon="copy" label={t('annotations.selection.copy')} onPress={copy} />
+      <IconButton icon="close" tone="muted" label={t('annotations.selection.cancel')} onPress={onClear} />
+    </FloatingBar>
+  );
+}

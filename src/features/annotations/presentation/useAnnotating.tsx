@@ -1,0 +1,109 @@
+import { useState } from 'react';
+
+import { showToast } from '@/components/ui/Toast';
+import type { Rect } from '@/src/engine/protocol/values';
+import type { Book } from '@/src/features/library/domain/book';
+import type { PageOverlayProps } from '@/src/features/reader/presentation/viewer/contract';
+import type { BookFile } from '@/src/infrastructure/engine/contract';
+import { engine } from '@/src/infrastructure/engine/engine';
+import { t } from '@/src/infrastructure/localization';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+
+import { bookmarks, highlights } from '../data/annotationSlices';
+import { newAnnotation, saveAnnotation } from '../data/editAnnotations';
+import { highlightAt, type Bookmark, type Highlight } from '../domain/annotation';
+import { lineRects } from '../domain/selection';
+import { AnnotationEditor } from './AnnotationEditor';
+import { PageMarks } from './marks/PageMarks';
+import { SelectionBar } from './marks/SelectionBar';
+import { useSelection } from './marks/useSelection';
+import { useBookSearch } from './search/useBookSearch';
+
+interface OpenPages {
+  book: Book;
+  file: BookFile;
+  pages: readonly number[];
+  /** How far the chrome reaches into the page from an edge. */
+  lift: number;
+  goTo: (page: number, spot?: Rect) => void;
+}
+
+/** Bookmarks, highlights, selection and search for the open book: what the viewer draws, and what floats over it. */
+export function useAnnotating({ book, file, pages, lift, goTo }: OpenPages) {
+  const dispatch = useAppDispatch();
+  const ownHighlights = useAppSelector((state) => highlights.selectOfBook(state, book.id));
+  const bookmark = useAppSelector((state) => bookmarks.selectOfBook(state, book.id)).find(({ page }) =>
+    pages.includes(page),
+  );
+  const selecting = useSelection(file, pages);
+  const search = useBookSearch(file, book.pageCount);
+  const [editing, setEditing] = useState<{ annotation: Bookmark | Highlight; isNew?: boolean } | null>(null);
+  const { selection } = selecting;
+
+  function addBookmark() {
+    if (bookmark) return setEditing({ annotation: bookmark });
+    const annotation = { ...newAnnotation(book.id, pages[0] ?? 1), title: '' };
+    dispatch(saveAnnotation(annotation));
+    showToast(t('reader.bookmarked', { page: annotation.page }), {
+      label: t('reader.addNote'),
+      onPress: () => setEditing({ annotation }),
+    });
+  }
+
+  async function showHit(index: number) {
+    const hit = search.hits[index];
+    if (!hit) return;
+    search.setCurrent(index);
+    const text = await engine.pageText(file, hit.page, { priority: 'screen' }).catch(() => null);
+    goTo(hit.page, text ? lineRects(text, hit)[0] : undefined);
+  }
+
+  const onPdf = {
+    locked: selection !== null,
+    onPageLongPress: selecting.select,
+    onPageLongPressDrag: (_page: number, x: number, y: number) => selecting.extend(x, y, 'word'),
+    onPageTap(page: number, x: number, y: number) {
+      const annotation = selection ? undefined : highlightAt(ownHighlights, page, x, y);
+      if (annotation) setEditing({ annotation });
+      selecting.clear();
+      return selection !== null || annotation !== undefined;
+    },
+    renderOverlay: (overlay: PageOverlayProps) => (
+      <PageMarks
+        {...overlay}
+        {...{ file, selecting }}
+        highlights={ownHighlights}
+        hits={search.hits}
+        currentHit={search.hits[search.current ?? -1]}
+      />
+    ),
+  };
+
+  const controls = (
+    <>
+      {selection && (
+        <SelectionBar
+          bookId={book.id}
+          {...{ selection, lift }}
+          onClear={selecting.clear}
+          onHighlight={(annotation) => {
+            selecting.clear();
+            setEditing({ annotation, isNew: true });
+          }}
+        />
+      )}
+      {editing && <AnnotationEditor {...editing} onClose={() => setEditing(null)} />}
+    </>
+  );
+
+  return {
+    viewerProps: book.format === 'pdf' ? onPdf : { locked: false },
+    controls,
+    bookmarked: bookmark !== undefined,
+    addBookmark,
+    search,
+    showHit,
+  };
+}
+
+export type Annotating = ReturnType<typeof useAnnotating>;
