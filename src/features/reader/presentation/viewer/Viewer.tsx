@@ -1,10 +1,20 @@
-import { useEffect, useImperativeHandle, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { hasNativePdf } from '@/src/infrastructure/nativePdf/NativePdfPages';
 
 import { settingsFor } from '../../data/pages/pictureRequests';
 import { pairsPages } from '../../domain/spreads';
 import type { ViewerProps } from './contract';
 import { Overlays } from './Overlays';
+import { RestingPdf } from './RestingPdf';
 import { ScreenReaderTarget } from './ScreenReaderTarget';
 import { SheetView } from './SheetView';
 import { TouchSurface } from './TouchSurface';
@@ -16,10 +26,10 @@ const SETTLE_MS = 200;
 
 export function Viewer({
   ref,
-  file: { path, size, hash },
+  file: bookFile,
   format,
   pageCount,
-  settings: bookSettings,
+  settings,
   viewport: { width, height },
   landscape,
   initialPlace,
@@ -30,15 +40,21 @@ export function Viewer({
   ...pointerListeners
 }: ViewerProps) {
   const { scale: pixelRatio } = useWindowDimensions();
-  const file = { path, size, hash };
-  const viewport = { width, height };
-  const settings = settingsFor(format, bookSettings);
   const paired = pairsPages(settings, landscape);
-
-  const [controller] = useState(
-    () => new ViewerController(file, { viewport, pixelRatio, settings, pageCount, paired }, initialPlace),
+  // Each new layout object lays the book out again.
+  const layout = useMemo(
+    () => ({
+      viewport: { width, height },
+      pixelRatio,
+      settings: settingsFor(format, settings),
+      pageCount,
+      paired,
+    }),
+    [width, height, pixelRatio, format, settings, pageCount, paired],
   );
-  const { motion, measures } = controller;
+
+  const [controller] = useState(() => new ViewerController(bookFile, layout, initialPlace));
+  const { file, motion, measures } = controller;
   const state = useSyncExternalStore(controller.state.subscribe, controller.state.get);
   const { scene } = state;
 
@@ -48,10 +64,7 @@ export function Viewer({
     [controller, onNavigate, onVisiblePages],
   );
   useLayoutEffect(() => () => controller.close(), [controller]);
-  useLayoutEffect(
-    () => controller.configure({ viewport: { width, height }, pixelRatio, settings, pageCount, paired }),
-    [controller, width, height, pixelRatio, settings, pageCount, paired],
-  );
+  useLayoutEffect(() => controller.configure(layout), [controller, layout]);
   useEffect(() => {
     if (!paired) return;
     const survey = new AbortController();
@@ -60,7 +73,7 @@ export function Viewer({
   }, [measures, paired, pageCount]);
 
   // Only the pages on screen follow a filter's slider; their neighbours wait for it to stop.
-  const settledViewport = useSettled(viewport, SETTLE_MS);
+  const settledViewport = { width: useSettled(width, SETTLE_MS), height: useSettled(height, SETTLE_MS) };
   const settledFilters = useSettled(settings.filters, SETTLE_MS);
   const room = { viewport: settledViewport, pixelRatio, settings };
   const live = { file, measures, room, filters: settings.filters };
@@ -68,7 +81,7 @@ export function Viewer({
   const backgroundColor = useBackground(live, scene.current, settings);
 
   return (
-    <View style={[styles.viewer, viewport, { backgroundColor }]}>
+    <View style={[styles.viewer, layout.viewport, { backgroundColor }]}>
       <ScreenReaderTarget
         spread={scene.current.spread}
         pageCount={pageCount}
@@ -92,6 +105,7 @@ export function Viewer({
             sheet={sheet}
           />
         ))}
+        {hasNativePdf && format === 'pdf' && <RestingPdf path={file.path} motion={motion} state={state} />}
         {renderOverlay && <Overlays motion={motion} state={state} render={renderOverlay} />}
       </TouchSurface>
     </View>

@@ -41,7 +41,11 @@ export class ViewerController implements ViewerHandle {
   private toldPlace: Place;
   private toldPages = '';
 
-  constructor(file: BookFile, layout: Layout, place: Place) {
+  constructor(
+    readonly file: BookFile,
+    layout: Layout,
+    place: Place,
+  ) {
     this.measures = new PageMeasures(file, (pages) => this.onMeasured(pages));
     this.reading = new Reading(layout, this.measures, place);
     const { scene, pose } = this.reading;
