@@ -1,5 +1,4 @@
 import { confirm } from '@/components/ui/Dialog';
-import { showToast } from '@/components/ui/Toast';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 
@@ -19,14 +18,8 @@ export function useBookActions() {
       confirmLabel: t(`removal.${action}.confirm`),
       danger: true,
     });
-    if (!confirmed) return false;
-    return dispatch(REMOVALS[action](books.map(({ id }) => id))).then(
-      () => true,
-      () => {
-        showToast(t('removal.failed'));
-        return false;
-      },
-    );
+    if (confirmed) await dispatch(REMOVALS[action](books.map(({ id }) => id)));
+    return confirmed;
   };
   return { deleteBooks: afterAsking('delete'), makeGhosts: afterAsking('ghost') };
 }

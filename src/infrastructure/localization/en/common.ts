@@ -70,5 +70,4 @@ export const removal = {
     },
     confirm: 'Make Ghost',
   },
-  failed: "That couldn't be finished. Check that the device has free storage, and try again.",
 };
