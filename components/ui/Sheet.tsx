@@ -33,7 +33,7 @@ export interface SheetProps extends PropsWithChildren {
   list?: boolean;
   /** It stays low and dims nothing, so that the effect of a change can be seen behind it. */
   peek?: boolean;
-  /** In a wide window it stands beside the screen, which stays usable and leaves it PANEL_WIDTH. */
+  /** Where there is room it stands beside the screen, which stays usable and leaves it PANEL_WIDTH. */
   beside?: boolean;
   /** It slides over from the left in every window. */
   drawer?: boolean;
@@ -72,9 +72,9 @@ function SheetLayer({
 }: SheetProps) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { wide, short, landscape, height } = useWindowClass();
+  const { wide, short, landscape, roomForPanel, height } = useWindowClass();
   const edge = drawer ? 'left' : wide || (short && landscape) ? 'right' : 'bottom';
-  const modal = !(beside && wide);
+  const modal = !(beside && roomForPanel);
   const entrance = useEntrance(edge);
   const scope = useFocusScope(modal);
   useDismiss(onClose, { modal });

@@ -36,6 +36,13 @@ export function showToast(message: string, action?: ToastAction): void {
   current.set({ message, action });
 }
 
+/** Clears the screen for reading. The returned function brings back a toast that was waiting for an answer. */
+export function setToastAside(): () => void {
+  const waiting = current.get();
+  current.set(null);
+  return () => current.set(waiting?.action?.stay ? waiting : current.get());
+}
+
 export function ToastHost() {
   const notice = useSyncExternalStore(current.subscribe, current.get);
   useEffect(() => {

@@ -3,15 +3,19 @@ import { useWindowDimensions } from 'react-native';
 /** What the window's size allows. The device's own size and orientation never matter. */
 export function useWindowClass() {
   const { width, height, fontScale } = useWindowDimensions();
+  const wide = width >= 900;
+  const short = height < 500;
   return {
     width,
     height,
     fontScale,
     /** The Side Menu stands open, and sheets become panels. */
-    wide: width >= 900,
+    wide,
     tablet: Math.min(width, height) >= 600,
     /** Such as a phone on its side. */
-    short: height < 500,
+    short,
+    /** A panel leaves enough of the screen beside it to go on using it. */
+    roomForPanel: wide || (short && width >= 700),
     landscape: width > height,
   };
 }

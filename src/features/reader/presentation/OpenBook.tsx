@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PANEL_WIDTH } from '@/components/ui/Sheet';
+import { setToastAside } from '@/components/ui/Toast';
 import type { Rect } from '@/src/engine/protocol/values';
 import { MatchBar } from '@/src/features/annotations/presentation/search/MatchBar';
 import { useAnnotating } from '@/src/features/annotations/presentation/useAnnotating';
@@ -27,15 +28,16 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
   const navigation = useNavigation();
   const focused = useIsFocused();
   const colors = usePalette();
-  const { width, height, wide, landscape } = useWindowClass();
+  const { width, height, roomForPanel, landscape } = useWindowClass();
   const settings = useAppSelector((state) => selectReaderSettings(state, book.id));
   const { pages, ...reading } = useReading(book, startPage);
   const viewer = useRef<ViewerHandle>(null);
   const [chromeShown, setChromeShown] = useState(false);
   const [panel, setPanel] = useState<Panel | null>(null);
+  useEffect(() => setToastAside(), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const viewport = { width: wide && panel ? width - PANEL_WIDTH : width, height };
+  const viewport = { width: roomForPanel && panel ? width - PANEL_WIDTH : width, height };
   const rtl = settings.direction === 'rtl';
   const goTo = (page: number, spot?: Rect) => viewer.current?.goTo(page, spot);
   const lift = chromeShown ? CHROME_REACH : 0;

@@ -35,9 +35,9 @@ export function ReaderPanel({
   onJump,
   onClose,
 }: ReaderPanelProps) {
-  const { wide } = useWindowClass();
+  const { roomForPanel } = useWindowClass();
   // A panel beside the page stays for the next jump; a sheet over it gets out of the way.
-  const makeWay = () => !wide && onClose();
+  const makeWay = () => !roomForPanel && onClose();
   const jump = (page: number, spot?: Rect) => {
     onJump(page, spot);
     makeWay();
