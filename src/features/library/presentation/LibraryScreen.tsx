@@ -43,11 +43,10 @@ export function LibraryScreen() {
           <LibraryHeader shelf={shelf} selection={selection} onOpen={openSheet} />
           {shelf.all.length === 0 ? (
             <EmptyLibrary />
-          ) : shelf.shown.length === 0 ? (
-            <NoResults shelf={shelf} />
           ) : (
             <BookGrid
               ref={grid}
+              whenEmpty={<NoResults shelf={shelf} />}
               books={shelf.shown}
               sort={shelf.sort}
               request={JSON.stringify([shelf.query, shelf.filters, shelf.sort])}

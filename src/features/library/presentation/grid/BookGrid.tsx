@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useImperativeHandle, type Ref } from 'react';
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -30,8 +30,13 @@ interface BookGridProps {
   /** Null outside select mode. */
   selectedIds: ReadonlySet<string> | null;
   handlers: BookHandlers;
+  /** Drawn over the list, which stays mounted so that the books come back at once. */
+  whenEmpty: ReactNode;
   ref: Ref<BookGridHandle>;
 }
+
+/** About a row beyond each edge. Every mounted cover is drawn again on a keystroke or a sort. */
+const DRAW_DISTANCE = 160;
 
 // Rows are known by position, so a keystroke or an import's batch reuses the mounted cells.
 const rowKey = (_row: GridRow, index: number) => String(index);
@@ -50,7 +55,7 @@ function SectionHeading({ genre, count }: { genre: string | null; count: number 
   );
 }
 
-export function BookGrid({ books, sort, request, selectedIds, handlers, ref }: BookGridProps) {
+export function BookGrid({ books, sort, request, selectedIds, handlers, whenEmpty, ref }: BookGridProps) {
   const byGenre = useAppSelector((state) => state.appSettings.genreSections);
   const accessories = useAppSelector((state) => state.appSettings.coverAccessories);
   const labelled = useAppSelector((state) => state.appSettings.indexLabels);
@@ -99,12 +104,14 @@ export function BookGrid({ books, sort, request, selectedIds, handlers, ref }: B
         keyExtractor={rowKey}
         getItemType={rowKind}
         onScroll={onScroll}
+        drawDistance={DRAW_DISTANCE}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!labelled || !isTextField(sort.field)}
         contentContainerStyle={{ paddingBottom: clearance }}
       />
-      {labelled && isTextField(sort.field) && (
+      {books.length === 0 && <View style={StyleSheet.absoluteFill}>{whenEmpty}</View>}
+      {books.length > 0 && labelled && isTextField(sort.field) && (
         <IndexLabels labels={indexLabels(sort)} onChoose={jumpToLabel} />
       )}
     </View>

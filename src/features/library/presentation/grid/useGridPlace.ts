@@ -19,7 +19,13 @@ export function useGridPlace({ rows, shape, request }: GridState) {
   const anchor = useRef<string | null>(null);
   const jumpsUnderWay = useRef(0);
 
-  const firstVisibleRow = () => Math.max(0, list.current?.getFirstVisibleIndex() ?? 0);
+  /** The first row of which at least half shows. */
+  const firstVisibleRow = () => {
+    if (!list.current) return 0;
+    const index = Math.max(0, list.current.getFirstVisibleIndex());
+    const row = list.current.getLayout(index);
+    return row && row.y + row.height / 2 < list.current.getAbsoluteLastScrollOffset() ? index + 1 : index;
+  };
 
   const scrollToBook = (bookId: string) => {
     const row = rowOfBook(rows, bookId);

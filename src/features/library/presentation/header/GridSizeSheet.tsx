@@ -13,7 +13,7 @@ export function GridSizeSheet({ onClose }: { onClose: () => void }) {
     </Text>
   );
   return (
-    <Sheet peek title={t('library.gridSize.title')} action={count} onClose={onClose}>
+    <Sheet peek compact title={t('library.gridSize.title')} action={count} onClose={onClose}>
       <Slider
         testID="grid-size"
         label={t('library.gridSize.slider')}

@@ -10,7 +10,7 @@ import { SORT_DIRECTIONS, SORT_FIELDS, usualSort, type Sort } from '../../domain
 export function SortSheet({ sort, onClose }: { sort: Sort; onClose: () => void }) {
   const dispatch = useAppDispatch();
   return (
-    <Sheet peek title={t('library.sort.title')} onClose={onClose}>
+    <Sheet peek compact title={t('library.sort.title')} onClose={onClose}>
       <ChoiceChips
         testID="sort"
         label={t('library.sort.field')}

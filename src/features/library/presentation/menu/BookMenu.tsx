@@ -59,7 +59,7 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
     />
   );
   return (
-    <Sheet testID="book-menu" title={book.title} onClose={onClose}>
+    <Sheet compact testID="book-menu" title={book.title} onClose={onClose}>
       <Summary book={book} />
       <View>
         {entry(t('library.menu.open'), 'book', () => onOpen(book))}
