@@ -9,7 +9,7 @@ import { newId } from '@/src/infrastructure/store/id';
 import type { AppDispatch, AppThunk, RootState } from '@/src/infrastructure/store/state';
 
 import { fileOf, type Book } from '../domain/book';
-import { autoCrop, coverRecipe, isWide, needsCover } from '../domain/cover';
+import { autoCrop, coverRecipe, isMarginColor, isWide, needsCover, widestMargin } from '../domain/cover';
 import { selectBook } from './booksSlice';
 import { coverFolder, coverLost, coverMade, selectCover } from './coversSlice';
 
@@ -20,12 +20,20 @@ const COVER_PIXELS: Size = { width: 480, height: 720 };
 const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'disk-full'];
 const unreadable = new WeakSet<Book>();
 
+async function withoutMargins(file: BookFile, job: JobOptions) {
+  const content = await engine.contentRect(file, 1, job);
+  const region = widestMargin(content);
+  return region && isMarginColor(await engine.edgeColor(file, { page: 1, region }, job))
+    ? content
+    : WHOLE_PAGE;
+}
+
 /** The part of the first page that automatic cropping takes. */
 export async function findAutoCrop(book: Book, file: BookFile, direction: Direction, job: JobOptions) {
   const [size] = await engine.pageSizes(file, 1, 1, job);
   if (!size) return { region: WHOLE_PAGE, wraparound: false };
   // A PDF's margins are typeset, and its own crop box has already removed any others.
-  const content = book.format === 'pdf' ? WHOLE_PAGE : await engine.contentRect(file, 1, job);
+  const content = book.format === 'pdf' ? WHOLE_PAGE : await withoutMargins(file, job);
   const [next] = isWide(size) && book.pageCount > 1 ? await engine.pageSizes(file, 2, 2, job) : [];
   const landscapeBook = next ? isWide(next) : book.format === 'pdf';
   return autoCrop({ size, content, landscapeBook }, direction);

@@ -33,29 +33,43 @@ export function shadowDepth(pageCount: number): number {
   return clamp(pageCount / 50, 1, 8);
 }
 
-const WIDEST_MARGIN = 0.25;
+const MARGIN = { min: 0.01, max: 0.25 };
+const DARKEST_PAPER = 200;
+const LIGHTEST_BLACK = 32;
 const WIDE_ASPECT = 1.15;
 const STRIP_ASPECT = 1 / 3;
 
 export const isWide = ({ width, height }: Size) => width / height > WIDE_ASPECT;
 
-/** A plain field around a title or an emblem is the cover's design, not a margin. */
-function withoutMargins(content: Rect): Rect {
-  const margins = [content.x, content.y, 1 - content.x - content.w, 1 - content.y - content.h];
-  return margins.every((margin) => margin <= WIDEST_MARGIN) ? content : WHOLE_PAGE;
+/** The widest of the borders around the content, or null if they are too narrow to matter or too wide to be margins. */
+export function widestMargin({ x, y, w, h }: Rect): Rect | null {
+  const margins = [
+    { ...WHOLE_PAGE, w: x },
+    { ...WHOLE_PAGE, h: y },
+    { ...WHOLE_PAGE, x: x + w, w: 1 - x - w },
+    { ...WHOLE_PAGE, y: y + h, h: 1 - y - h },
+  ];
+  const widest = margins.reduce((a, b) => (b.w * b.h > a.w * a.h ? b : a));
+  const share = widest.w * widest.h;
+  return share >= MARGIN.min && share <= MARGIN.max ? widest : null;
+}
+
+/** Margins are paper, or the black of a scanner's lid. A border of any other #rrggbb is the cover's design. */
+export function isMarginColor(color: string): boolean {
+  const channels = [1, 3, 5].map((start) => parseInt(color.slice(start, start + 2), 16));
+  return Math.min(...channels) >= DARKEST_PAPER || Math.max(...channels) <= LIGHTEST_BLACK;
 }
 
 interface FirstPage {
   size: Size;
-  /** The page without its uniform border. */
+  /** The page without its margins. */
   content: Rect;
   /** Whether the next page is wide too, as in a landscape book, whose cover is no wraparound. */
   landscapeBook: boolean;
 }
 
 /** The part of a first page that is its cover: no margins, the front of a wraparound, the top of a strip. */
-export function autoCrop({ size, content, landscapeBook }: FirstPage, direction: Direction) {
-  const area = withoutMargins(content);
+export function autoCrop({ size, content: area, landscapeBook }: FirstPage, direction: Direction) {
   const aspect = (area.w * size.width) / (area.h * size.height);
   if (aspect < STRIP_ASPECT)
     return { region: { ...area, h: (area.h * aspect) / COVER_ASPECT }, wraparound: false };

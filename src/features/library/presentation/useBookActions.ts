@@ -1,25 +1,45 @@
 import { confirm } from '@/components/ui/Dialog';
+import { showToast } from '@/components/ui/Toast';
 import { t } from '@/src/infrastructure/localization';
-import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { useAppDispatch, type AppThunk } from '@/src/infrastructure/store/state';
 
+import { selectBook } from '../data/booksSlice';
 import { deleteBooks, makeGhosts } from '../data/files/removal';
 import type { Book } from '../domain/book';
 
-const REMOVALS = { delete: deleteBooks, ghost: makeGhosts };
+const REMOVALS = {
+  delete: { run: deleteBooks, button: 'common.delete', isDone: (book?: Book) => book === undefined },
+  ghost: {
+    run: makeGhosts,
+    button: 'library.menu.ghost',
+    isDone: (book?: Book) => book?.storageState === 'ghost',
+  },
+} as const;
 
-/** Each asks first, and resolves to whether it was done. */
-export function useBookActions() {
-  const dispatch = useAppDispatch();
-  const afterAsking = (action: keyof typeof REMOVALS) => async (books: readonly Book[]) => {
+const askAndRemove =
+  (kind: keyof typeof REMOVALS, books: readonly Book[]): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState) => {
+    const { run, button, isDone } = REMOVALS[kind];
     const values = { count: books.length, title: books[0]?.title ?? '' };
     const confirmed = await confirm({
-      title: t(`removal.${action}.title`, values),
-      message: t(`removal.${action}.message`, values),
-      confirmLabel: t(`removal.${action}.confirm`),
+      title: t(`library.${kind}.title`, values),
+      message: t(`library.${kind}.message`, values),
+      confirmLabel: t(button),
       danger: true,
     });
-    if (confirmed) await dispatch(REMOVALS[action](books.map(({ id }) => id)));
-    return confirmed;
+    if (!confirmed) return false;
+    const ids = books.map(({ id }) => id);
+    await dispatch(run(ids));
+    const left = ids.filter((id) => !isDone(selectBook(getState(), id))).length;
+    showToast(left === 0 ? t(`library.${kind}.done`, values) : t('library.fileKept', { count: left }));
+    return left === 0;
   };
-  return { deleteBooks: afterAsking('delete'), makeGhosts: afterAsking('ghost') };
+
+/** Each asks first, reports how it went, and resolves to whether it was done. */
+export function useBookActions() {
+  const dispatch = useAppDispatch();
+  return {
+    deleteBooks: (books: readonly Book[]) => dispatch(askAndRemove('delete', books)),
+    makeGhosts: (books: readonly Book[]) => dispatch(askAndRemove('ghost', books)),
+  };
 }

@@ -6,6 +6,8 @@ import { Row } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useCloudActions } from '@/src/features/cloud/presentation/useCloudActions';
+import { useRelink } from '@/src/features/importing/presentation/useRelink';
 import { shareBookFile } from '@/src/features/sharing/presentation/share';
 import { t } from '@/src/infrastructure/localization';
 import { formatBytes } from '@/src/infrastructure/localization/format';
@@ -13,8 +15,10 @@ import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state
 import { space } from '@/src/infrastructure/theme/scales';
 
 import { booksChanged, selectBook } from '../../data/booksSlice';
+import { selectIsEvictable } from '../../data/files/removal';
 import { isFileAbsent, READING_STATUSES, type Book } from '../../domain/book';
 import { BookCover } from '../cover/BookCover';
+import { useBookActions } from '../useBookActions';
 import { bookState, byline } from '../wording';
 
 interface BookMenuProps {
@@ -43,7 +47,11 @@ function Summary({ book }: { book: Book }) {
 export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const cloud = useCloudActions();
+  const relink = useRelink();
+  const { deleteBooks, makeGhosts } = useBookActions();
   const book = useAppSelector((state) => selectBook(state, bookId));
+  const downloaded = useAppSelector((state) => book !== undefined && selectIsEvictable(state, book));
   if (!book) return null;
 
   const entry = (title: string, icon: IconName, act: () => unknown) => (
@@ -65,6 +73,13 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
         {entry(t('library.menu.open'), 'book', () => onOpen(book))}
         {entry(t('library.menu.edit'), 'info', () => navigation.navigate('BookDetail', { bookId }))}
         {book.localPath !== null && entry(t('library.menu.share'), 'share', () => shareBookFile(book))}
+        {book.storageState === 'cloudOnly' &&
+          entry(t('library.menu.download'), 'download', () => cloud.download(bookId))}
+        {downloaded &&
+          entry(t('library.menu.removeDownload'), 'cloudOff', () => cloud.removeDownload(bookId))}
+        {isFileAbsent(book) && entry(t('library.menu.relink'), 'link', () => relink(book))}
+        {book.storageState !== 'ghost' && entry(t('library.menu.ghost'), 'ghost', () => makeGhosts([book]))}
+        {entry(t('common.delete'), 'delete', () => deleteBooks([book]))}
       </View>
       <View style={styles.status}>
         <Text variant="overline" tone="muted">

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
+
+import { preloadBook } from '@/src/features/reader/data/preloadBook';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import type { Book } from '../../domain/book';
 import type { BookHandlers } from '../BookTouchable';
@@ -10,6 +13,8 @@ import { BookMenu } from './BookMenu';
 /** What a touch on a listed book does. Render `menu` once, anywhere in the screen. */
 export function useBookMenu() {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
   const [bookId, setBookId] = useState<string | null>(null);
   const open = (book: Book) => {
     Keyboard.dismiss();
@@ -17,6 +22,7 @@ export function useBookMenu() {
   };
   const handlers: BookHandlers = {
     onPress: open,
+    onTouch: (book) => dispatch(preloadBook(book.id, { width, height })),
     onMenu(book) {
       Keyboard.dismiss();
       void impactAsync(ImpactFeedbackStyle.Medium);
