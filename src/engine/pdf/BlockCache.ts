@@ -9,6 +9,8 @@ const MAX_READ_AHEAD = 512 * KB;
 const LONG_READ = 128 * KB;
 const MAX_FETCH = 4096 * KB;
 
+export const latin1 = new TextDecoder('latin1');
+
 /** Turns PDFium's many 512-byte reads into few reads of the source. */
 export class BlockCache {
   /** By block number, the least recently fetched first. */
@@ -44,6 +46,12 @@ export class BlockCache {
     for (let done = 0; done < target.length; done += MAX_FETCH) {
       target.set(await this.fetch(offset + done, Math.min(MAX_FETCH, target.length - done)), done);
     }
+  }
+
+  /** What has been fetched so far, in file order, with the gaps closed. */
+  fetchedText(): string {
+    const inOrder = [...this.blocks].sort(([a], [b]) => a - b);
+    return inOrder.map(([, bytes]) => latin1.decode(bytes)).join('');
   }
 
   private async fetchAround(offset: number, length: number) {

@@ -9,6 +9,8 @@ const FPDF_ERR_SECURITY = 5;
 /** PDFium parses through a buffer of at most this size, and reads a stream's data in one piece. */
 const PARSER_BUFFER = 4096;
 const MAX_STREAM_BYTES = 32 * 1024 ** 2;
+/** Walking past this many pages costs about as much as loading one. */
+const SHORT_WALK = 8;
 
 /** A PDF as loaded in one instance of PDFium. */
 export class PdfDocument {
@@ -19,11 +21,15 @@ export class PdfDocument {
   private readonly fileAccess: number;
   private streamBytes = 0;
   private filling = false;
+  private walkedTo = 0;
+  private readonly leaptTo = new Set<number>();
+  private sizesInARow = 0;
   private loaded: { page: number; handle: number } | null = null;
 
   private constructor(
     readonly pdfium: Pdfium,
     readonly file: BlockCache,
+    private readonly pageObjects: readonly number[],
   ) {
     // Offsets past 2 GB arrive as negative integers.
     this.readCallback = pdfium.callback(4, (_file, offset, buffer, length) =>
@@ -32,8 +38,8 @@ export class PdfDocument {
     this.fileAccess = pdfium.struct([file.source.size, this.readCallback, 0]);
   }
 
-  static async load(pdfium: Pdfium, file: BlockCache): Promise<PdfDocument> {
-    const document = new PdfDocument(pdfium, file);
+  static async load(pdfium: Pdfium, file: BlockCache, pageObjects: readonly number[]): Promise<PdfDocument> {
+    const document = new PdfDocument(pdfium, file, pageObjects);
     document.handle = await pdfium.run(() => pdfium.api.FPDF_LoadCustomDocument(document.fileAccess, 0));
     if (document.handle !== 0) return document;
     const error = pdfium.api.FPDF_GetLastError();
@@ -50,6 +56,8 @@ export class PdfDocument {
 
   async pageSize(page: number): Promise<Size> {
     const { api, scratch } = this.pdfium;
+    // A survey of many sizes must not load every page's picture.
+    await this.reach(page, ++this.sizesInARow <= SHORT_WALK);
     const found = await this.pdfium.run(() => api.FPDF_GetPageSizeByIndexF(this.handle, page - 1, scratch));
     const [width = 0, height = 0] = this.pdfium.floats(2);
     if (!found || !(width > 0 && height > 0)) throw new EngineError('bad-page');
@@ -58,8 +66,10 @@ export class PdfDocument {
 
   /** The page's handle, valid until another page is asked for. */
   async page(page: number): Promise<number> {
+    this.sizesInARow = 0;
     if (this.loaded?.page === page) return this.loaded.handle;
     this.closePage();
+    await this.reach(page, true);
     const handle = await this.pdfium.run(() => this.pdfium.api.FPDF_LoadPage(this.handle, page - 1));
     if (handle === 0) throw new EngineError('bad-page');
     this.loaded = { page, handle };
@@ -71,6 +81,22 @@ export class PdfDocument {
     if (this.handle !== 0) this.pdfium.api.FPDF_CloseDocument(this.handle);
     this.pdfium.api.free(this.fileAccess);
     this.pdfium.releaseCallback(this.readCallback);
+  }
+
+  /**
+   * PDFium finds page N by reading the N pages before it, one small read each. Once it has loaded a page by
+   * its object number, it knows where that page is.
+   */
+  private async reach(page: number, mayLeap: boolean): Promise<void> {
+    const { pdfium } = this;
+    const object = this.pageObjects[page - 1];
+    if (!object || !mayLeap || page <= this.walkedTo + SHORT_WALK) {
+      this.walkedTo = Math.max(this.walkedTo, page);
+    } else if (!this.leaptTo.has(page)) {
+      this.leaptTo.add(page);
+      const handle = await pdfium.run(() => pdfium.api.EPDFDoc_LoadPageByObjectNumber(this.handle, object));
+      if (handle !== 0) pdfium.api.FPDF_ClosePage(handle);
+    }
   }
 
   private read(offset: number, buffer: number, length: number): number | Promise<void> {

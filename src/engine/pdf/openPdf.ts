@@ -1,9 +1,11 @@
 import type { AssetLoader, ByteSource } from '../byteSource';
+import { memorySource } from '../io';
 import { EngineError, type EngineErrorCode } from '../protocol/errors';
 import { LIMITS } from '../protocol/limits';
 import { WHOLE_PAGE, type Rect, type SearchBatch, type Size } from '../protocol/values';
 import { BlockCache } from './BlockCache';
 import { readInfoField, readOutline } from './documentFacts';
+import { flatPageObjects } from './flatPageTree';
 import { readPageText } from './pageText';
 import type { PdfBook } from './PdfBook';
 import { PdfDocument } from './PdfDocument';
@@ -21,6 +23,7 @@ class PdfiumBook implements PdfBook {
   /** The text of searched pages, which makes the next search instant. */
   private readonly texts = new Map<number, string>();
   private rememberedCharacters = 0;
+  private readonly pageObjects: number[] = [];
 
   constructor(
     private readonly file: BlockCache,
@@ -31,9 +34,11 @@ class PdfiumBook implements PdfBook {
     this.pageCount = await this.withDocument('corrupt', ({ pdfium, handle }) =>
       pdfium.run(() => pdfium.api.FPDF_GetPageCount(handle)),
     );
-    if (this.pageCount > 0 && this.pageCount <= LIMITS.pages) return;
-    await this.close();
-    throw new EngineError(this.pageCount > 0 ? 'too-many-pages' : 'corrupt');
+    if (this.pageCount < 1 || this.pageCount > LIMITS.pages) {
+      await this.close();
+      throw new EngineError(this.pageCount < 1 ? 'corrupt' : 'too-many-pages');
+    }
+    this.pageObjects.push(...flatPageObjects(this.file.fetchedText(), this.pageCount));
   }
 
   info() {
@@ -105,7 +110,8 @@ class PdfiumBook implements PdfBook {
   }
 
   private async load(pdfium: Pdfium): Promise<PdfDocument> {
-    if (this.document?.pdfium !== pdfium) this.document = await PdfDocument.load(pdfium, this.file);
+    if (this.document?.pdfium !== pdfium)
+      this.document = await PdfDocument.load(pdfium, this.file, this.pageObjects);
     return this.document;
   }
 
@@ -133,9 +139,7 @@ trailer <</Root 1 0 R>>`;
 
 /** Starts PDFium and draws a tiny page, because browsers compile each WASM function on its first call. */
 export async function warmUpPdf(loadAsset: AssetLoader): Promise<void> {
-  const bytes = new TextEncoder().encode(WARM_UP_PDF);
-  const read = async (offset: number, length: number) => bytes.subarray(offset, offset + length);
-  const book = await openPdf({ size: bytes.length, read }, loadAsset);
+  const book = await openPdf(memorySource(new TextEncoder().encode(WARM_UP_PDF)), loadAsset);
   await book.render(1, WHOLE_PAGE, await book.pageSize(1));
   await book.close();
 }

@@ -1,3 +1,4 @@
+import { latin1 } from './BlockCache';
 import { displayedRect, visibleBox } from './pageGeometry';
 import { IMAGE_OBJECT, imageSize, pageObjects, TEXT_OBJECT } from './pageObjects';
 import type { PdfDocument } from './PdfDocument';
@@ -13,8 +14,6 @@ const MAX_DICTIONARY_BYTES = 1024;
 /** Entries that make an image look unlike its JPEG. Names with escapes could hide one. */
 const ALTERING_ENTRY =
   /\/(S?Mask|OC|ColorTransform)\b|\/ImageMask\s*true|\/Decode\b(?!\s*\[(\s*0(\.0*)?\s+1(\.0*)?)+\s*\])|#/;
-
-const latin1 = new TextDecoder('latin1');
 
 /** The page's one visible object, if that is an image. Recognised text under a scan is invisible. */
 function soleImage(pdfium: Pdfium, page: number): number | null {
