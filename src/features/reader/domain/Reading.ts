@@ -16,7 +16,7 @@ import {
   type ZoomFocus,
 } from './poses';
 import { isContinuous, layOut, sheetAt, sheetWith, type Cursor, type Scene } from './scene';
-import { spreadAt, type Pairing } from './spreads';
+import { spreadAt, spreadEntered, type Entry, type Pairing } from './spreads';
 
 export interface Layout extends Room {
   pageCount: number;
@@ -47,8 +47,8 @@ export class Reading {
 
   private focus: ZoomFocus | null = null;
   private spot: Rect | null = null;
-  /** The page by which the current spread was entered, until that spread is measured and so stays as it is. */
-  private pairingAround: number | null;
+  /** How the current spread was entered, until it is measured and so is never paired again. */
+  private entry: Entry | null;
 
   constructor(
     private layout: Layout,
@@ -56,7 +56,7 @@ export class Reading {
     { page, offset }: Place,
   ) {
     this.place = { page: clamp(page, 1, layout.pageCount), offset };
-    this.pairingAround = this.place.page;
+    this.entry = { page: this.place.page, direction: 0 };
     this.scene = this.sceneAround({ turn: 0, spread: spreadAt(this.place.page, this.pairing), start: 0 });
     this.restorePose(START_POSE);
   }
@@ -66,7 +66,7 @@ export class Reading {
     const before = this.layout;
     if (layout === before) return false;
     this.layout = layout;
-    if (pairingKey(layout) !== pairingKey(before)) this.pairingAround = this.place.page;
+    if (pairingKey(layout) !== pairingKey(before)) this.entry = { page: this.place.page, direction: 0 };
     if (layout.settings.sizing !== before.settings.sizing) this.focus = null;
     this.layOutAgain();
     const moved = geometryKey(layout) !== geometryKey(before);
@@ -77,7 +77,7 @@ export class Reading {
   /** Takes in new sizes or margins. A camera that the reader is moving is left alone. */
   remeasure(pages: readonly number[], steering: boolean): void {
     const last = this.scene.sheets.at(-1)?.spread.last ?? 0;
-    if (this.pairingAround === null && pages.every((page) => page > last + 1)) return;
+    if (this.entry === null && pages.every((page) => page > last + 1)) return;
     this.layOutAgain();
     const { first, last: end } = this.scene.current.spread;
     if (this.place.page < first || this.place.page > end) this.place = { page: first, offset: 0 };
@@ -158,22 +158,24 @@ export class Reading {
     }
   }
 
-  private enter(cursor: Cursor, byPage?: number): void {
-    const backwards = cursor.turn < this.scene.current.turn;
-    this.pairingAround = byPage ?? (backwards ? cursor.spread.last : cursor.spread.first);
+  private enter(cursor: Cursor, jumpedTo?: number): void {
+    const { first, last } = cursor.spread;
+    if (jumpedTo) this.entry = { page: jumpedTo, direction: 0 };
+    else if (cursor.turn < this.scene.current.turn) this.entry = { page: last, direction: -1 };
+    else this.entry = { page: first, direction: 1 };
     this.spot = null;
     this.scene = this.sceneAround(cursor);
   }
 
   private layOutAgain(): void {
     const { current } = this.scene;
-    const spread = this.pairingAround === null ? current.spread : spreadAt(this.pairingAround, this.pairing);
+    const spread = this.entry ? spreadEntered(this.entry, this.pairing) : current.spread;
     this.scene = this.sceneAround({ ...current, spread });
   }
 
   private sceneAround(cursor: Cursor): Scene {
     const scene = layOut(cursor, this.pairing, this.measures, this.layout);
-    if (scene.current.measured && (this.measures.recalled || !this.layout.paired)) this.pairingAround = null;
+    if (scene.current.measured && (this.measures.recalled || !this.layout.paired)) this.entry = null;
     return scene;
   }
 

@@ -47,7 +47,7 @@ function place(cursor: Cursor, { width, height, ...fitted }: FittedSpread, room:
   const centred = (length: number, within: number) => snap(Math.max(within - length, 0) / 2, pixelRatio);
   const scrolls = isContinuous(room) ? settings.axis : null;
   const inset = scrolls === 'horizontal' ? cursor.start : centred(width, viewport.width);
-  const x = settings.direction === 'rtl' ? snap(viewport.width - inset - width, pixelRatio) : inset;
+  const x = settings.direction === 'rtl' ? snap(viewport.width, pixelRatio) - inset - width : inset;
   const y = scrolls === 'vertical' ? cursor.start : centred(height, viewport.height);
   const frames = fitted.frames.map((frame) => ({ ...frame, box: { ...frame.box, x: frame.box.x + x, y } }));
   const { turn, spread, start } = cursor;

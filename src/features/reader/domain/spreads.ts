@@ -62,13 +62,22 @@ export function spreadAt(page: number, pairing: Pairing): Spread {
   return { first, last: Math.min(first + 1, end), blank: false };
 }
 
+/** How a spread is reached: by a turn onto one of its pages, or by a jump, which has no direction. */
+export interface Entry {
+  page: number;
+  direction: 1 | -1 | 0;
+}
+
 /**
- * The spread before or after one that is on screen. That one may have been paired before a wide page was
- * found, so its pages are left out: none is repeated or skipped.
+ * The spread that was just left may have been paired before a wide page was found. Its pages are left out of
+ * this one, so that none is repeated.
  */
+export function spreadEntered({ page, direction }: Entry, pairing: Pairing): Spread {
+  const { first, last, blank } = spreadAt(page, pairing);
+  return { first: direction === 1 ? page : first, last: direction === -1 ? page : last, blank };
+}
+
 export function spreadBeside(spread: Spread, direction: 1 | -1, pairing: Pairing): Spread | null {
   const page = direction === 1 ? spread.last + 1 : spread.first - 1;
-  if (page < 1 || page > pairing.pageCount) return null;
-  const beside = spreadAt(page, pairing);
-  return direction === 1 ? { ...beside, first: page } : { ...beside, last: page };
+  return page < 1 || page > pairing.pageCount ? null : spreadEntered({ page, direction }, pairing);
 }

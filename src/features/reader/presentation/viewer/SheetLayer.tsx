@@ -54,11 +54,20 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
   return (
     <Animated.View
       aria-hidden={hidden}
-      style={[styles.layer, opaque && styles.clipped, opaque && { backgroundColor: backdrop }, turning]}
+      // A prop, because an animated view's styles are inlined on the web, where only classes can express it.
+      pointerEvents="box-none"
+      style={[
+        StyleSheet.absoluteFill,
+        opaque && styles.clipped,
+        opaque && { backgroundColor: backdrop },
+        turning,
+      ]}
       // Without it, Android fades each picture of the sheet by itself, and the backdrop shows through.
       needsOffscreenAlphaCompositing={style === 'crossfade' || style === 'zoomFade'}
     >
-      <Animated.View style={[styles.layer, styles.camera, camera]}>{children}</Animated.View>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, styles.camera, camera]}>
+        {children}
+      </Animated.View>
       {opaque && style === 'stack' && <Shade motion={motion} turn={turn} />}
     </Animated.View>
   );
@@ -73,7 +82,6 @@ function Shade({ motion, turn }: Pick<SheetLayerProps, 'motion' | 'turn'>) {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   clipped: { overflow: 'hidden' },
   camera: { transformOrigin: '0 0' },
   shade: { ...StyleSheet.absoluteFill, backgroundColor: '#000000', pointerEvents: 'none' },

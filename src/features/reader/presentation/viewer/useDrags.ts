@@ -64,6 +64,16 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     return clamp((horizontal ? x - down.get().x : y - down.get().y) / pointsPerTurn, -1, 1);
   };
 
+  /** Only a drag that starts with no more of the page to show can turn it. */
+  const chooseMode = (byX: number, byY: number) => {
+    'worklet';
+    const [along, across] = horizontal ? [byX, byY] : [byY, byX];
+    const pans = canPan(poseOf(motion), axis, along, motion.bounds.get().limits);
+    const turns = paged && !pans && Math.abs(along) > Math.abs(across);
+    mode.set(turns ? 'turn' : 'pan');
+    if (turns) grab(motion);
+  };
+
   const drag = Gesture.Pan()
     .withTestId('viewer-drag')
     .enabled(!locked && (!pagerTurns || overflows.horizontal || overflows.vertical))
@@ -75,17 +85,8 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
       caught.set(motion.coasting.get());
       if (motion.coasting.get()) stopCoasting(motion);
     })
-    .onStart(({ x, y }) => {
-      if (mode.get() === 'pinch') return;
-      const byX = x - down.get().x;
-      const byY = y - down.get().y;
-      const [along, across] = horizontal ? [byX, byY] : [byY, byX];
-      const pans = canPan(poseOf(motion), axis, along, motion.bounds.get().limits);
-      const turns = paged && !pans && Math.abs(along) > Math.abs(across);
-      mode.set(turns ? 'turn' : 'pan');
-      if (turns) grab(motion);
-    })
-    .onChange((event) => {
+    .onUpdate((event) => {
+      if (mode.get() === null) chooseMode(event.x - down.get().x, event.y - down.get().y);
       if (mode.get() === 'turn') follow(motion, travelTo(event));
       if (mode.get() !== 'pan') return;
       const from = down.get();

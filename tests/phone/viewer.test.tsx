@@ -1,0 +1,153 @@
+import fs from 'node:fs';
+
+import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
+import { WINDOWS } from '@/tests/support/windows';
+
+import { device, eventually, fireEvent, frameOf, phone, screen } from './support/phone';
+
+const STYLES = ['scroll', 'continuous', 'stack', 'crossfade', 'zoomFade', 'instant'];
+const { width, height } = WINDOWS.phone;
+const MIDDLE = { x: width / 2, y: height / 2 };
+
+const native = (type: string) => phone.views(type, screen.UNSAFE_root);
+const pager = () => native('PagerView')[0].props;
+const lookOf = (page: number) => frameOf(screen.getByTestId(`page-${page}`));
+const near = (value: number) => expect.closeTo(value, 0);
+const expectLook = (page: number, look: object) => eventually(() => expect(lookOf(page)).toMatchObject(look));
+const drawnPdfPages = () =>
+  native('PdfView').flatMap((view) => (frameOf(view).opacity > 0 ? [view.props.page] : []));
+
+async function read(book) {
+  await phone.launch({ window: WINDOWS.phone });
+  await phone.import([book]);
+  await phone.open();
+}
+
+async function swipePager(pages: number) {
+  pager().drag(pages);
+  await eventually(() => expect(phone.visiblePages()).toHaveLength(2));
+  pager().release();
+}
+
+test('the native pager drives scroll and stack, both ways, with a fixed number of children', async () => {
+  await read(SKY_HARBOR);
+  const slots = native('PagerView')[0].children.length;
+  pager().drag(0.5);
+  await expectLook(1, { x: near(-width / 2) });
+  await expectLook(2, { x: near(width / 2) });
+  pager().release();
+  await phone.expectPages(2);
+
+  // More turns than it has children on either side, so it must have been recentred.
+  for (let page = 3; page <= slots / 2 + 4; page++) {
+    await swipePager(0.6);
+    await phone.expectPages(page);
+  }
+  expect(native('PagerView')[0].children).toHaveLength(slots);
+
+  await phone.key('Home');
+  await phone.setReader('style-stack', 'direction-rtl');
+  await phone.expectPages(1);
+  pager().drag(-0.5);
+  await expectLook(1, { x: near(width / 2), opacity: 1 });
+  await expectLook(2, { x: near(0), opacity: 1 });
+  pager().drag(-0.25);
+  pager().release();
+  await phone.expectPages(2);
+  await phone.expectPixels(SKY_HARBOR, 2);
+});
+
+test('a fade follows the finger, and a zoom takes the drag from the pager', async () => {
+  await read(VELVET_SIGNAL);
+  await phone.setReader('style-crossfade');
+  expect(native('PagerView')).toEqual([]);
+  const swipe = await phone.gesture('Pan', { x: 300, y: 400 });
+  swipe.update({ x: 300 - width / 2 });
+  await expectLook(1, { x: near(0), opacity: expect.closeTo(0.5) });
+  swipe.end();
+  await phone.expectPages(2);
+
+  await phone.setReader('style-scroll');
+  const pinch = await phone.gesture('Pinch', MIDDLE);
+  pinch.update({ scale: 3 });
+  pinch.end();
+  await expectLook(2, { width: near(3 * width), x: near(-width) });
+  await eventually(() => expect(pager().scrollEnabled).toBe(false));
+  const sharp = () => phone.views('ExpoImage', screen.getByTestId('page-2')).at(-1);
+  await eventually(() => expect(sharp().props.style).toMatchObject({ width: near(3 * width) }));
+
+  const pan = await phone.gesture('Pan', { x: 380, y: 400 });
+  pan.update({ x: -300 });
+  pan.end();
+  await expectLook(2, { x: near(-2 * width) });
+  await phone.key('ArrowRight');
+  await expectLook(3, { x: near(0), width: near(width) });
+  await eventually(() => expect(pager().scrollEnabled).toBe(true));
+});
+
+test('ten resizes from page 7 end on page 7 in every style, also from mid-swipe', async () => {
+  await read(SKY_HARBOR);
+  for (let press = 0; press < 6; press++) await phone.key('ArrowRight');
+  await phone.expectPages(7);
+  pager().drag(0.7);
+  await expectLook(8, { x: near(0.3 * width) });
+  for (const style of STYLES) {
+    for (const size of ['tablet', 'overlay', 'phoneOnItsSide', 'halfSplit', 'largeTablet']) {
+      phone.resize(WINDOWS[size]);
+      await eventually(() => expect(lookOf(7).width).not.toEqual(near(width)));
+      phone.resize(WINDOWS.phone);
+      await expectLook(7, { x: near(0), width: near(width) });
+    }
+    await phone.expectPages(7);
+    await phone.setReader(`style-${STYLES[STYLES.indexOf(style) + 1] ?? 'scroll'}`);
+  }
+  expect(phone.store.getState().session.current.page).toBe(7);
+});
+
+test('a screen reader can turn pages and reach the controls, and hears of no neighbour', async () => {
+  await read(fixture('bad-page-image'));
+  const act = (actionName: string) =>
+    fireEvent(screen.getByLabelText(/^Book, at/), 'accessibilityAction', { nativeEvent: { actionName } });
+  ['next', 'next', 'next', 'previous'].forEach(act);
+  await phone.expectPages(3);
+  expect(screen.getByLabelText('Book, at 3 of 6')).toBeTruthy();
+  await eventually(() => expect(screen.queryAllByTestId(/^page-(error-)?\d/)).toHaveLength(1));
+  act('next');
+  expect(await phone.find('page-error-4')).toHaveTextContent(/damaged/);
+  act('menu');
+  await phone.find('page-indicator');
+});
+
+describe('react-native-pdf', () => {
+  const marker = () =>
+    device.pathOf(require('@/src/infrastructure/files/location').nativeUri('native-pdf-crashed'));
+
+  test('draws a plain page at rest, and gives way to the engine otherwise', async () => {
+    await read(QUIET_FERRY);
+    await eventually(() => expect(drawnPdfPages()).toEqual([1]));
+    expect(frameOf(native('PdfView')[0])).toMatchObject(lookOf(1));
+
+    pager().drag(0.6);
+    await eventually(() => expect(drawnPdfPages()).toEqual([]));
+    expect(native('PdfView')).toHaveLength(1);
+    pager().release();
+    await eventually(() => expect(drawnPdfPages()).toEqual([2]));
+
+    await phone.setReader('style-continuous');
+    await eventually(() => expect(native('PdfView')).toEqual([]));
+    await phone.expectPixels(QUIET_FERRY, 2);
+    await eventually(() => expect(fs.existsSync(marker())).toBe(false));
+  });
+
+  test('is not used again after the app died while it was loading', async () => {
+    await read(QUIET_FERRY);
+    await eventually(() => expect(native('PdfView')).toHaveLength(1));
+    await require('@/src/infrastructure/store/persistence').flushStorage();
+    expect(fs.existsSync(marker())).toBe(true);
+    phone.kill();
+
+    await phone.launch();
+    await phone.expectPixels(QUIET_FERRY, 1);
+    expect(require('@/src/infrastructure/nativePdf/crashMarker').trustsNativePdf()).toBe(false);
+  });
+});
