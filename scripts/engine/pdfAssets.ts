@@ -11,6 +11,8 @@ const inPackages = (file: string) => path.resolve(__dirname, '../../node_modules
 
 const WASM_OPT_FLAGS = [
   '--asyncify',
+  // Only calls through a function pointer can reach our callbacks, so all other code stays at full speed.
+  '--pass-arg=asyncify-imports@env.invoke_*',
   '-O1',
   '--enable-bulk-memory',
   '--enable-sign-ext',

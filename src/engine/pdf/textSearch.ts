@@ -1,3 +1,4 @@
+import { joinLines } from '../../shared/joinLines';
 import { foldText } from '../../shared/text';
 import type { SearchHit } from '../protocol/values';
 
@@ -53,10 +54,6 @@ export function searchPattern(query: string): RegExp | null {
   return new RegExp(parts.join(''), 'g');
 }
 
-function readable(text: string): string {
-  return text.replace(/\u00ad\n?/g, '').replace(/\s+/g, ' ');
-}
-
 export function findHits(page: number, text: string, pattern: RegExp): SearchHit[] {
   const matches = [...fold(text).matchAll(pattern)];
   if (matches.length === 0) return [];
@@ -68,14 +65,14 @@ export function findHits(page: number, text: string, pattern: RegExp): SearchHit
     while (offsets[next] === offsets[next - 1]) next++;
     const end = offsets[next] ?? text.length;
 
-    const before = readable(text.slice(Math.max(0, start - CONTEXT_BEFORE), start));
-    const after = readable(text.slice(end, end + CONTEXT_AFTER));
+    const before = joinLines(text.slice(Math.max(0, start - CONTEXT_BEFORE), start));
+    const after = joinLines(text.slice(end, end + CONTEXT_AFTER));
     return {
       page,
       start,
       end,
       before: start > CONTEXT_BEFORE ? `…${before.replace(/^\S{0,15} |^\p{Cs}/u, '')}` : before.trimStart(),
-      match: readable(text.slice(start, end)),
+      match: joinLines(text.slice(start, end)),
       after:
         end + CONTEXT_AFTER < text.length ? `${after.replace(/ \S{0,15}$|\p{Cs}$/u, '')}…` : after.trimEnd(),
     };

@@ -14,6 +14,16 @@ const REPORT_MS = 120;
 /** More would be a single letter's worth, which nobody reads through. */
 const MAX_HITS = 20_000;
 
+/** A book heavier than this is made of pictures, which are not worth reading on a guess. */
+const MAX_PREPARED_PAGE_BYTES = 100_000;
+
+/** Has the engine read the book's text while the query is being typed, so that the search finds it ready. */
+export function prepareSearch(file: BookFile, pageCount: number, signal: AbortSignal): void {
+  if (file.size / pageCount > MAX_PREPARED_PAGE_BYTES) return;
+  // The search itself will meet any failure again, and show it.
+  searchBook(file, pageCount, '', signal, () => {}).catch(() => {});
+}
+
 /** Reports the matches so far as they come, and resolves when the search is over. */
 export async function searchBook(
   file: BookFile,

@@ -1,4 +1,5 @@
 import type { PageText, Rect } from '@/src/engine/protocol/values';
+import { joinLines } from '@/src/shared/joinLines';
 
 /** From `start` up to, but not including, `end`, in a page's text. */
 export interface TextRange {
@@ -13,7 +14,7 @@ const WORD_LETTER = /[\p{L}\p{N}\p{M}\p{Cs}'’\u00ad]/u;
 const UNSPACED_SCRIPTS = [/\p{sc=Han}/u, /\p{sc=Hiragana}/u, /[\p{sc=Katakana}ー]/u];
 
 function boxAt({ boxes }: PageText, index: number): Rect | null {
-  const [x = 0, y = 0, w = 0, h = 0] = boxes.slice(index * 4, index * 4 + 4);
+  const [x = 0, y = 0, w = 0, h = 0] = index < 0 ? [] : boxes.slice(index * 4, index * 4 + 4);
   return w > 0 && h > 0 ? { x, y, w, h } : null;
 }
 
@@ -94,9 +95,33 @@ export function lineRects(text: PageText, { start, end }: TextRange): Rect[] {
 
 /** The words as a reader would quote them: lines joined, and hyphens at their ends gone. */
 export function quotedText({ text }: PageText, { start, end }: TextRange): string {
-  return text
-    .slice(start, end)
-    .replace(/\u00ad\n?/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return joinLines(text.slice(start, end)).trim();
+}
+
+export interface Grip {
+  /** The letter at this end of a range. */
+  letter: Rect;
+  /** The corner of that letter that faces away from the range, as 1 or -1 on each axis. */
+  outward: { x: number; y: number };
+}
+
+/** The way that the text runs at a letter, which on a rotated page is not to the right. */
+function directionAt(text: PageText, index: number): { x: number; y: number } {
+  for (const from of [index, index - 1]) {
+    const [a, b] = [boxAt(text, from), boxAt(text, from + 1)];
+    if (!a || !b || !continuesLine(a, b)) continue;
+    const [x, y] = [b.x + b.w / 2 - a.x - a.w / 2, b.y + b.h / 2 - a.y - a.h / 2];
+    if (x !== 0 || y !== 0)
+      return Math.abs(x) > Math.abs(y) ? { x: Math.sign(x), y: 0 } : { x: 0, y: Math.sign(y) };
+  }
+  return { x: 1, y: 0 };
+}
+
+/** Where a handle belongs: above and before the first letter, or below and after the last. */
+export function gripAt(text: PageText, range: TextRange, end: 'start' | 'end'): Grip | null {
+  const index = end === 'start' ? range.start : range.end - 1;
+  const letter = boxAt(text, index);
+  const { x, y } = directionAt(text, index);
+  const side = end === 'start' ? -1 : 1;
+  return letter && { letter, outward: { x: side * (x - y), y: side * (x + y) } };
 }

@@ -1,13 +1,12 @@
-import { useState } from 'react';
-
 import { Sheet, SheetHead } from '@/components/ui/Sheet';
 import type { Rect } from '@/src/engine/protocol/values';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 
 import { bookmarks, highlights } from '../data/annotationSlices';
-import { isHighlight, rectOf, type AnnotationKind } from '../domain/annotation';
+import { isHighlight, rectOf } from '../domain/annotation';
 import { AnnotationList, KindSwitch } from './AnnotationList';
+import { useKind } from './useKind';
 
 interface AnnotationsSheetProps {
   bookId: string;
@@ -20,9 +19,7 @@ export function AnnotationsSheet({ bookId, onJump, onClose }: AnnotationsSheetPr
     bookmarks: useAppSelector((state) => bookmarks.selectOfBook(state, bookId)),
     highlights: useAppSelector((state) => highlights.selectOfBook(state, bookId)),
   };
-  const [kind, setKind] = useState<AnnotationKind>(
-    rows.bookmarks.length === 0 && rows.highlights.length > 0 ? 'highlights' : 'bookmarks',
-  );
+  const [kind, setKind] = useKind(rows);
   return (
     <Sheet list beside title={t('annotations.list.title')} onClose={onClose}>
       <SheetHead>

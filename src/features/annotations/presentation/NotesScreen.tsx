@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
@@ -10,17 +9,17 @@ import { READABLE_WIDTH } from '@/src/infrastructure/theme/scales';
 import { compareKeys } from '@/src/shared/text';
 
 import { bookmarks, highlights } from '../data/annotationSlices';
-import type { AnnotationKind } from '../domain/annotation';
 import { AnnotationList, KindSwitch } from './AnnotationList';
+import { useKind } from './useKind';
 
 export function NotesScreen() {
   const navigation = useNavigation();
   const clearance = useBottomClearance();
-  const [kind, setKind] = useState<AnnotationKind>('bookmarks');
   const rows = {
     bookmarks: useWhileFocused(bookmarks.selectAll),
     highlights: useWhileFocused(highlights.selectAll),
   };
+  const [kind, setKind] = useKind(rows);
   const newestFirst = [...rows[kind]].sort((a, b) => compareKeys(b.createdAt, a.createdAt));
   return (
     <Screen testID="notes">

@@ -56,50 +56,50 @@ function Outline({ file, page, onJump }: OutlineProps) {
   if (outline.length === 0) return <EmptyState icon="contents" title={t('annotations.toc.empty')} />;
 
   const current = currentSection(outline, page);
-  const renderEntry = ({
-    item: { title, level, page: target },
-    index,
-  }: {
-    item: OutlineEntry;
-    index: number;
-  }) => (
+  return (
+    <FlashList
+      data={outline}
+      renderItem={({ item, index }) => <Entry {...item} isCurrent={index === current} onJump={onJump} />}
+      initialScrollIndex={current > 2 * ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
+    />
+  );
+}
+
+function Entry({
+  title: written,
+  level,
+  page,
+  isCurrent,
+  onJump,
+}: OutlineEntry & Pick<OutlineProps, 'onJump'> & { isCurrent: boolean }) {
+  const styles = useStyles();
+  const title = written.trim() || t('annotations.toc.untitled');
+  return (
     <Touchable
       testID="toc-entry"
       aria-label={
-        target === null
-          ? title
-          : t(index === current ? 'annotations.toc.currentEntry' : 'annotations.toc.entry', {
-              title,
-              page: target,
-            })
+        page === null ? title : t(`annotations.toc.${isCurrent ? 'currentEntry' : 'entry'}`, { title, page })
       }
-      disabled={target === null}
-      onPress={() => target !== null && onJump(target)}
+      disabled={page === null}
+      onPress={() => page !== null && onJump(page)}
       style={[
         styles.entry,
-        index === current && styles.current,
+        isCurrent && styles.current,
         { paddingLeft: space.sm + Math.min(level, MAX_INDENTS) * space.lg },
       ]}
     >
       <Text
         variant={level === 0 ? 'strong' : 'body'}
-        tone={index === current ? 'primary' : 'text'}
+        tone={isCurrent ? 'primary' : 'text'}
         numberOfLines={3}
         style={styles.title}
       >
         {title}
       </Text>
-      <Text variant="small" tone={index === current ? 'primary' : 'muted'}>
-        {target}
+      <Text variant="small" tone={isCurrent ? 'primary' : 'muted'}>
+        {page}
       </Text>
     </Touchable>
-  );
-  return (
-    <FlashList
-      data={outline}
-      renderItem={renderEntry}
-      initialScrollIndex={current > 2 * ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
-    />
   );
 }
 

@@ -5,6 +5,7 @@ export const annotations = {
   toc: {
     title: 'Contents',
     empty: 'This PDF has no table of contents',
+    untitled: 'Untitled',
     entry: '%{title}, page %{page}',
     currentEntry: '%{title}, page %{page}, current section',
   },

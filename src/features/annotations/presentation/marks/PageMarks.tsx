@@ -6,7 +6,7 @@ import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 
 import { rectOf, type Highlight } from '../../domain/annotation';
-import { lineRects } from '../../domain/selection';
+import { gripAt, lineRects } from '../../domain/selection';
 import { SelectionHandle } from './SelectionHandle';
 import type { Selecting } from './useSelection';
 
@@ -53,9 +53,8 @@ export function PageMarks({
       )}
       {selection &&
         (['start', 'end'] as const).map((end) => {
-          const index = end === 'start' ? selection.range.start : selection.range.end - 1;
-          const [letter] = lineRects(selection.text, { start: index, end: index + 1 });
-          return letter && <SelectionHandle key={end} {...{ end, letter, size, zoom, selecting }} />;
+          const grip = gripAt(selection.text, selection.range, end);
+          return grip && <SelectionHandle key={end} {...grip} {...{ end, size, zoom, selecting }} />;
         })}
     </>
   );

@@ -2,25 +2,26 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Rect, Size } from '@/src/engine/protocol/values';
+import type { Size } from '@/src/engine/protocol/values';
 import { t } from '@/src/infrastructure/localization';
 import { TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { createCell } from '@/src/shared/cell';
 
+import type { Grip } from '../../domain/selection';
 import type { Selecting } from './useSelection';
 
-const KNOB = 14;
+const KNOB = 16;
+/** How far a handle's target overlaps its letter. */
+const INSET = 8;
 
-interface SelectionHandleProps {
+interface SelectionHandleProps extends Grip {
   end: 'start' | 'end';
-  /** The letter at this end of the selection. */
-  letter: Rect;
   size: Size;
   zoom: number;
   selecting: Selecting;
 }
 
-export function SelectionHandle({ end, letter, size, zoom, selecting }: SelectionHandleProps) {
+export function SelectionHandle({ end, letter, outward, size, zoom, selecting }: SelectionHandleProps) {
   const [grabbed] = useState(() => createCell({ x: 0, y: 0 }));
   // Window coordinates, as the handle's own move and are scaled with the page.
   const drag = Gesture.Pan()
@@ -39,9 +40,13 @@ export function SelectionHandle({ end, letter, size, zoom, selecting }: Selectio
       selecting.extend(x + absoluteX / (size.width * zoom), y + absoluteY / (size.height * zoom), 'letter');
     });
 
-  const outward = ((end === 'start' ? -1 : 1) * KNOB) / 2 / zoom;
-  const left = (end === 'start' ? letter.x : letter.x + letter.w) * size.width - TOUCH_TARGET / 2;
-  const top = (end === 'start' ? letter.y : letter.y + letter.h) * size.height - TOUCH_TARGET / 2 + outward;
+  // Each target reaches away from the selection, so that those of a short word do not cover each other.
+  const reach = (TOUCH_TARGET / 2 - INSET) / zoom;
+  const left =
+    (letter.x + (letter.w * (1 + outward.x)) / 2) * size.width + outward.x * reach - TOUCH_TARGET / 2;
+  const top =
+    (letter.y + (letter.h * (1 + outward.y)) / 2) * size.height + outward.y * reach - TOUCH_TARGET / 2;
+  const towardLetter = INSET + KNOB / 4 - TOUCH_TARGET / 2;
   return (
     <GestureDetector gesture={drag}>
       <View
@@ -52,7 +57,7 @@ export function SelectionHandle({ end, letter, size, zoom, selecting }: Selectio
         testID={`selection-${end}`}
         style={[styles.target, { left, top, transform: [{ scale: 1 / zoom }] }]}
       >
-        <View style={styles.knob} />
+        <View style={[styles.knob, { left: outward.x * towardLetter, top: outward.y * towardLetter }]} />
       </View>
     </GestureDetector>
   );

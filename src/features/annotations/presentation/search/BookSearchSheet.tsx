@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { SearchBar } from '@/components/form/SearchBar';
@@ -13,6 +14,7 @@ import { t } from '@/src/infrastructure/localization';
 import { radius, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
+import { prepareSearch } from '../../data/searchBook';
 import { NotForImages } from '../NotForImages';
 import type { BookSearch } from './useBookSearch';
 
@@ -35,9 +37,17 @@ export function BookSearchSheet({
 
 function Search({ search, onChoose }: SearchProps) {
   const styles = useStyles();
-  const { query, hits, running, current, searchedPages, pageCount } = search;
+  const { query, hits, running, current, searchedPages, file, pageCount } = search;
   const matches = t('annotations.search.matches', { count: hits.length });
   const cutShort = !running && searchedPages < pageCount;
+
+  const unasked = query === '';
+  useEffect(() => {
+    if (!unasked) return;
+    const job = new AbortController();
+    prepareSearch(file, pageCount, job.signal);
+    return () => job.abort();
+  }, [file, pageCount, unasked]);
 
   const renderHit = ({ item: { page, before, match, after }, index }: { item: SearchHit; index: number }) => (
     <Touchable
@@ -69,6 +79,7 @@ function Search({ search, onChoose }: SearchProps) {
           autoFocus={hits.length === 0}
           value={query}
           onChangeText={search.setQuery}
+          onSubmitEditing={() => hits.length > 0 && onChoose(((current ?? -1) + 1) % hits.length)}
         />
         {query.trim() !== '' && (
           <View style={styles.status}>
@@ -92,6 +103,7 @@ function Search({ search, onChoose }: SearchProps) {
       {hits.length > 0 ? (
         <FlashList
           data={hits}
+          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={renderHit}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

@@ -50,6 +50,7 @@ export function useBookSearch(file: BookFile, pageCount: number) {
 
   return {
     ...state,
+    file,
     pageCount,
     setQuery: (text: string) => setState(stateFor(text)),
     stop: () => setState((before) => ({ ...before, running: false })),

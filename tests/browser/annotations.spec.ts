@@ -1,0 +1,196 @@
+import { writeFileSync } from 'node:fs';
+
+import { QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
+import { lines, writePdf } from '@/tests/support/pdfWriter';
+import { WINDOWS } from '@/tests/support/windows';
+
+import { expect, test } from './support/test';
+import { drag, frame, pinch } from './viewerHands';
+
+/** Red words on white pages, so that their ink can be told from any mark. */
+function redBook(pages) {
+  const path = test.info().outputPath('Red words.pdf');
+  const inRed = pages.map(({ words, entries }) => ({ content: `1 0 0 rg ${lines(...words)}`, entries }));
+  writeFileSync(path, writePdf(inRed));
+  return { name: 'Red words.pdf', path };
+}
+
+/** The window's rectangle around the pixels that pass a test. */
+async function areaOf(app, passes) {
+  const picture = await app.picture();
+  const { width, height } = app.page.viewportSize();
+  const area = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (let y = 0; y < height; y += 2) {
+    for (let x = 0; x < width; x += 2) {
+      if (!passes(...Buffer.from(picture.colorAt(x / width, y / height).slice(1), 'hex'))) continue;
+      Object.assign(area, { left: Math.min(area.left, x), right: Math.max(area.right, x) });
+      Object.assign(area, { top: Math.min(area.top, y), bottom: y });
+    }
+  }
+  return area;
+}
+
+const isRed = (red, green, blue) => red > 200 && green < 110 && blue < 60;
+const isYellow = (red, green, blue) => red > 240 && green > 225 && blue < 190;
+
+async function longPress(page, x, y) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(page.getByTestId('selection-mark').first()).toBeVisible();
+  await page.mouse.up();
+}
+
+const centre = ({ x, y, width, height }): [number, number] => [x + width / 2, y + height / 2];
+
+async function expectHighlightOnInk(app) {
+  await expect(async () => {
+    const [ink, mark] = [await areaOf(app, isRed), await areaOf(app, isYellow)];
+    const slack = 0.4 * Math.min(ink.right - ink.left, ink.bottom - ink.top);
+    const margins = [
+      ink.left - mark.left,
+      ink.top - mark.top,
+      mark.right - ink.right,
+      mark.bottom - ink.bottom,
+    ];
+    expect(margins.filter((margin) => !(margin >= -2 && margin <= slack))).toEqual([]);
+  }).toPass();
+}
+
+for (const [kind, entries] of [
+  ['rotated', '/Rotate 90'],
+  ['cropped', '/CropBox[20 150 220 390]'],
+]) {
+  test(`a highlight stays on its word on a ${kind} page`, async ({ app, page }) => {
+    await app.import([redBook([{ words: ['Happy'], entries }])]);
+    await app.open();
+    await app.settle();
+    const ink = await areaOf(app, isRed);
+    const word: [number, number] = [(ink.left + ink.right) / 2, (ink.top + ink.bottom) / 2];
+    await longPress(page, ...word);
+    await app.screenshots(`selection-${kind}`);
+    await app.press('Highlight');
+    await app.press('Save');
+    await expectHighlightOnInk(app);
+
+    await pinch(page, word, 60, 120);
+    await expect.poll(async () => (await frame(page, 1).boundingBox()).width).toBeGreaterThan(600);
+    await expectHighlightOnInk(app);
+    await app.resize(WINDOWS.tablet);
+    await expectHighlightOnInk(app);
+  });
+}
+
+test('handles extend a selection by touch and by mouse, and Copy takes its words', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.import([redBook([{ words: ['one two a four', 'five six'] }, { words: ['seven'] }])]);
+  await app.open();
+  await app.settle();
+  const box = await frame(page, 1).boundingBox();
+  const at = (x, y): [number, number] => [box.x + (x / 300) * box.width, box.y + (y / 400) * box.height];
+  await longPress(page, ...at(122, 54));
+
+  const start = centre(await page.getByTestId('selection-start').boundingBox());
+  await drag(page, start, [start[0] - (38 / 300) * box.width, start[1]]);
+  const [x, y] = centre(await page.getByTestId('selection-end').boundingBox());
+  const touch = await context.newCDPSession(page);
+  for (const [step, type] of ['touchStart', 'touchMove', 'touchMove', 'touchMove'].entries()) {
+    await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: y + step * 12 }] });
+  }
+  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect(page.getByTestId('selection-mark')).toHaveCount(2);
+
+  await app.press('Copy');
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('two a four five six');
+  await app.expectPages(1);
+});
+
+test('highlights and bookmarks are edited, deleted, listed and kept', async ({ app, page }) => {
+  await app.import([redBook([{ words: ['first'] }, { words: ['Lantern light'] }])]);
+  await app.open();
+  await page.keyboard.press('b');
+  await app.press('Add note');
+  await page.getByLabel('Title', { exact: true }).fill('x'.repeat(101));
+  await expect(page.getByText('Keep it to 100 characters.')).toBeVisible();
+  await page.getByLabel('Title', { exact: true }).fill('<b>Start</b>');
+  await app.screenshots('bookmark-editor');
+  await app.press('Save');
+
+  await page.keyboard.press('ArrowRight');
+  await app.expectPages(2);
+  await app.settle();
+  const box = await frame(page, 2).boundingBox();
+  await longPress(page, box.x + box.width * 0.25, box.y + box.height * 0.135);
+  await app.press('Highlight');
+  await app.press('Save');
+  await page.mouse.click(...centre(await page.getByTestId('highlight-mark').boundingBox()));
+  await app.press('Green');
+  await page.getByLabel('Note', { exact: true }).fill('key');
+  await app.screenshots('highlight-editor');
+  await app.press('Save');
+  await app.closeBook();
+
+  await app.restart();
+  await app.press('Notes');
+  const row = page.getByTestId('annotation-row').filter({ visible: true });
+  await expect(row).toHaveAccessibleName('Page 1, <b>Start</b>, Red words');
+  await app.press('Highlights');
+  await expect(row).toHaveAccessibleName('Page 2, Lantern, key, Red words');
+  await app.screenshots('notes');
+  await app.press('Edit highlight');
+  await expect(app.control('Green')).toBeChecked();
+  await app.press('Delete');
+  await expect(page.getByText('No highlights yet')).toBeVisible();
+  await app.press('Undo');
+  await row.click();
+  await app.expectPages(2);
+  await expect(page.getByTestId('highlight-mark')).toBeVisible();
+});
+
+test('the contents mark the current section, and search walks through its matches', async ({ app, page }) => {
+  const { outline, search } = QUIET_FERRY.expected;
+  await app.import([QUIET_FERRY]);
+  await app.open();
+  await app.showChrome();
+  await page.getByTestId('reader-toc').click();
+  const entries = page.getByTestId('toc-entry');
+  await expect(entries).toHaveText(outline.map((entry) => `${entry.title}${entry.page}`));
+  await entries.nth(4).click();
+  await app.expectPages(outline[4].page);
+  await page.getByTestId('reader-toc').click();
+  await expect(entries.nth(4)).toHaveAccessibleName(/current section/);
+  await app.screenshots('contents');
+  await page.keyboard.press('Escape');
+
+  await page.keyboard.press('f');
+  const { query, pages, count } = search.find((wanted) => wanted.count > 1);
+  await page.getByTestId('book-search').fill(query.toUpperCase());
+  await expect(page.getByTestId('search-hit')).toHaveCount(count);
+  await app.screenshots('search');
+  await page.getByTestId('book-search').press('Enter');
+  await app.expectPages(pages[0]);
+  await expect(frame(page, pages[0])).toBeVisible();
+  await expect(page.getByTestId('match-mark').first()).toBeVisible();
+  await app.press('Previous match');
+  await app.expectPages(pages.at(-1));
+  await expect(page.getByTestId('match-position')).toHaveText(`${count} of ${count}`);
+  await app.screenshots('match');
+  await app.press('End search');
+  await expect(page.getByTestId('match-mark')).toHaveCount(0);
+});
+
+test('books without text say so', async ({ app, page }) => {
+  await app.import([VELVET_SIGNAL, redBook([{ words: [] }])]);
+  await app.open('Red words');
+  await page.keyboard.press('f');
+  await page.getByTestId('book-search').fill('ferry');
+  await expect(page.getByText('This PDF has no text to search')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await app.closeBook();
+  await app.open('Velvet Signal');
+  await page.keyboard.press('f');
+  await expect(page.getByText('Not available for image books')).toBeVisible();
+});
