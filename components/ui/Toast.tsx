@@ -60,7 +60,10 @@ function Toast({ message, action }: Notice) {
   const entrance = useEntrance('fade');
   const { totalHeight } = useTabBarMetrics();
   return (
-    <Animated.View style={[styles.layer, { bottom: totalHeight + space.md }, entrance]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.layer, { bottom: totalHeight + space.md }, entrance]}
+    >
       <PaletteContext value={darkPalette}>
         <View role="status" style={styles.toast}>
           <View style={styles.words}>
@@ -102,7 +105,6 @@ const useStyles = themedStyles((colors) => ({
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   toast: {
     flexDirection: 'row',

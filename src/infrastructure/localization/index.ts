@@ -3,7 +3,7 @@ import { I18n } from 'i18n-js';
 
 import { annotations } from './en/annotations';
 import { cloud } from './en/cloud';
-import { cause, common, removal, tabs } from './en/common';
+import { cause, common, tabs } from './en/common';
 import { importing } from './en/importing';
 import { library } from './en/library';
 import { metadata } from './en/metadata';
@@ -21,7 +21,7 @@ const en = {
   library,
   metadata,
   reader,
-  removal,
+
   settings,
   storage,
   tabs,

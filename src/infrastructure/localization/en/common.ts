@@ -51,23 +51,3 @@ export const cause = {
   'engine-stopped': 'The page engine stopped unexpectedly.',
   cancelled: 'It was cancelled.',
 };
-
-export const removal = {
-  delete: {
-    title: { one: 'Delete “%{title}”?', other: 'Delete %{count} books?' },
-    message: {
-      one: 'Its file, bookmarks, highlights and history will be gone for good.',
-      other: 'Their files, bookmarks, highlights and history will be gone for good.',
-    },
-    confirm: 'Delete',
-  },
-  ghost: {
-    title: { one: 'Make “%{title}” a Ghost?', other: 'Make %{count} books Ghosts?' },
-    message: {
-      one: 'Its file is deleted. Its cover, metadata, place and notes stay, and return to life when you import the file again.',
-      other:
-        'Their files are deleted. Their covers, metadata, places and notes stay, and return to life when you import the files again.',
-    },
-    confirm: 'Make Ghost',
-  },
-};

@@ -69,7 +69,7 @@ export function Chrome({
   ));
 
   return (
-    <Animated.View style={[styles.layer, { width }, entrance]}>
+    <Animated.View pointerEvents="box-none" style={[styles.layer, { width }, entrance]}>
       <View
         style={[
           styles.top,
@@ -110,7 +110,7 @@ export function Chrome({
 }
 
 const useStyles = themedStyles((colors) => ({
-  layer: { ...StyleSheet.absoluteFill, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  layer: { ...StyleSheet.absoluteFill, justifyContent: 'space-between' },
   top: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,0 +1,162 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
+import { pagesInPicture, readPicture } from '@/tests/support/colors';
+
+import { device, eventually, fireEvent, isAndroid, labelOf, phone, screen } from './support/phone';
+
+const saved = () => require('@/src/infrastructure/store/persistence').flushStorage();
+
+async function read(book = VELVET_SIGNAL) {
+  await phone.launch();
+  await phone.import([book]);
+  await phone.open();
+}
+
+async function useTool(name) {
+  await phone.showChrome();
+  await phone.press(phone.find(`reader-${name}`));
+}
+
+async function leaveSheetAndBook() {
+  await phone.key('Escape');
+  await eventually(() => expect(screen.queryByTestId('scrim', { includeHiddenElements: true })).toBeNull());
+  await phone.closeBook();
+}
+
+test('keys turn pages, are not heard while typing, and work again afterwards', async () => {
+  await read();
+  for (const [key, page, shift] of [
+    ['Space', 2],
+    ['PageDown', 3],
+    ['Space', 2, true],
+    ['End', 20],
+    ['PageUp', 19],
+    ['Home', 1],
+  ]) {
+    await phone.key(key, { shift });
+    await phone.expectPages(page);
+  }
+
+  await phone.key('KeyB');
+  await phone.press('Add note');
+  await phone.type('Note', 'b f');
+  await phone.key('ArrowRight');
+  await phone.press('Save');
+  await eventually(() => expect(screen.queryByTestId('annotation-editor')).toBeNull());
+  await phone.key('ArrowRight');
+  await phone.expectPages(2);
+
+  await phone.key('Escape');
+  await eventually(async () => expect(labelOf(await phone.cover())).toContain('Finished'));
+});
+
+test('after a kill the app returns to the open book and page, unless that return was what killed it', async () => {
+  await read(SKY_HARBOR);
+  await phone.showChrome();
+  fireEvent(await phone.find('page-slider'), 'onRNCSliderSlidingComplete', { nativeEvent: { value: 40 } });
+  await phone.expectPages(40);
+  await saved();
+  phone.kill();
+
+  await phone.launch();
+  await phone.find('reader');
+  await saved();
+  phone.kill();
+
+  await phone.launch();
+  await phone.cover();
+  expect(screen.queryByTestId('reader')).toBeNull();
+  await phone.open();
+  await phone.expectPixels(SKY_HARBOR, 40);
+});
+
+test('two books keep their own settings across a restart, and an opened book ignores a new default', async () => {
+  await phone.launch();
+  await phone.import([SKY_HARBOR, VELVET_SIGNAL, fixture('zip-stored')]);
+  await phone.open('Velvet');
+  await phone.closeBook();
+  await phone.open('Sky Harbor');
+  await useTool('settings');
+  await phone.press(phone.find('direction-rtl'));
+  await phone.press('Make default');
+  await leaveSheetAndBook();
+  await phone.restart();
+
+  for (const [title, direction] of [
+    ['Sky Harbor', 'rtl'],
+    ['Velvet', 'ltr'],
+    ['zip-stored', 'rtl'],
+  ]) {
+    await phone.open(title);
+    await useTool('settings');
+    expect(await phone.find(`direction-${direction}`)).toBeChecked();
+    await leaveSheetAndBook();
+  }
+});
+
+test('a book whose file is gone becomes missing, and reads on after a relink', async () => {
+  await read();
+  await phone.key('ArrowRight');
+  await phone.expectPages(2);
+  await phone.closeBook();
+  fs.rmSync(path.join(device.disk.documents, 'library/books'), { recursive: true });
+
+  await phone.press(phone.cover());
+  await phone.findText('File not present – import or relink');
+  await phone.pick([VELVET_SIGNAL], phone.control('Relink'));
+  await phone.expectPixels(VELVET_SIGNAL, 2);
+});
+
+test('text recognition reads the page in the chosen script, and copies the result', async () => {
+  device.recognizeText = async (file, script) =>
+    `${script} page ${pagesInPicture(VELVET_SIGNAL, await readPicture(file))}`;
+  await read();
+  await phone.key('ArrowRight');
+  await phone.expectPages(2);
+  await useTool('recognition');
+  await phone.press('Japanese');
+  await eventually(async () => {
+    await phone.press('Copy');
+    expect(device.clipboard).toBe('Japanese page 2');
+  });
+});
+
+test('a device without text recognition has no button for it', async () => {
+  device.recognizeText = null;
+  await read();
+  await phone.showChrome();
+  await phone.find('reader-share');
+  expect(screen.queryByTestId('reader-recognition')).toBeNull();
+});
+
+test('a book is shared and dragged out under its original name', async () => {
+  const name = '[霧野] 100% #1.cbz';
+  await phone.launch();
+  await phone.import([{ ...VELVET_SIGNAL, name }]);
+  await phone.longPress(phone.cover());
+  await phone.press('Share file');
+  await eventually(() => expect(device.shared.map((file) => file.name)).toEqual([name]));
+  expect(device.shared[0].bytes.equals(fs.readFileSync(VELVET_SIGNAL.path))).toBe(true);
+
+  await phone.longPress(phone.cover());
+  await phone.press('Info/Edit');
+  await phone.press('Drag out');
+  const [{ value }] = (await phone.find('drag-source')).props.draggableSources;
+  expect(value).toMatch(isAndroid ? /^content:/ : /^file:/);
+  expect(decodeURIComponent(value).endsWith(name)).toBe(true);
+});
+
+if (isAndroid) {
+  test('Back closes the sheet first and then the book', async () => {
+    await read();
+    await useTool('thumbnails');
+    await phone.find('thumbnail-2');
+    phone.back();
+    await eventually(() => expect(screen.queryByTestId('thumbnail-grid')).toBeNull());
+    await phone.find('reader');
+    phone.back();
+    await eventually(() => expect(screen.queryByTestId('reader')).toBeNull());
+  });
+}
