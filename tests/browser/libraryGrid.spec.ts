@@ -98,7 +98,7 @@ test('resizing keeps the cover size, the first cover, the selection and the open
 test('the sort is remembered, and the Navigator jumps within genre sections', async ({ app, page }) => {
   const books = booksFromAToZ(12).map((book) => ({
     ...book,
-    author: [`By ${book.title[0]}`],
+    author: [`${book.title[0]}. Ash`],
     genre: book.title < 'N' ? 'Noir' : 'Art',
   }));
   await page.setViewportSize(WINDOWS.tablet);
@@ -112,7 +112,7 @@ test('the sort is remembered, and the Navigator jumps within genre sections', as
   await app.restart();
   await expectAtTop(page, 'Z 1');
   await app.press('Navigator');
-  await app.press('By M, 12 books');
+  await app.press('M. Ash, 12 books');
   await expectAtTop(page, 'M 1');
   await expect(page.getByRole('heading', { name: 'Noir' })).toBeInViewport();
   await label(page, 'F').click();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
@@ -14,9 +15,12 @@ interface GridState {
 
 /** Keeps the grid's place, and moves it to a book. */
 export function useGridPlace({ rows, shape, request }: GridState) {
+  const focused = useIsFocused();
   const list = useRef<FlashListRef<GridRow>>(null);
   /** The book at the top, or null at the very start. */
   const anchor = useRef<string | null>(null);
+  const anchoredShape = useRef(shape);
+  /** The list moves in steps for a while after a jump, and those scroll events are not the user's. */
   const jumpsUnderWay = useRef(0);
 
   /** The first row of which at least half shows. */
@@ -37,7 +41,7 @@ export function useGridPlace({ rows, shape, request }: GridState) {
   };
 
   const onScroll = () => {
-    if (jumpsUnderWay.current > 0) return;
+    if (jumpsUnderWay.current > 0 || anchoredShape.current !== shape) return;
     const index = firstVisibleRow();
     const row = rows[index]?.kind === 'heading' ? rows[index + 1] : rows[index];
     if (index === 0 || row?.kind !== 'books') anchor.current = null;
@@ -51,7 +55,12 @@ export function useGridPlace({ rows, shape, request }: GridState) {
   }, [request]);
 
   const returnToAnchor = useEffectEvent(() => anchor.current && scrollToBook(anchor.current));
-  useEffect(() => void returnToAnchor(), [shape]);
+  useEffect(() => {
+    // A list behind another screen cannot be scrolled, so it catches up on coming back.
+    if (!focused || anchoredShape.current === shape) return;
+    anchoredShape.current = shape;
+    returnToAnchor();
+  }, [shape, focused]);
 
   return { list, onScroll, firstVisibleRow, jumpTo: (book: Book) => scrollToBook(book.id) };
 }

@@ -1,0 +1,106 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { zipSync } from 'fflate';
+import sharp from 'sharp';
+
+import { fixture, QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
+import { colorDistance, pagesInPicture, readPicture } from '@/tests/support/colors';
+import { booksFromAToZ } from '@/tests/support/shelf';
+
+import { device, eventually, phone } from './support/phone';
+
+const BACK = '#cc3333';
+const FRONT = '#3333cc';
+
+async function wraparoundComic() {
+  const page = (width: number) =>
+    sharp(
+      Buffer.from(
+        `<svg width="${width}" height="300"><path d="M0 0h200v300H0" fill="${BACK}"/><path d="M200 0h200v300H200" fill="${FRONT}"/></svg>`,
+      ),
+    )
+      .png()
+      .toBuffer();
+  const file = path.join(device.disk.newFolder(), 'Wraparound.cbz');
+  fs.writeFileSync(file, zipSync({ '1.png': await page(400), '2.png': await page(200) }));
+  return { name: 'Wraparound.cbz', path: file };
+}
+
+const bookOf = ({ name }) =>
+  require('@/src/features/library/data/booksSlice')
+    .selectAllBooks(phone.store.getState())
+    .find(({ fileName }) => fileName === name);
+const coverFile = (title: string) =>
+  eventually(async () => fs.realpathSync(phone.imageFiles(await phone.cover(title))[0]));
+const coverPicture = async (title: string) => readPicture(fs.readFileSync(await coverFile(title)));
+const expectCoverColor = (title: string, color: string) =>
+  eventually(async () =>
+    expect(colorDistance((await coverPicture(title)).colorAt(0.1, 0.5), color)).toBeLessThan(12),
+  );
+
+test('a cover is the first page, less its margins, and the top of a strip', async () => {
+  const [trimmed, strip] = [fixture('trim-white-meadow.cbz'), fixture('shape-webtoon-tower.cbz')];
+  await phone.launch();
+  await phone.import([VELVET_SIGNAL, QUIET_FERRY, trimmed, strip]);
+  const aspectOf = async (book) => {
+    const { width, height } = await coverPicture(bookOf(book).title);
+    return width / height;
+  };
+
+  for (const book of [VELVET_SIGNAL, QUIET_FERRY]) {
+    const [width, height] = book.expected.sizes[0];
+    expect(pagesInPicture(book, await coverPicture(bookOf(book).title))).toContain(1);
+    expect(await aspectOf(book)).toBeCloseTo(width / height);
+  }
+  expect(await aspectOf(trimmed)).toBeCloseTo(trimmed.expected.trim[0].w / trimmed.expected.trim[0].h);
+  expect(colorDistance((await coverPicture('trim-white')).colorAt(0.02, 0.5), '#fcfcfc')).toBeGreaterThan(12);
+  expect(await aspectOf(strip)).toBeCloseTo(2 / 3);
+});
+
+test("a wraparound's front follows the reading direction, gives way to a crop, and is made again if lost", async () => {
+  const comic = await wraparoundComic();
+  await phone.launch();
+  await phone.import([comic]);
+  await expectCoverColor('Wraparound', FRONT);
+  const { id } = bookOf(comic);
+
+  phone.store.dispatch(
+    require('@/src/features/reader/data/readerSettingsSlice').changeReaderSettings([id], {
+      direction: 'rtl',
+    }),
+  );
+  await expectCoverColor('Wraparound', BACK);
+  phone.store.dispatch(
+    require('@/src/features/library/data/booksSlice').booksChanged([
+      { id, changes: { coverCrop: { x: 0.6, y: 0, w: 0.3, h: 0.5 } } },
+    ]),
+  );
+  await expectCoverColor('Wraparound', FRONT);
+  const folder = path.dirname(await coverFile('Wraparound'));
+  await eventually(() => expect(fs.readdirSync(folder)).toHaveLength(1));
+
+  await phone.quit();
+  fs.rmSync(folder, { recursive: true });
+  await phone.launch();
+  await expectCoverColor('Wraparound', FRONT);
+});
+
+test('a book that is never on screen gets its cover, and keeps it as a Ghost', async () => {
+  await phone.launch();
+  phone.store.dispatch(require('@/src/features/library/data/booksSlice').booksAdded(booksFromAToZ(3)));
+  await phone.import([VELVET_SIGNAL]);
+  const { books } = phone.store.getState();
+  const { selectCover } = require('@/src/features/library/data/coversSlice');
+  await eventually(() => expect(selectCover(phone.store.getState(), bookOf(VELVET_SIGNAL).id)).toBeDefined());
+  expect(phone.store.getState().books).toBe(books);
+
+  await phone.type('Search books', 'velvet');
+  await phone.longPress(phone.cover('Velvet'));
+  await phone.press('Make Ghost');
+  await phone.press(phone.find('dialog-confirm'));
+  await phone.expectToast('1 book is now a Ghost');
+  await phone.restart();
+  await phone.type('Search books', 'velvet');
+  expect(pagesInPicture(VELVET_SIGNAL, await coverPicture('Velvet Signal, Ghost'))).toContain(1);
+});
