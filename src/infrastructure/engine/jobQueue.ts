@@ -105,6 +105,8 @@ export function createJobQueue() {
       }).finally(() => signal?.removeEventListener('abort', leave));
     },
 
+    has: (key: string) => jobs.has(key),
+
     /** Holds background work back until pages have stopped turning. */
     noteTurn() {
       if (quietTimer) clearTimeout(quietTimer);

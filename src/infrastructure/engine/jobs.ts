@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
 import type { BookRef, EngineCalls } from '@/src/engine/protocol/calls';
+import { EngineError } from '@/src/engine/protocol/errors';
 import { stopIfAborted, type ParamsOf } from '@/src/engine/protocol/peer';
 
 import type { BookFile, JobOptions } from './contract';
@@ -34,6 +35,25 @@ export async function fromCache<Result>(lookUp: Promise<Result>, { signal }: Job
   const result = await lookUp;
   stopIfAborted(signal);
   return result;
+}
+
+/** Joins a job that is under way before any wait, so that a caller who is about to cancel cannot end it. */
+export async function cachedOrScheduled<Result>(
+  identity: unknown[],
+  job: JobOptions,
+  lookUp: () => Promise<Result | null>,
+  make: (signal: AbortSignal) => Promise<Result | null>,
+): Promise<Result> {
+  const cached = queue.has(JSON.stringify(identity)) ? null : await fromCache(lookUp(), job);
+  return (
+    cached ??
+    schedule(identity, job, async (signal) => {
+      // Twice, because the system may purge the cache between the making of a file and its use.
+      const result = (await lookUp()) ?? (await make(signal)) ?? (await make(signal));
+      if (result === null) throw new EngineError('disk-full', 'The page cache keeps nothing');
+      return result;
+    })
+  );
 }
 
 /** A job that is one call to the engine. */

@@ -1,5 +1,4 @@
 import type { PageView, StoredPicture } from '@/src/engine/protocol/calls';
-import { EngineError } from '@/src/engine/protocol/errors';
 import { isNeutral, isWholePage, NEUTRAL_FILTERS, WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
@@ -8,7 +7,7 @@ import { newId } from '@/src/infrastructure/store/id';
 
 import { SHOWN_AS_IS } from './cachedFiles';
 import type { BookFile, JobOptions, PagePicture, PictureRequest } from './contract';
-import { bookRef, fromCache, queue, schedule, supervisor } from './jobs';
+import { bookRef, cachedOrScheduled, queue, schedule, supervisor } from './jobs';
 import { pageCache, pictureUri } from './pageCache';
 
 /** Keeps a strip's thumbnail within one texture. */
@@ -26,13 +25,6 @@ export function viewKey({ page, region: { x, y, w, h }, filters }: PageView, box
   return [page, x, y, w, h, box?.width, box?.height, ...look].join();
 }
 
-/** Makes a file until it is there to be shown: the system may purge the cache between the two steps. */
-async function untilShown<Result>(make: () => Promise<Result | null>): Promise<Result> {
-  const result = (await make()) ?? (await make());
-  if (result === null) throw new EngineError('disk-full', 'The page cache keeps nothing');
-  return result;
-}
-
 async function withUris({ pageSize, tiles }: StoredPicture): Promise<PagePicture | null> {
   const uris = await Promise.all(tiles.map(({ path }) => pictureUri(path)));
   const found = tiles.flatMap(({ rect }, index) => (uris[index] ? [{ uri: uris[index], rect }] : []));
@@ -47,11 +39,7 @@ async function cachedPicture(view: PageView, box: Size): Promise<PagePicture | n
   return stored ? withUris(stored) : null;
 }
 
-export async function picture(
-  file: BookFile,
-  request: PictureRequest,
-  job: JobOptions,
-): Promise<PagePicture> {
+export function picture(file: BookFile, request: PictureRequest, job: JobOptions): Promise<PagePicture> {
   const view = pageView(file, request);
   const { folder } = view.book;
   const box = { width: Math.round(request.box.width), height: Math.round(request.box.height) };
@@ -70,32 +58,18 @@ export async function picture(
     return withUris(stored);
   };
 
-  return (
-    (await fromCache(cachedPicture(view, box), job)) ??
-    schedule(['picture', view.book, key], job, (signal) =>
-      untilShown(async () => (await cachedPicture(view, box)) ?? draw(signal)),
-    )
-  );
+  return cachedOrScheduled(['picture', view.book, key], job, () => cachedPicture(view, box), draw);
 }
 
-export async function thumbnail(
-  file: BookFile,
-  page: number,
-  width: number,
-  job: JobOptions,
-): Promise<string> {
+export function thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<string> {
   const view = pageView(file, { page });
   const box = { width: Math.round(width), height: MAX_THUMBNAIL_HEIGHT };
   const path = `${view.book.folder}/${page}-w${box.width}.jpg`;
-  return (
-    (await fromCache(pictureUri(path), job)) ??
-    schedule(['thumbnail', path], job, (signal) =>
-      untilShown(async () => {
-        await supervisor.call('jpeg', { ...view, box, path }, signal);
-        return pictureUri(path);
-      }),
-    )
-  );
+  const draw = async (signal: AbortSignal) => {
+    await supervisor.call('jpeg', { ...view, box, path }, signal);
+    return pictureUri(path);
+  };
+  return cachedOrScheduled(['thumbnail', path], job, () => pictureUri(path), draw);
 }
 
 export function saveJpeg(
