@@ -13,19 +13,13 @@ export interface EngineIo {
   openBook(book: BookRef): Promise<BookSource>;
   /** Null when the page cache does not hold the file. */
   openCached(path: string): Promise<ByteSource | null>;
-  store(path: string, blob: Blob): Promise<void>;
+  /** Puts a file in the page cache. The host need not load one that is already there. */
+  store(path: string, load: () => Promise<Blob>): Promise<void>;
   storeJpeg(path: string, pixels: RgbaPixels): Promise<void>;
   loadAsset: AssetLoader;
 }
 
 export const toBlob = (bytes: Uint8Array) => new Blob([bytes as Uint8Array<ArrayBuffer>]);
-
-export function blobSource(blob: Blob): ByteSource {
-  return {
-    size: blob.size,
-    read: async (offset, length) => new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-  };
-}
 
 export function memorySource(bytes: Uint8Array): ByteSource {
   return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };

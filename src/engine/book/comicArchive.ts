@@ -32,14 +32,14 @@ export async function openComicArchive(
       const cached = await openSolidPage(path, signal);
       const header = await readImageHeader(entry.size, (length) => cached.read(0, length));
       const load = async () => toBlob(await readAll(cached));
-      return { header, path, load, store: async () => io.store(path, await load()) };
+      return { header, path, load, store: () => io.store(path, load) };
     }
 
     const header = await readImageHeader(entry.size, (length) => reader.readStart(entry, length));
     const load = async () => toBlob(await reader.read(entry));
     const store = async () => {
       const range = await reader.storedRange(entry);
-      await (range ? source.storeRange(range, path) : io.store(path, await load()));
+      await (range ? source.storeRange(range, path) : io.store(path, load));
     };
     return { header, path, load, store };
   }
@@ -69,7 +69,8 @@ async function openListed(
   const cached = await readListing(path, io).catch(() => undefined);
   const reader = await openArchive(source, format, io.loadAsset, cached);
   // The book opens just as well when the listing cannot be kept.
-  if (!cached) await Promise.allSettled([io.store(path, new Blob([JSON.stringify(reader.entries)]))]);
+  if (!cached)
+    await Promise.allSettled([io.store(path, async () => new Blob([JSON.stringify(reader.entries)]))]);
   return reader;
 }
 

@@ -12,9 +12,9 @@ export async function openPdfDocument(ref: BookRef, source: ByteSource, io: Engi
     const jpeg = await pdf.scannedJpeg(page);
     const header = jpeg && parseImageHeader(jpeg);
     if (!header || header === 'incomplete') return null;
-    const blob = toBlob(jpeg);
+    const load = async () => toBlob(jpeg);
     const path = originalPath(ref, page);
-    return { header, path, load: async () => blob, store: () => io.store(path, blob) };
+    return { header, path, load, store: () => io.store(path, load) };
   }
 
   return {

@@ -18,7 +18,7 @@ export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, 
 
   async function unpack(entry: ArchiveEntry, path: string): Promise<ByteSource> {
     const bytes = await reader.read(entry);
-    await io.store(path, toBlob(bytes));
+    await io.store(path, async () => toBlob(bytes));
     return memorySource(bytes);
   }
 

@@ -26,7 +26,7 @@ function failure(error: unknown): never {
 /** Reads through a synchronous handle. A read of a Blob takes a millisecond, and a listing makes hundreds. */
 export async function openOpfsBook(path: string) {
   const handle = (await opfsHandle(path).catch(failure)) as WorkerFileHandle;
-  const file = await handle.getFile().catch(failure);
+  const { size } = await handle.getFile().catch(failure);
   let access: SyncAccess | null = null;
   let opening: Promise<void> | null = null;
 
@@ -39,10 +39,10 @@ export async function openOpfsBook(path: string) {
   }
 
   return {
-    file,
+    size,
     async read(offset: number, length: number): Promise<Uint8Array> {
       while (!access) await (opening ??= lock().finally(() => (opening = null)));
-      const bytes = new Uint8Array(Math.max(0, Math.min(length, file.size - offset)));
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, size - offset)));
       return bytes.length === 0 ? bytes : bytes.subarray(0, access.read(bytes, { at: offset }));
     },
   };

@@ -44,10 +44,31 @@ function bridgedSource(path: string, size: number): ByteSource {
   };
 }
 
+async function write(path: string, blob: Blob) {
+  for (let offset = 0; offset < blob.size; offset += BRIDGE_CHUNK_BYTES) {
+    const base64 = await toBase64(blob.slice(offset, offset + BRIDGE_CHUNK_BYTES));
+    await app.call('store', { path, offset, size: blob.size, base64 });
+  }
+}
+
+const storing = new Map<string, Promise<void>>();
+
+/** A second write would empty the file under a view that is reading it. */
+function unlessCached(path: string, store: () => Promise<void>): Promise<void> {
+  const stored =
+    storing.get(path) ??
+    io
+      .openCached(path)
+      .then((cached) => (cached ? undefined : store()))
+      .finally(() => storing.delete(path));
+  storing.set(path, stored);
+  return stored;
+}
+
 const io: EngineIo = {
   openBook: async ({ path: from, size }) => ({
     ...bridgedSource(from, size),
-    storeRange: (range, path) => app.call('storeRange', { path, from, ...range }),
+    storeRange: (range, path) => unlessCached(path, () => app.call('storeRange', { path, from, ...range })),
   }),
 
   async openCached(path) {
@@ -55,14 +76,9 @@ const io: EngineIo = {
     return size === null ? null : bridgedSource(path, size);
   },
 
-  async store(path, blob) {
-    for (let offset = 0; offset < blob.size; offset += BRIDGE_CHUNK_BYTES) {
-      const base64 = await toBase64(blob.slice(offset, offset + BRIDGE_CHUNK_BYTES));
-      await app.call('store', { path, offset, size: blob.size, base64 });
-    }
-  },
+  store: (path, load) => unlessCached(path, async () => write(path, await load())),
 
-  storeJpeg: (path, pixels) => io.store(path, toBlob(fromBase64(base64Of(jpegDataUrl(pixels))))),
+  storeJpeg: (path, pixels) => write(path, toBlob(fromBase64(base64Of(jpegDataUrl(pixels))))),
 
   async loadAsset(name) {
     const inlined = document.getElementById(name)?.textContent;

@@ -1,14 +1,21 @@
+import { opfsFile } from '../../shared/opfs';
+import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
 import { jpegBlob } from '../image/canvas';
-import { blobSource, type EngineIo } from '../io';
-import type { EngineCalls, WorkerHostCalls } from '../protocol/calls';
+import { toBlob, type EngineIo } from '../io';
+import { isCachePath, type EngineCalls, type WorkerHostCalls } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
 import { createPeer, type Message } from '../protocol/peer';
 import { openOpfsBook, unlockBooks } from './opfsBooks';
 
+/** The app puts it before this script. */
+declare const ASSET_URLS: Record<string, string>;
+
 const HEARTBEAT_MS = 1000;
+const MAX_UNWRITTEN_FILES = 8;
 
 let lastSentAt = 0;
+const unwritten = new Map<string, { blob: Blob; written: Promise<unknown> }>();
 
 function send(message: Message) {
   lastSentAt = performance.now();
@@ -16,35 +23,61 @@ function send(message: Message) {
   postMessage(message);
 }
 
+/** Waits for the app only when it has fallen behind: while a book opens, its thread is busy with the reader. */
+async function write(path: string, blob: Blob) {
+  const stored = app.call('store', { path, blob });
+  if (!isCachePath(path)) return stored;
+  // A file that cannot be written is only missing from the cache later.
+  unwritten.set(path, { blob, written: Promise.allSettled([stored]).then(() => unwritten.delete(path)) });
+  if (unwritten.size > MAX_UNWRITTEN_FILES) await [...unwritten.values()][0]?.written;
+}
+
+function cachedSource(blob: Blob): ByteSource {
+  return {
+    size: blob.size,
+    read: (offset, length) =>
+      blob
+        .slice(offset, offset + length)
+        .arrayBuffer()
+        .then(
+          (buffer) => new Uint8Array(buffer),
+          // It was evicted meanwhile, which a second attempt mends.
+          (error) => Promise.reject(new EngineError('engine-stopped', String(error))),
+        ),
+  };
+}
+
 const io: EngineIo = {
   async openBook({ path }) {
-    const { file, read } = await openOpfsBook(path);
+    const { size, read } = await openOpfsBook(path);
     return {
-      size: file.size,
+      size,
       read(offset, length) {
         // The app sees none of these reads, and would take a long job for a hang.
         if (performance.now() - lastSentAt > HEARTBEAT_MS) send({ kind: 'alive' });
         return read(offset, length);
       },
-      storeRange: ({ offset, length }, to) => io.store(to, file.slice(offset, offset + length)),
+      storeRange: async ({ offset, length }, to) => write(to, toBlob(await read(offset, length))),
     };
   },
 
   async openCached(path) {
-    const blob = await app.call('cachedFile', { path });
-    return blob && blobSource(blob);
+    const blob = unwritten.get(path)?.blob ?? (await opfsFile(path).catch(() => null));
+    // A file here is empty until all of it is written.
+    return blob?.size ? cachedSource(blob) : null;
   },
 
-  store: (path, blob) => app.call('store', { path, blob }),
+  store: async (path, load) => write(path, await load()),
 
-  storeJpeg: async (path, pixels) => io.store(path, await jpegBlob(pixels)),
+  storeJpeg: async (path, pixels) => write(path, await jpegBlob(pixels)),
 
   async loadAsset(name) {
-    const response = await fetch(await app.call('assetUrl', { name }));
-    if (!response.ok) throw new EngineError('engine-stopped', `${name} is missing from the build`);
+    const response = await fetch(ASSET_URLS[name] ?? '').catch(() => null);
+    if (!response?.ok) throw new EngineError('engine-stopped', `${name} could not be loaded`);
     return new Uint8Array(await response.arrayBuffer());
   },
 };
 
 const app = createPeer<EngineCalls, WorkerHostCalls>(send, createHandlers(io));
+
 addEventListener('message', ({ data }: MessageEvent<Message>) => app.receive(data));

@@ -1,4 +1,4 @@
-import type { Page, PageImage } from '../book/Book';
+import type { Page } from '../book/Book';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
 import type { DrawRequest, ImageFormat, PageView, StoredPicture } from '../protocol/calls';
@@ -27,20 +27,6 @@ type Painter = (drawing: Drawing) => Promise<RgbaPixels>;
 
 /** Everything that is made from a page's pixels. */
 export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
-  const storing = new Map<string, Promise<void>>();
-
-  /** A second write would empty the file under a view that is reading it. */
-  function storeOnce({ path, store }: PageImage): Promise<void> {
-    const stored =
-      storing.get(path) ??
-      io
-        .openCached(path)
-        .then((cached) => (cached ? undefined : store()))
-        .finally(() => storing.delete(path));
-    storing.set(path, stored);
-    return stored;
-  }
-
   function painting<Result>(page: Page, work: (paint: Painter) => Promise<Result>): Promise<Result> {
     if ('render' in page) return work(({ rect, size }) => page.render(rect, size));
     return bitmaps.using(page.image, (bitmap) => work((drawing) => cropPixels(bitmap, drawing)));
@@ -65,7 +51,7 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       if ('image' in page && isNeutral(filters) && shownAsIs.includes(page.image.header.format)) {
         const untouchedFor = untouchedUse(page.image.header.size);
         if (untouchedFor === 'any-region' || (untouchedFor && isWholePage(region))) {
-          await storeOnce(page.image);
+          await page.image.store();
           return { pageSize: page.size, tiles: [{ path: page.image.path, rect: WHOLE_PAGE }], untouchedFor };
         }
       }

@@ -9,6 +9,10 @@ import type {
   Size,
 } from './values';
 
+export const CACHE_ROOT = 'cache/pages';
+
+export const isCachePath = (path: string) => path.startsWith(`${CACHE_ROOT}/`);
+
 export type ImageFormat = 'jpeg' | 'png' | 'gif' | 'webp' | 'avif' | 'heif' | 'jxl';
 
 export interface BookRef {
@@ -58,11 +62,10 @@ export interface EngineCalls {
   close(params: { folder: string | null }): void;
 }
 
-/** What the Worker asks of the web build. It reads books and assets by itself. */
+/** What the Worker asks of the web build. It reads everything by itself. */
 export interface WorkerHostCalls {
-  cachedFile(params: { path: string }): Blob | null;
+  /** The app can show the file as soon as it has this call, and answers once the file is written. */
   store(params: { path: string; blob: Blob }): void;
-  assetUrl(params: { name: string }): string;
 }
 
 /** What the WebView asks of the phone app. Only strings cross, so bytes go in chunks of base64. */

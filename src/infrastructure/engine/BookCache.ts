@@ -2,8 +2,6 @@ import type { StoredPicture } from '@/src/engine/protocol/calls';
 import type { BookIndex, Rect, Size } from '@/src/engine/protocol/values';
 import { RecentMap } from '@/src/shared/RecentMap';
 
-/** Raise it when cached pictures, listings or this record change in meaning. */
-const VERSION = 1;
 const MAX_ANSWERS = 200;
 
 export interface Answers {
@@ -13,7 +11,6 @@ export interface Answers {
 }
 
 interface Saved {
-  version: number;
   index: BookIndex | null;
   /** Width and height of each page, with zeros for an unknown one. */
   sizes: number[];
@@ -29,12 +26,11 @@ export class BookCache {
   private sizes: number[] = [];
   private readonly answers = new RecentMap<string, Answers[keyof Answers]>();
 
-  /** Text that is damaged, or from another version, gives an empty cache. */
+  /** Text that is missing or damaged gives an empty cache. */
   static parse(text: string | null): BookCache {
     try {
-      const saved: Saved | null = JSON.parse(text ?? 'null');
+      const saved: Saved = JSON.parse(text ?? '');
       const cache = new BookCache();
-      if (saved?.version !== VERSION) return cache;
       cache.index = saved.index;
       cache.sizes = [...saved.sizes];
       for (const [name, bytes] of saved.files) cache.files.set(name, bytes);
@@ -47,13 +43,7 @@ export class BookCache {
 
   serialize(): string {
     const { index, sizes, files, answers } = this;
-    return JSON.stringify({
-      version: VERSION,
-      index,
-      sizes,
-      files: [...files],
-      answers: [...answers],
-    } as Saved);
+    return JSON.stringify({ index, sizes, files: [...files], answers: [...answers] } satisfies Saved);
   }
 
   get bytes(): number {

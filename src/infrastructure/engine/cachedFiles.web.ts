@@ -1,4 +1,4 @@
-import type { ImageFormat } from '@/src/engine/protocol/calls';
+import { isCachePath, type ImageFormat } from '@/src/engine/protocol/calls';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { opfsFile } from '@/src/shared/opfs';
@@ -6,77 +6,53 @@ import { RecentMap } from '@/src/shared/RecentMap';
 
 export const SHOWN_AS_IS: ImageFormat[] = ['jpeg', 'png', 'gif', 'webp', 'avif'];
 
-/** Recent files stay in memory behind their object URLs. The fewest covers a strip's slices or a few spreads. */
-const HELD = { bytes: 32 * 1024 ** 2, fewest: 24, most: 500 };
-const MAX_UNWRITTEN_BYTES = 16 * 1024 ** 2;
+/** Recent files stay in memory, so their object URLs outlive an eviction or a purge. */
+const HELD = { bytes: 32 * 1024 ** 2, fewest: 8, most: 500 };
 
-const held = new RecentMap<StoredPath, { blob: Blob; url: string | null }>();
+const held = new RecentMap<StoredPath, { url: string; bytes: number }>();
 let heldBytes = 0;
-let unwrittenBytes = 0;
 let lastWrite: Promise<unknown> = Promise.resolve();
 
 function release(path: StoredPath) {
   const file = held.get(path);
   if (!file) return;
-  if (file.url) URL.revokeObjectURL(file.url);
-  heldBytes -= file.blob.size;
+  URL.revokeObjectURL(file.url);
+  heldBytes -= file.bytes;
   held.delete(path);
 }
 
-function hold(path: StoredPath, blob: Blob) {
+function hold(path: StoredPath, blob: Blob): string {
   const known = held.use(path);
-  if (known) return known;
-  const file = { blob, url: null };
-  held.set(path, file);
+  if (known) return known.url;
+  const url = URL.createObjectURL(blob);
+  held.set(path, { url, bytes: blob.size });
   heldBytes += blob.size;
   for (const oldest of held.keys()) {
     if (held.size <= HELD.fewest || (held.size <= HELD.most && heldBytes <= HELD.bytes)) break;
     release(oldest);
   }
-  return file;
+  return url;
 }
 
-export const writeBlob = (path: StoredPath, blob: Blob) =>
-  files.copyIn({ name: path, size: blob.size, source: blob, disposable: false }, path);
-
-/** Makes the file readable at once and writes it later, unless the disk has fallen far behind. */
-export async function storeCached(path: StoredPath, blob: Blob): Promise<void> {
-  hold(path, blob);
-  const earlierWrites = lastWrite;
-  const behind = unwrittenBytes > MAX_UNWRITTEN_BYTES;
-  unwrittenBytes += blob.size;
-  // A file that cannot be written is only missing from the cache later.
-  lastWrite = Promise.allSettled([earlierWrites.then(() => writeBlob(path, blob))]).then(() => {
-    unwrittenBytes -= blob.size;
-  });
-  if (behind) await earlierWrites;
+async function write(path: StoredPath, blob: Blob) {
+  if ((await files.size(path)) === blob.size) return;
+  await files.copyIn({ name: path, size: blob.size, source: blob, disposable: false }, path);
 }
 
-export async function cachedBlob(path: StoredPath, bytes: number): Promise<Blob | null> {
-  const known = held.use(path);
-  if (known) return known.blob;
-  await lastWrite;
-  const file = await opfsFile(path).catch(() => null);
-  return file?.size === bytes ? file : null;
+/** A cached file can be shown at once, before it is written. */
+export function storeBlob(path: StoredPath, blob: Blob): Promise<void> {
+  if (isCachePath(path)) hold(path, blob);
+  const written = lastWrite.then(() => write(path, blob));
+  lastWrite = Promise.allSettled([written]);
+  return written;
 }
 
 export async function cachedUri(path: StoredPath, bytes: number): Promise<string | null> {
-  const blob = await cachedBlob(path, bytes);
-  if (!blob) return null;
-  const file = hold(path, blob);
-  // A blob that reads from a file dies with it, and a purge or an eviction may take that file at any time.
-  if (
-    await file.blob
-      .slice(0, 1)
-      .arrayBuffer()
-      .then(
-        () => true,
-        () => false,
-      )
-  )
-    return (file.url ??= URL.createObjectURL(file.blob));
-  release(path);
-  return null;
+  const known = held.use(path);
+  if (known) return known.url;
+  await lastWrite;
+  const file = await opfsFile(path);
+  return file.size === bytes ? hold(path, new Blob([await file.arrayBuffer()])) : null;
 }
 
 export async function removeCached(path: StoredPath): Promise<void> {

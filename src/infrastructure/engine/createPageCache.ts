@@ -1,3 +1,4 @@
+import { CACHE_ROOT, isCachePath } from '@/src/engine/protocol/calls';
 import type { FileStore, StoredPath } from '@/src/infrastructure/files/contract';
 import { splitPath } from '@/src/infrastructure/files/paths';
 import { RecentMap } from '@/src/shared/RecentMap';
@@ -5,15 +6,15 @@ import { RecentMap } from '@/src/shared/RecentMap';
 import { BookCache } from './BookCache';
 import { planEviction } from './eviction';
 
-export const CACHE_ROOT = 'cache/pages';
+/** Raise it when cached pictures, listings or records change in meaning. Older folders then age out. */
+const VERSION = 1;
 const LEDGER = `${CACHE_ROOT}/books.json`;
 const RECORD = 'book.json';
 const BOOKS_IN_MEMORY = 8;
 const SAVE_DELAY_MS = 300;
 
-export const cacheFolder = (hash: string): StoredPath => `${CACHE_ROOT}/${hash.replace(/\W/g, '-')}`;
-
-export const isCachePath = (path: StoredPath) => path.startsWith(`${CACHE_ROOT}/`);
+export const cacheFolder = (hash: string): StoredPath =>
+  `${CACHE_ROOT}/${hash.replace(/\W/g, '-')}.${VERSION}`;
 
 type Disk = Pick<FileStore, 'readText' | 'writeText' | 'list' | 'remove'>;
 
@@ -30,9 +31,13 @@ export function createPageCache(disk: Disk, maxBytes: number) {
   let timer: ReturnType<typeof setTimeout> | null = null;
   let lastUpkeep: Promise<unknown> = Promise.resolve();
 
+  async function readRecord(folder: StoredPath): Promise<BookCache> {
+    if (ledger && !ledger.has(folder)) return new BookCache();
+    return BookCache.parse(await disk.readText(`${folder}/${RECORD}`).catch(() => null));
+  }
+
   function book(folder: StoredPath): Promise<BookCache> {
-    const cache =
-      loaded.get(folder) ?? disk.readText(`${folder}/${RECORD}`).then(BookCache.parse, () => new BookCache());
+    const cache = loaded.get(folder) ?? readRecord(folder);
     loaded.set(folder, cache);
     return cache;
   }
@@ -128,6 +133,14 @@ export function createPageCache(disk: Disk, maxBytes: number) {
     update,
     save,
 
+    /** Reads the ledger and the latest records ahead of need. Gives those books' folders, the latest last. */
+    async preload(): Promise<StoredPath[]> {
+      await upkeep(async () => void (ledger ??= await readLedger()));
+      const recent = [...(ledger?.keys() ?? [])].slice(-BOOKS_IN_MEMORY);
+      await Promise.all(recent.map(book));
+      return recent;
+    },
+
     markShown(folder: StoredPath) {
       shown.add(folder);
     },
@@ -152,7 +165,7 @@ export function createPageCache(disk: Disk, maxBytes: number) {
       upkeep(async () => {
         loaded.clear();
         unsaved.clear();
-        ledger = null;
+        ledger = new RecentMap();
         await disk.remove(CACHE_ROOT);
       }),
   };

@@ -6,7 +6,7 @@ import type { JobOptions, PageEngine } from './contract';
 import { cacheFolder } from './createPageCache';
 import { asEngineError } from './failures';
 import { ask, bookRef, fromCache, supervisor } from './jobs';
-import { pageCache } from './pageCache';
+import { pageCache, preloadRecentPages } from './pageCache';
 import { pageView, picture, saveJpeg, thumbnail, viewKey } from './pictures';
 
 /** Small enough that more urgent work never waits long for its turn. */
@@ -29,17 +29,16 @@ async function remembered<Kind extends keyof Answers>(
 export const engine: PageEngine = {
   warmUp({ pdf } = { pdf: false }) {
     // A failure here shows when the first book is opened.
-    void Promise.allSettled([supervisor.call('warmUp', { pdf })]);
+    void Promise.allSettled([supervisor.call('warmUp', { pdf }), preloadRecentPages()]);
   },
 
   async index(file, job) {
     const book = bookRef(file);
-    const [{ index: known }, size] = await Promise.all([
-      fromCache(pageCache.book(book.folder), job),
-      files.size(file.path).catch(asEngineError),
-    ]);
-    if (size === null) throw new EngineError('file-gone');
-    if (known) return known;
+    const { index: known } = await fromCache(pageCache.book(book.folder), job);
+    if (known) {
+      if ((await files.size(file.path).catch(asEngineError)) === null) throw new EngineError('file-gone');
+      return known;
+    }
     const index = await ask('index', { book }, job);
     await pageCache.update(book.folder, (cache) => (cache.index = index));
     return index;

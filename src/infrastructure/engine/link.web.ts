@@ -1,9 +1,8 @@
 import type { EngineCalls, WorkerHostCalls } from '@/src/engine/protocol/calls';
 import { createPeer, type Handlers, type Message } from '@/src/engine/protocol/peer';
 
-import { engineAsset } from './assets';
-import { cachedBlob, storeCached, writeBlob } from './cachedFiles.web';
-import { isCachePath } from './createPageCache';
+import { ENGINE_ASSETS, engineAsset } from './assets';
+import { storeBlob } from './cachedFiles.web';
 import { asEngineError } from './failures';
 import { pageCache } from './pageCache';
 import type { EngineLink, LinkEvents } from './supervisor';
@@ -11,23 +10,17 @@ import type { EngineLink, LinkEvents } from './supervisor';
 const assetUrl = (name: string) => new URL(engineAsset(name).uri, location.href).href;
 
 const handlers: Handlers<WorkerHostCalls> = {
-  async cachedFile({ path }) {
-    const bytes = await pageCache.fileBytes(path);
-    return bytes === null ? null : cachedBlob(path, bytes);
-  },
-
   async store({ path, blob }) {
-    await (isCachePath(path) ? storeCached(path, blob) : writeBlob(path, blob).catch(asEngineError));
-    await pageCache.addFile(path, blob.size);
+    await Promise.all([storeBlob(path, blob), pageCache.addFile(path, blob.size)]).catch(asEngineError);
   },
-
-  assetUrl: async ({ name }) => assetUrl(name),
 };
 
 /** The script is not served as JavaScript, since the bundler would take a .js file for a module of the app. */
 async function startWorker(): Promise<Worker> {
-  const response = await fetch(assetUrl('script.worker'));
-  const url = URL.createObjectURL(new Blob([await response.blob()], { type: 'text/javascript' }));
+  const urls = Object.fromEntries(ENGINE_ASSETS.map((name) => [name, assetUrl(name)]));
+  const script = await (await fetch(assetUrl('script.worker'))).blob();
+  const parts = [`const ASSET_URLS = ${JSON.stringify(urls)};`, script];
+  const url = URL.createObjectURL(new Blob(parts, { type: 'text/javascript' }));
   const worker = new Worker(url);
   URL.revokeObjectURL(url);
   return worker;

@@ -2,7 +2,7 @@ import { Directory, Paths } from 'expo-file-system';
 import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
-import type { WebViewHostCalls } from '@/src/engine/protocol/calls';
+import { isCachePath, type WebViewHostCalls } from '@/src/engine/protocol/calls';
 import { EngineError, engineErrorCode } from '@/src/engine/protocol/errors';
 import type { Handlers } from '@/src/engine/protocol/peer';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
@@ -11,7 +11,6 @@ import { nativeUri } from '@/src/infrastructure/files/location';
 import { splitPath, temporaryPath } from '@/src/infrastructure/files/paths';
 
 import { engineAsset } from './assets';
-import { isCachePath } from './createPageCache';
 import { asEngineError } from './failures';
 import { pageCache, pictureUri } from './pageCache';
 

@@ -4,7 +4,7 @@ import { zipSync } from 'fflate';
 import sharp from 'sharp';
 
 import { createHandlers } from '@/src/engine/handlers';
-import { blobSource, memorySource } from '@/src/engine/io';
+import { memorySource } from '@/src/engine/io';
 import { sniffFormat } from '@/src/engine/protocol/format';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import { NEUTRAL_FILTERS, WHOLE_PAGE } from '@/src/engine/protocol/values';
@@ -23,9 +23,10 @@ function setUp(bytes, size = bytes.length) {
       },
       storeRange: async (range) => void traffic.ranges.push(range),
     }),
-    openCached: async (path) => (cache.has(path) ? blobSource(cache.get(path)) : null),
-    async store(path, blob) {
-      cache.set(path, blob);
+    openCached: async (path) => (cache.has(path) ? memorySource(cache.get(path)) : null),
+    async store(path, load) {
+      if (cache.has(path)) return;
+      cache.set(path, Buffer.from(await (await load()).arrayBuffer()));
       traffic.stored.push(path);
     },
     loadAsset: async () => readFileSync('node_modules/node-unrar-js/esm/js/unrar.wasm'),
@@ -121,11 +122,7 @@ describe('a solid archive', () => {
     for (const page of backwards) {
       cache.clear();
       const [{ path }] = (await picture(page)).tiles;
-      expect(
-        Buffer.from(await cache.get(path).arrayBuffer()).equals(
-          Buffer.from(await before.get(path).arrayBuffer()),
-        ),
-      ).toBe(true);
+      expect(cache.get(path).equals(before.get(path))).toBe(true);
     }
   });
 

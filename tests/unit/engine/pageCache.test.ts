@@ -72,6 +72,19 @@ test('a large import stays bounded and pushes out no book that was read', async 
   expect(stored.size).toBeLessThan(250);
 });
 
+test('after a preload, the latest book and an unknown one are looked up without a read', async () => {
+  const { disk, launch, read, pagePath } = setUp();
+  await read(launch(), 'a', 1);
+  const cache = launch();
+  expect(await cache.preload()).toEqual([cacheFolder('a')]);
+  disk.readText = jest.fn();
+  expect([await cache.fileBytes(pagePath('a', 1)), await cache.fileBytes(pagePath('b', 1))]).toEqual([
+    PAGE_BYTES,
+    null,
+  ]);
+  expect(disk.readText).not.toHaveBeenCalled();
+});
+
 test('a book that was only indexed writes nothing', async () => {
   const { stored, launch } = setUp();
   const cache = launch();
@@ -80,7 +93,7 @@ test('a book that was only indexed writes nothing', async () => {
   expect(stored.size).toBe(0);
 });
 
-test.each(['', '{"version":1,"fi', '{"version":1}', '{"version":0,"files":[["1.page",1]]}', '7'])(
+test.each(['', '{"sizes":[],"fi', '{"files":[["1.page",1]]}', '7'])(
   'records that read %j count as empty, and their files are swept away',
   async (text) => {
     const { stored, launch, read, has, pagePath } = setUp();
@@ -116,5 +129,5 @@ test('shrinks for a full disk, forgets one book, and clears all', async () => {
 });
 
 test('no hash can name a folder outside the cache', () => {
-  expect(cacheFolder('../books')).toBe('cache/pages/---books');
+  expect(cacheFolder('../books')).toBe('cache/pages/---books.1');
 });
