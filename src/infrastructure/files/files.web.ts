@@ -1,3 +1,5 @@
+import { opfsFile, opfsFolder, opfsHandle } from '@/src/shared/opfs';
+
 import { FileError, type FileStore, type StoredPath } from './contract';
 import { checkCopiedSize, stopIfCancelled, withFileErrors } from './failures';
 import { splitPath } from './paths';
@@ -11,22 +13,7 @@ declare global {
 /** The browser copies each slice itself, so the size only sets how often progress and Cancel are heard. */
 const SLICE_BYTES = 32 * 1024 * 1024;
 
-let root: Promise<FileSystemDirectoryHandle> | undefined;
 const objectUrls = new Map<StoredPath, { version: string; url: string }>();
-
-async function folderAt(path: StoredPath, create = false) {
-  let folder = await (root ??= navigator.storage.getDirectory());
-  for (const name of path.split('/').filter(Boolean))
-    folder = await folder.getDirectoryHandle(name, { create });
-  return folder;
-}
-
-async function handleAt(path: StoredPath, create = false) {
-  const { folder, name } = splitPath(path);
-  return (await folderAt(folder, create)).getFileHandle(name, { create });
-}
-
-const fileAt = async (path: StoredPath) => (await handleAt(path)).getFile();
 
 function nullIfAbsent(error: unknown): null {
   if (error instanceof DOMException && error.name === 'NotFoundError') return null;
@@ -40,7 +27,7 @@ function revokeUrl(path: StoredPath) {
 }
 
 async function write(path: StoredPath, fill: (stream: FileSystemWritableFileStream) => Promise<void>) {
-  const handle = await handleAt(path, true);
+  const handle = await opfsHandle(path, true);
   const stream = await handle.createWritable();
   try {
     await fill(stream);
@@ -53,36 +40,36 @@ async function write(path: StoredPath, fill: (stream: FileSystemWritableFileStre
 }
 
 export const files: FileStore = withFileErrors({
-  size: (path) => fileAt(path).then(({ size }) => size, nullIfAbsent),
+  size: (path) => opfsFile(path).then(({ size }) => size, nullIfAbsent),
 
   async list(path) {
-    const folder = await folderAt(path).catch(nullIfAbsent);
+    const folder = await opfsFolder(path).catch(nullIfAbsent);
     return folder ? Array.fromAsync(folder.keys()) : [];
   },
 
   async remove(path) {
     const { folder, name } = splitPath(path);
     revokeUrl(path);
-    await folderAt(folder)
+    await opfsFolder(folder)
       .then((parent) => parent.removeEntry(name, { recursive: true }))
       .catch(nullIfAbsent);
   },
 
   async move(from, to) {
     const { folder, name } = splitPath(to);
-    const [handle, parent] = await Promise.all([handleAt(from), folderAt(folder, true)]);
+    const [handle, parent] = await Promise.all([opfsHandle(from), opfsFolder(folder, true)]);
     await handle.move(parent, name);
     revokeUrl(from);
   },
 
-  readText: (path) => fileAt(path).then((file) => file.text(), nullIfAbsent),
+  readText: (path) => opfsFile(path).then((file) => file.text(), nullIfAbsent),
 
   async writeText(path, text) {
     await write(path, (stream) => stream.write(text));
   },
 
   readStart: async (path, length) =>
-    new Uint8Array(await (await fileAt(path)).slice(0, length).arrayBuffer()),
+    new Uint8Array(await (await opfsFile(path)).slice(0, length).arrayBuffer()),
 
   async copyIn({ source, size }, to, options = {}) {
     if (typeof source === 'string') throw new FileError('unreadable', 'A browser reads files as blobs');
@@ -99,7 +86,7 @@ export const files: FileStore = withFileErrors({
   },
 
   async uri(path) {
-    const file = await fileAt(path);
+    const file = await opfsFile(path);
     // An object URL dies when its file is rewritten, which the engine's worker may do unseen.
     const version = `${file.lastModified}:${file.size}`;
     const known = objectUrls.get(path);

@@ -3,7 +3,7 @@ import { compareKeys } from '@/src/shared/text';
 
 import type { CloudFile } from './cloudFolder';
 
-export const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1024 * 1024;
 
 /** What counts against the cache limit. A directly imported file never does. */
 export const isDownload = (book: Book) => book.storageState === 'local' && !book.importedDirectly;

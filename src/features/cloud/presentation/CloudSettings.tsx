@@ -3,15 +3,14 @@ import { View } from 'react-native';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Row';
 import { t } from '@/src/infrastructure/localization';
-import { formatBytes } from '@/src/infrastructure/localization/format';
+import { formatBytes, formatNumber } from '@/src/infrastructure/localization/format';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
 import { selectDownloadedBytes } from '../data/cache';
-import { MEGABYTE } from '../domain/eviction';
 import { confirmAndClearCache, connect, scanAndTell, setCacheLimit, setSync } from './cloudActions';
 
-const LIMITS_MB = ['500', '1000', '2000', '5000', '10000', '20000'];
+const LIMITS_MB = ['500', '1000', '2000', '5000', '10000'];
 
 export function CloudSettings() {
   return (
@@ -73,7 +72,7 @@ function CacheGroup() {
             label={t('cloud.limit')}
             testID="cacheLimitMB"
             options={LIMITS_MB}
-            labelOf={(megabytes) => formatBytes(Number(megabytes) * MEGABYTE)}
+            labelOf={(megabytes) => t('cloud.megabytes', { size: formatNumber(Number(megabytes)) })}
             value={String(limit)}
             onChange={(megabytes) => dispatch(setCacheLimit(Number(megabytes)))}
           />

@@ -40,6 +40,7 @@ export const cloud = {
 
   cache: 'Cache',
   limit: 'Cache limit',
+  megabytes: '%{size} MB',
   used: 'Cloud downloads use %{size}',
   cacheFooter:
     'Over the limit, the downloads that you opened longest ago go back to the cloud. Imported books always stay.',
