@@ -43,7 +43,7 @@ test('the native pager drives scroll and stack, both ways, with a fixed number o
     await swipePager(0.6);
     await phone.expectPages(page);
   }
-  expect(native('PagerView')[0].children).toHaveLength(slots);
+  expect(native('PagerView')[0].children.length).toBe(slots);
 
   await phone.key('Home');
   await phone.setReader('style-stack', 'direction-rtl');
@@ -60,7 +60,7 @@ test('the native pager drives scroll and stack, both ways, with a fixed number o
 test('a fade follows the finger, and a zoom takes the drag from the pager', async () => {
   await read(VELVET_SIGNAL);
   await phone.setReader('style-crossfade');
-  expect(native('PagerView')).toEqual([]);
+  expect(native('PagerView').length).toBe(0);
   const swipe = await phone.gesture('Pan', { x: 300, y: 400 });
   swipe.update({ x: 300 - width / 2 });
   await expectLook(1, { x: near(0), opacity: expect.closeTo(0.5) });
@@ -111,7 +111,7 @@ test('a screen reader can turn pages and reach the controls, and hears of no nei
   ['next', 'next', 'next', 'previous'].forEach(act);
   await phone.expectPages(3);
   expect(screen.getByLabelText('Book, at 3 of 6')).toBeTruthy();
-  await eventually(() => expect(screen.queryAllByTestId(/^page-(error-)?\d/)).toHaveLength(1));
+  await eventually(() => expect(screen.queryAllByTestId(/^page-(error-)?\d/).length).toBe(1));
   act('next');
   expect(await phone.find('page-error-4')).toHaveTextContent(/damaged/);
   act('menu');
@@ -129,19 +129,19 @@ describe('react-native-pdf', () => {
 
     pager().drag(0.6);
     await eventually(() => expect(drawnPdfPages()).toEqual([]));
-    expect(native('PdfView')).toHaveLength(1);
+    expect(native('PdfView').length).toBe(1);
     pager().release();
     await eventually(() => expect(drawnPdfPages()).toEqual([2]));
 
     await phone.setReader('style-continuous');
-    await eventually(() => expect(native('PdfView')).toEqual([]));
+    await eventually(() => expect(native('PdfView').length).toBe(0));
     await phone.expectPixels(QUIET_FERRY, 2);
     await eventually(() => expect(fs.existsSync(marker())).toBe(false));
   });
 
   test('is not used again after the app died while it was loading', async () => {
     await read(QUIET_FERRY);
-    await eventually(() => expect(native('PdfView')).toHaveLength(1));
+    await eventually(() => expect(native('PdfView').length).toBe(1));
     await require('@/src/infrastructure/store/persistence').flushStorage();
     expect(fs.existsSync(marker())).toBe(true);
     phone.kill();
