@@ -19,7 +19,10 @@ export function ProgressCard({ progress, onCancel }: { progress: ImportProgress;
   const copying = copied < total;
   const counts = { current: (copying ? copied : finished) + 1, total };
   return (
-    <Animated.View style={[styles.layer, { bottom: totalHeight + space.md }, entrance]}>
+    <Animated.View
+      pointerEvents="box-none"
+      style={[styles.layer, { bottom: totalHeight + space.md }, entrance]}
+    >
       <Card testID="import-progress" style={styles.card}>
         <View style={styles.words}>
           <Text variant="label" style={styles.count}>
@@ -48,7 +51,6 @@ const styles = StyleSheet.create({
     left: space.lg,
     right: space.lg,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   card: {
     flexDirection: 'row',
