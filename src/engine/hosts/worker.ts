@@ -1,4 +1,4 @@
-import { opfsFile } from '../../shared/opfs';
+import { opfsFile, opfsFolder } from '../../shared/opfs';
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
 import { jpegBlob } from '../image/canvas';
@@ -81,3 +81,6 @@ const io: EngineIo = {
 const app = createPeer<EngineCalls, WorkerHostCalls>(send, createHandlers(io));
 
 addEventListener('message', ({ data }: MessageEvent<Message>) => app.receive(data));
+
+// A worker's first use of storage asks the app's thread for leave, so it is made before a book is opened.
+void Promise.allSettled([opfsFolder('')]);
