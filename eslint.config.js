@@ -112,4 +112,9 @@ module.exports = defineConfig([
     files: ['tests/**', 'scripts/**', 'bench/**', 'plugins/**', '*.js'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  {
+    // A restart of the app loads its modules afresh, which only require can follow.
+    files: ['tests/phone/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

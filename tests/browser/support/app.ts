@@ -99,7 +99,7 @@ export class App {
 
   async closeBook() {
     await this.showChrome();
-    await this.press(/^(Close|Back)/);
+    await this.press('Close book');
     await expect(this.reader).toHaveCount(0);
   }
 

@@ -5,11 +5,31 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 
 const KILLED = 'The system has killed this process';
 
+/** A killed app's timers must not fire into a sandbox that Jest has taken down. */
+function confineTimers(sandbox) {
+  const pending = new Set();
+  let stopped = false;
+  for (const name of ['setTimeout', 'setInterval']) {
+    const start = sandbox[name];
+    sandbox[name] = (...values) => {
+      const timer = start(...values);
+      if (stopped) clearTimeout(timer);
+      else pending.add(new WeakRef(timer));
+      return timer;
+    };
+  }
+  return () => {
+    stopped = true;
+    pending.forEach((timer) => clearTimeout(timer.deref()));
+  };
+}
+
 /** Lends the tests what cannot be loaded inside Jest's sandbox: Chromium, Yoga and a precise clock. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
     const { loadYoga } = await import('yoga-layout/load');
+    this.stopTimers = confineTimers(this.global);
     this.global.bundledAssets = [];
     this.global.testHost = {
       killedMessage: KILLED,
@@ -24,7 +44,9 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     const isLive = (error) => !String(error?.[0] ?? error).includes(KILLED);
     const test = state.currentlyRunningTest;
     if (name === 'hook_success' && test) test.errors = test.errors.filter(isLive);
-    if (name === 'run_finish') state.unhandledErrors = state.unhandledErrors.filter(isLive);
+    if (name !== 'run_finish') return;
+    state.unhandledErrors = state.unhandledErrors.filter(isLive);
+    this.stopTimers();
   }
 
   async teardown() {

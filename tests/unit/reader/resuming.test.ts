@@ -1,0 +1,48 @@
+import { configureStore } from '@reduxjs/toolkit';
+
+import { booksAdded, booksReducer, selectBook } from '@/src/features/library/data/booksSlice';
+import { readerSettingsReducer } from '@/src/features/reader/data/readerSettingsSlice';
+import { beginReading, moveTo, passTrial, resumeReading } from '@/src/features/reader/data/reading';
+import { sessionReducer } from '@/src/features/reader/data/sessionSlice';
+import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
+import { bookCalled } from '@/tests/support/shelf';
+
+const PLACE = { page: 40, offset: 0.6 };
+
+/** A store as a launch finds it after two kills: one while reading, and one after returning to that book. */
+function reopened() {
+  const book = bookCalled('Long', { storageState: 'local', pageCount: 60 });
+  const store = configureStore({
+    reducer: {
+      books: booksReducer,
+      session: sessionReducer,
+      readerSettings: readerSettingsReducer,
+      appSettings: appSettingsReducer,
+    },
+  });
+  store.dispatch(booksAdded([book]));
+  store.dispatch(beginReading(book.id, { page: 1, offset: 0 }));
+  store.dispatch(moveTo(book.id, PLACE));
+  expect(store.dispatch(resumeReading())).toBe(book.id);
+  store.dispatch(beginReading(book.id, PLACE));
+  return { store, id: book.id };
+}
+
+it('keeps the place of a book that killed the app on being reopened, and leaves it shut', () => {
+  const { store, id } = reopened();
+  expect(store.dispatch(resumeReading())).toBeNull();
+  expect(selectBook(store.getState(), id)).toMatchObject({
+    lastPage: 40,
+    lastPageOffset: 0.6,
+    status: 'reading',
+  });
+});
+
+it.each([
+  ['stayed open for a while', () => passTrial()],
+  ['was read on', (id) => moveTo(id, PLACE)],
+])('returns again to a reopened book that %s', (_how, act) => {
+  const { store, id } = reopened();
+  store.dispatch(act(id));
+  expect(store.dispatch(resumeReading())).toBe(id);
+});
