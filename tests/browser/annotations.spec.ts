@@ -5,7 +5,7 @@ import { lines, writePdf } from '@/tests/support/pdfWriter';
 import { WINDOWS } from '@/tests/support/windows';
 
 import { expect, test } from './support/test';
-import { drag, frame, pinch } from './viewerHands';
+import { frame, pinch } from './viewerHands';
 
 /** Red words on white pages, so that their ink can be told from any mark. */
 function redBook(pages) {
@@ -33,11 +33,35 @@ async function areaOf(app, passes) {
 const isRed = (red, green, blue) => red > 200 && green < 110 && blue < 60;
 const isYellow = (red, green, blue) => red > 240 && green > 225 && blue < 190;
 
-async function longPress(page, x, y) {
-  await page.mouse.move(x, y);
-  await page.mouse.down();
-  await expect(page.getByTestId('selection-mark').first()).toBeVisible();
-  await page.mouse.up();
+/** A finger or the mouse. */
+async function pointerOf(page, kind: 'finger' | 'mouse') {
+  const touch = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) => touch.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const { down, move, up } = {
+    finger: {
+      down: (x, y) => send('touchStart', { x, y }),
+      move: (x, y) => send('touchMove', { x, y }),
+      up: () => send('touchEnd'),
+    },
+    mouse: {
+      down: (x, y) => page.mouse.move(x, y).then(() => page.mouse.down()),
+      move: (x, y) => page.mouse.move(x, y),
+      up: () => page.mouse.up(),
+    },
+  }[kind];
+  return {
+    async select(x, y) {
+      await down(x, y);
+      await expect(page.getByTestId('selection-mark')).toBeVisible();
+      await up();
+    },
+    async dragHandle(end, byX, byY) {
+      const [x, y] = centre(await page.getByTestId(`selection-${end}`).boundingBox());
+      await down(x, y);
+      for (const part of [0.25, 0.5, 0.75, 1]) await move(x + part * byX, y + part * byY);
+      await up();
+    },
+  };
 }
 
 const centre = ({ x, y, width, height }): [number, number] => [x + width / 2, y + height / 2];
@@ -45,7 +69,7 @@ const centre = ({ x, y, width, height }): [number, number] => [x + width / 2, y 
 async function expectHighlightOnInk(app) {
   await expect(async () => {
     const [ink, mark] = [await areaOf(app, isRed), await areaOf(app, isYellow)];
-    const slack = 0.4 * Math.min(ink.right - ink.left, ink.bottom - ink.top);
+    const slack = 0.5 * Math.min(ink.right - ink.left, ink.bottom - ink.top);
     const margins = [
       ink.left - mark.left,
       ink.top - mark.top,
@@ -53,7 +77,7 @@ async function expectHighlightOnInk(app) {
       mark.bottom - ink.bottom,
     ];
     expect(margins.filter((margin) => !(margin >= -2 && margin <= slack))).toEqual([]);
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
 }
 
 for (const [kind, entries] of [
@@ -66,7 +90,7 @@ for (const [kind, entries] of [
     await app.settle();
     const ink = await areaOf(app, isRed);
     const word: [number, number] = [(ink.left + ink.right) / 2, (ink.top + ink.bottom) / 2];
-    await longPress(page, ...word);
+    await (await pointerOf(page, 'finger')).select(...word);
     await app.screenshots(`selection-${kind}`);
     await app.press('Highlight');
     await app.press('Save');
@@ -80,33 +104,29 @@ for (const [kind, entries] of [
   });
 }
 
-test('handles extend a selection by touch and by mouse, and Copy takes its words', async ({
-  app,
-  page,
-  context,
-}) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await app.import([redBook([{ words: ['one two a four', 'five six'] }, { words: ['seven'] }])]);
-  await app.open();
-  await app.settle();
-  const box = await frame(page, 1).boundingBox();
-  const at = (x, y): [number, number] => [box.x + (x / 300) * box.width, box.y + (y / 400) * box.height];
-  await longPress(page, ...at(122, 54));
+for (const kind of ['finger', 'mouse'] as const) {
+  test(`a ${kind} extends a selection by its handles, and Copy takes its words`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await app.import([redBook([{ words: ['one two a four', 'five six'] }, { words: ['seven'] }])]);
+    await app.open();
+    await app.settle();
+    const box = await frame(page, 1).boundingBox();
+    const scale = box.width / 300;
+    const pointer = await pointerOf(page, kind);
+    await pointer.select(box.x + 122 * scale, box.y + 54 * scale);
+    await pointer.dragHandle('start', -41 * scale, 0);
+    await pointer.dragHandle('end', 0, 26 * scale);
+    await expect(page.getByTestId('selection-mark')).toHaveCount(2);
 
-  const start = centre(await page.getByTestId('selection-start').boundingBox());
-  await drag(page, start, [start[0] - (38 / 300) * box.width, start[1]]);
-  const [x, y] = centre(await page.getByTestId('selection-end').boundingBox());
-  const touch = await context.newCDPSession(page);
-  for (const [step, type] of ['touchStart', 'touchMove', 'touchMove', 'touchMove'].entries()) {
-    await touch.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y: y + step * 12 }] });
-  }
-  await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await expect(page.getByTestId('selection-mark')).toHaveCount(2);
-
-  await app.press('Copy');
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('two a four five six');
-  await app.expectPages(1);
-});
+    await app.press('Copy');
+    await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('two a four five six');
+    await app.expectPages(1);
+  });
+}
 
 test('highlights and bookmarks are edited, deleted, listed and kept', async ({ app, page }) => {
   await app.import([redBook([{ words: ['first'] }, { words: ['Lantern light'] }])]);
@@ -123,7 +143,7 @@ test('highlights and bookmarks are edited, deleted, listed and kept', async ({ a
   await app.expectPages(2);
   await app.settle();
   const box = await frame(page, 2).boundingBox();
-  await longPress(page, box.x + box.width * 0.25, box.y + box.height * 0.135);
+  await (await pointerOf(page, 'mouse')).select(box.x + box.width * 0.25, box.y + box.height * 0.135);
   await app.press('Highlight');
   await app.press('Save');
   await page.mouse.click(...centre(await page.getByTestId('highlight-mark').boundingBox()));

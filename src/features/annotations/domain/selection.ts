@@ -9,6 +9,8 @@ export interface TextRange {
 
 /** How far from a letter, as a fraction of the page, a long press still means it. */
 const PRESS_REACH = 0.04;
+/** How many times farther a letter counts for being on another line. */
+const OFF_LINE_WEIGHT = 12;
 const WORD_LETTER = /[\p{L}\p{N}\p{M}\p{Cs}'’\u00ad]/u;
 /** These scripts have no spaces, so a run of one of them stands in for a word. */
 const UNSPACED_SCRIPTS = [/\p{sc=Han}/u, /\p{sc=Hiragana}/u, /[\p{sc=Katakana}ー]/u];
@@ -20,19 +22,30 @@ function boxAt({ boxes }: PageText, index: number): Rect | null {
 
 const gap = (from: number, length: number, point: number) => Math.max(from - point, point - from - length, 0);
 
-/** The letter nearest to a point, if there is one within reach. */
-export function letterAt(text: PageText, x: number, y: number, reach = Infinity): number | null {
+function nearestLetter(text: PageText, distanceTo: (box: Rect) => number, reach: number): number | null {
   let nearest: number | null = null;
   let least = reach;
   for (let index = 0; index < text.text.length; index++) {
     const box = boxAt(text, index);
-    if (!box || text.text[index] === ' ') continue;
-    const distance = Math.hypot(gap(box.x, box.w, x), gap(box.y, box.h, y));
+    const distance = box && text.text[index] !== ' ' ? distanceTo(box) : Infinity;
     if (distance >= least) continue;
     nearest = index;
     least = distance;
   }
   return nearest;
+}
+
+/** The letter that a point means, if any is within reach. Beyond the end of a line, it is that line's last. */
+export function letterAt(text: PageText, x: number, y: number, reach = Infinity): number | null {
+  const distance = (weightX: number, weightY: number) => (box: Rect) =>
+    Math.hypot(gap(box.x, box.w, x) * weightX, gap(box.y, box.h, y) * weightY);
+  const nearest = nearestLetter(text, distance(1, 1), reach);
+  if (nearest === null) return null;
+  const runsAcross = directionAt(text, nearest).x !== 0;
+  return (
+    nearestLetter(text, runsAcross ? distance(1, OFF_LINE_WEIGHT) : distance(OFF_LINE_WEIGHT, 1), reach) ??
+    nearest
+  );
 }
 
 function wordKind(letter: string | undefined): number | null {
