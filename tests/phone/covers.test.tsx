@@ -13,18 +13,20 @@ import { device, eventually, phone } from './support/phone';
 const BACK = '#cc3333';
 const FRONT = '#3333cc';
 
-async function wraparoundComic() {
-  const page = (width: number) =>
+/** Each page is BACK for its first 200 pixels across, and FRONT for the next. */
+async function comicOf(title: string, sizes: number[][]) {
+  const page = ([width, height]: number[]) =>
     sharp(
       Buffer.from(
-        `<svg width="${width}" height="300"><path d="M0 0h200v300H0" fill="${BACK}"/><path d="M200 0h200v300H200" fill="${FRONT}"/></svg>`,
+        `<svg width="${width}" height="${height}"><path d="M0 0h200V2000H0" fill="${BACK}"/><path d="M200 0h200V2000H200" fill="${FRONT}"/></svg>`,
       ),
     )
       .png()
       .toBuffer();
-  const file = path.join(device.disk.newFolder(), 'Wraparound.cbz');
-  fs.writeFileSync(file, zipSync({ '1.png': await page(400), '2.png': await page(200) }));
-  return { name: 'Wraparound.cbz', path: file };
+  const pages = await Promise.all(sizes.map(async (size, index) => [`${index}.png`, await page(size)]));
+  const file = path.join(device.disk.newFolder(), `${title}.cbz`);
+  fs.writeFileSync(file, zipSync(Object.fromEntries(pages)));
+  return { name: path.basename(file), path: file };
 }
 
 const bookOf = ({ name }) =>
@@ -40,7 +42,8 @@ const expectCoverColor = (title: string, color: string) =>
   );
 
 test('a cover is the first page, less its margins, and the top of a strip', async () => {
-  const [trimmed, strip] = [fixture('trim-white-meadow.cbz'), fixture('shape-webtoon-tower.cbz')];
+  const trimmed = fixture('trim-white-meadow.cbz');
+  const strip = await comicOf('Strip', [[200, 2000]]);
   await phone.launch();
   await phone.import([VELVET_SIGNAL, QUIET_FERRY, trimmed, strip]);
   const aspectOf = async (book) => {
@@ -59,7 +62,10 @@ test('a cover is the first page, less its margins, and the top of a strip', asyn
 });
 
 test("a wraparound's front follows the reading direction, gives way to a crop, and is made again if lost", async () => {
-  const comic = await wraparoundComic();
+  const comic = await comicOf('Wraparound', [
+    [400, 300],
+    [200, 300],
+  ]);
   await phone.launch();
   await phone.import([comic]);
   await expectCoverColor('Wraparound', FRONT);

@@ -2,10 +2,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCloudActions } from '@/src/features/cloud/presentation/useCloudActions';
 import { useImportPicker } from '@/src/features/importing/presentation/useImportPicker';
+import { useSampleBooks } from '@/src/features/importing/presentation/useSampleBooks';
 import { t } from '@/src/infrastructure/localization';
 
 export function EmptyLibrary() {
   const pickFiles = useImportPicker();
+  const addSamples = useSampleBooks();
   const cloud = useCloudActions();
   return (
     <EmptyState icon="library" title={t('library.empty.title')} message={t('library.empty.message')}>
@@ -16,6 +18,7 @@ export function EmptyLibrary() {
         label={t('library.empty.cloud')}
         onPress={() => cloud.connect()}
       />
+      <Button small variant="ghost" label={t('library.empty.samples')} onPress={() => addSamples()} />
     </EmptyState>
   );
 }

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { isDownload } from '@/src/features/cloud/domain/eviction';
 import { useCloudActions } from '@/src/features/cloud/presentation/useCloudActions';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
 import { shareBookFile } from '@/src/features/sharing/presentation/share';
@@ -15,7 +16,6 @@ import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state
 import { space } from '@/src/infrastructure/theme/scales';
 
 import { booksChanged, selectBook } from '../../data/booksSlice';
-import { selectIsEvictable } from '../../data/files/removal';
 import { isFileAbsent, READING_STATUSES, type Book } from '../../domain/book';
 import { BookCover } from '../cover/BookCover';
 import { useBookActions } from '../useBookActions';
@@ -51,7 +51,6 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
   const relink = useRelink();
   const { deleteBooks, makeGhosts } = useBookActions();
   const book = useAppSelector((state) => selectBook(state, bookId));
-  const downloaded = useAppSelector((state) => book !== undefined && selectIsEvictable(state, book));
   if (!book) return null;
 
   const entry = (title: string, icon: IconName, act: () => unknown) => (
@@ -75,7 +74,7 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
         {book.localPath !== null && entry(t('library.menu.share'), 'share', () => shareBookFile(book))}
         {book.storageState === 'cloudOnly' &&
           entry(t('library.menu.download'), 'download', () => cloud.download(bookId))}
-        {downloaded &&
+        {isDownload(book) &&
           entry(t('library.menu.removeDownload'), 'cloudOff', () => cloud.removeDownload(bookId))}
         {isFileAbsent(book) && entry(t('library.menu.relink'), 'link', () => relink(book))}
         {book.storageState !== 'ghost' && entry(t('library.menu.ghost'), 'ghost', () => makeGhosts([book]))}
