@@ -13,8 +13,10 @@ export function EngineHost() {
       AppState.addEventListener('memoryWarning', supervisor.releaseMemory),
     ];
     return () => {
+      // The web has no memory warning, and gives no subscription for it.
       subscriptions.forEach((subscription) => subscription?.remove());
-      supervisor.releaseMemory();
+      // Android may recreate the app's views and keep its JavaScript. The WebView goes with the views.
+      supervisor.stop();
     };
   }, []);
   return <EngineView />;
