@@ -6,7 +6,7 @@ import {
   selectBook,
   type BookChange,
 } from '@/src/features/library/data/booksSlice';
-import { fileOf } from '@/src/features/library/domain/book';
+import { fileOf, type Book } from '@/src/features/library/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticChanges } from '@/src/features/metadata/domain/fields';
 import { automaticMetadata, readsRightToLeft } from '@/src/features/metadata/domain/sources';
@@ -14,7 +14,7 @@ import {
   changeReaderSettings,
   selectOwnReaderSettings,
 } from '@/src/features/reader/data/readerSettingsSlice';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { JobOptions } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
@@ -28,63 +28,81 @@ interface Findings extends BookIndex {
   embedded: EmbeddedMetadata | undefined;
 }
 
-const JOB = { priority: 'background' } as const;
 const inEngineSlot = createSlots(2);
 
-const recordFindings = batched((batch: Findings[]) => async (dispatch, getState) => {
-  const state = getState();
-  const changed: BookChange[] = [];
-  const rightToLeft: string[] = [];
-  for (const { bookId: id, hash, format, pageCount, embedded } of batch) {
-    const book = selectBook(state, id);
-    if (book?.fileHash !== hash) continue;
-    const metadata =
-      embedded &&
-      automaticChanges(book, automaticMetadata(book.fileName, selectRules(state), { format, embedded }));
-    const lastPage = Math.min(book.lastPage, pageCount);
-    changed.push({ id, changes: { ...metadata, format, pageCount, lastPage } });
-    if (embedded && readsRightToLeft(embedded) && !selectOwnReaderSettings(state, id)) rightToLeft.push(id);
-  }
-  if (rightToLeft.length > 0) dispatch(changeReaderSettings(rightToLeft, { direction: 'rtl' }));
-  dispatch(booksChanged(changed));
+/** Metadata is read the first time that a book opens, and never again: a relinked book keeps what it had. */
+const isNew = (book: Book) => book.pageCount === 0;
+
+async function readBook(book: Book | undefined, job: JobOptions): Promise<Findings | null> {
+  const file = book && fileOf(book);
+  if (!file) return null;
+  const { format, pageCount } = await engine.index(file, job);
+  // Damaged metadata does not spoil a book whose pages are there.
+  const embedded = isNew(book) ? await engine.metadata(file, job).catch(() => undefined) : undefined;
+  return { bookId: book.id, hash: file.hash, format, pageCount, embedded };
+}
+
+const record =
+  (batch: Findings[]): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const changed: BookChange[] = [];
+    const rightToLeft: string[] = [];
+    for (const { bookId: id, hash, format, pageCount, embedded } of batch) {
+      const book = selectBook(state, id);
+      if (book?.fileHash !== hash) continue;
+      const metadata =
+        embedded &&
+        automaticChanges(book, automaticMetadata(book.fileName, selectRules(state), { format, embedded }));
+      changed.push({
+        id,
+        changes: { ...metadata, format, pageCount, lastPage: Math.min(book.lastPage, pageCount) },
+      });
+      if (embedded && readsRightToLeft(embedded) && !selectOwnReaderSettings(state, id)) rightToLeft.push(id);
+    }
+    if (rightToLeft.length > 0) dispatch(changeReaderSettings(rightToLeft, { direction: 'rtl' }));
+    dispatch(booksChanged(changed));
+  };
+
+const recordInBatch = batched((batch: Findings[]) => async (dispatch) => {
+  dispatch(record(batch));
   // The store reports and retries a failed write, and a book with no page count is examined again at launch.
   await Promise.allSettled([flushStorage()]);
   return [];
 });
 
-async function readFile(file: BookFile, withMetadata: boolean) {
-  const { format, pageCount } = await engine.index(file, JOB);
-  // Damaged metadata does not spoil a book whose pages are there.
-  const embedded = withMetadata ? await engine.metadata(file, JOB).catch(() => undefined) : undefined;
-  return { format, pageCount, embedded, hash: file.hash };
-}
-
 /**
  * Learns a local book's page count and embedded metadata, leaving the fields that the user has set.
- * Resolves to the reason why the book will not open, or null.
+ * Resolves to the reason why the book will not open, or null. A higher rank goes first.
  */
 export const examineBook =
-  (bookId: string, { rank = 0, withMetadata = true } = {}): AppThunk<Promise<EngineErrorCode | null>> =>
+  (bookId: string, rank = 0): AppThunk<Promise<EngineErrorCode | null>> =>
   async (dispatch, getState) => {
-    const currentFile = () => {
-      const book = selectBook(getState(), bookId);
-      return book ? fileOf(book) : null;
-    };
+    const currentBook = () => selectBook(getState(), bookId);
     try {
-      const found = await inEngineSlot(rank, async () => {
-        const file = currentFile();
-        return file && readFile(file, withMetadata);
-      });
-      if (found) await dispatch(recordFindings({ bookId, ...found }));
+      const found = await inEngineSlot(rank, () => readBook(currentBook(), { priority: 'background' }));
+      if (found) await dispatch(recordInBatch(found));
       return null;
     } catch (error) {
       // A book that was deleted meanwhile has not failed.
-      return currentFile() ? engineErrorCode(error) : null;
+      return currentBook()?.localPath ? engineErrorCode(error) : null;
     }
+  };
+
+/**
+ * For a book that is opened before its turn, so that it starts in its own reading direction.
+ * Rejects with the engine's error.
+ */
+export const examineIfNew =
+  (bookId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const book = selectBook(getState(), bookId);
+    const found = book && isNew(book) && (await readBook(book, { priority: 'screen' }));
+    if (found) dispatch(record([found]));
   };
 
 /** Finishes what an import left undone when the app was stopped. */
 export const examineUnfinished = (): AppThunk => (dispatch, getState) => {
-  for (const { id, storageState, pageCount } of selectAllBooks(getState()))
-    if (storageState === 'local' && pageCount === 0) void dispatch(examineBook(id));
+  for (const book of selectAllBooks(getState()))
+    if (book.storageState === 'local' && isNew(book)) void dispatch(examineBook(book.id));
 };

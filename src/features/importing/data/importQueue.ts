@@ -1,5 +1,4 @@
 import { EngineError } from '@/src/engine/protocol/errors';
-import { selectBook } from '@/src/features/library/data/booksSlice';
 import type { OutsideFile } from '@/src/infrastructure/files/contract';
 import { stopIfCancelled, toFileError } from '@/src/infrastructure/files/failures';
 import { newId } from '@/src/infrastructure/store/id';
@@ -48,19 +47,16 @@ async function copy(source: ImportSource, { signal, copying }: Ticket): Promise<
 
 const admit =
   (file: StagedFile, ticket: Ticket, rank: number, relink?: Relink): AppThunk<Promise<Shelved>> =>
-  async (dispatch, getState) => {
+  async (dispatch) => {
     if (relink && !(await relink.accepts(file))) {
       await discard(file.path);
       return CANCELLED;
     }
     const shelved = await dispatch(shelve({ ...file, id: relink?.bookId ?? newId() }));
-    const book = shelved.bookId === null ? undefined : selectBook(getState(), shelved.bookId);
-    if (!book || shelved.result === 'duplicate' || book.pageCount > 0) return shelved;
+    if (shelved.bookId === null) await discard(file.path);
+    if (shelved.bookId === null || shelved.result === 'duplicate') return shelved;
     // After Cancel the book is still examined, but nobody waits for it.
-    const cause = await Promise.race([
-      dispatch(examineBook(book.id, { rank, withMetadata: !relink })),
-      ticket.cancelled,
-    ]);
+    const cause = await Promise.race([dispatch(examineBook(shelved.bookId, rank)), ticket.cancelled]);
     return cause ? { ...shelved, result: 'failed', cause } : shelved;
   };
 

@@ -39,7 +39,7 @@ async function hasItsFile({ storageState, localPath, fileSize }: Book) {
 function attachment(book: Book, { fileHash, fileName, fileSize, format }: Arrival, localPath: StoredPath) {
   const changes = { localPath, storageState: 'local', importedDirectly: true } as const;
   if (book.fileHash === fileHash) return changes;
-  return { ...changes, fileHash, fileName, fileSize, format, pageCount: 0 };
+  return { ...changes, fileHash, fileName, fileSize, format };
 }
 
 async function place(arrival: Arrival, known: Book | undefined, state: RootState, shelf: Shelf) {

@@ -32,7 +32,7 @@ import { useLeaving } from './form/useLeaving';
 
 export function BatchEditScreen({ bookIds }: { bookIds: string[] }) {
   const books = useAppSelector((state) => selectBooks(state, bookIds), shallowEqual);
-  return books.length > 0 ? <BatchEditor books={books} /> : <Gone title={t('metadata.batch.gone')} />;
+  return books.length > 0 ? <BatchEditor books={books} /> : <Gone />;
 }
 
 function BatchEditor({ books }: { books: Book[] }) {

@@ -22,7 +22,7 @@ import { useLeaving } from './form/useLeaving';
 
 export function BookDetailScreen({ bookId }: { bookId: string }) {
   const book = useAppSelector((state) => selectBook(state, bookId));
-  return book ? <BookEditor key={bookId} book={book} /> : <Gone title={t('metadata.detail.gone')} />;
+  return book ? <BookEditor key={bookId} book={book} /> : <Gone />;
 }
 
 function BookEditor({ book }: { book: Book }) {

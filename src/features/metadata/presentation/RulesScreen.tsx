@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -15,6 +14,7 @@ import { areDefaultRules, matchRules, type ExtractionRule } from '../domain/rule
 import { automaticMetadata } from '../domain/sources';
 import { Columns, COLUMNS_WIDTH } from './form/Columns';
 import { Section } from './form/Section';
+import { useLeaving } from './form/useLeaving';
 import { Preview, SampleField } from './rules/Preview';
 import { RuleRow } from './rules/RuleRow';
 import { RuleSheet } from './rules/RuleSheet';
@@ -25,7 +25,7 @@ function selectNewestFileName(state: RootState) {
 }
 
 export function RulesScreen() {
-  const navigation = useNavigation();
+  const { back } = useLeaving(false);
   const dispatch = useAppDispatch();
   const rules = useAppSelector(selectRules);
   const newestFileName = useAppSelector(selectNewestFileName);
@@ -51,7 +51,7 @@ export function RulesScreen() {
       <ScreenHeader
         title={t('metadata.rules.title')}
         maxWidth={COLUMNS_WIDTH}
-        onBack={() => navigation.goBack()}
+        onBack={back}
         actions={<Button small label={t('metadata.rules.add')} onPress={add} />}
       />
       <Columns
@@ -62,7 +62,9 @@ export function RulesScreen() {
             <Preview
               matched={winner !== undefined}
               verdict={
-                winner ? t('metadata.rules.ruleMatches', { number: winner.order + 1 }) : t('metadata.rules.noMatch')
+                winner
+                  ? t('metadata.rules.ruleMatches', { number: winner.order + 1 })
+                  : t('metadata.rules.noMatch')
               }
               fields={automaticMetadata(sample, rules)}
             />

@@ -31,8 +31,7 @@ export const metadata = {
     suggest: 'Add tag %{tag}',
   },
   detail: {
-    title: 'Book info',
-    gone: 'This book is no longer in the library',
+    title: 'Book Info',
     open: 'Open',
     saved: 'Saved',
     details: 'Details',
@@ -67,7 +66,6 @@ export const metadata = {
   },
   batch: {
     title: { one: 'Edit 1 book', other: 'Edit %{count} books' },
-    gone: 'These books are no longer in the library',
     intro: 'Only what you change is applied.',
     apply: 'Apply',
     changed: 'Changed',
@@ -92,9 +90,10 @@ export const metadata = {
     ghostNote: 'Delete the files, keep the details and notes',
   },
   rules: {
-    title: 'Extraction rules',
+    title: 'Extraction Rules',
     list: 'Rules',
-    intro: 'Rules read details from file names on import. They are tried from the top, and the first match wins.',
+    intro:
+      'Rules read details from file names on import. They are tried from the top, and the first match wins.',
     none: 'No rules. Each book takes its file name as its title.',
     add: 'Add rule',
     edit: 'Edit rule',

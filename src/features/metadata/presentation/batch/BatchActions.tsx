@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -24,11 +23,9 @@ export function useUndo(): () => void {
 
 /** What acts at once, without Apply. */
 export function BatchActions({ books }: { books: Book[] }) {
-  const navigation = useNavigation();
   const { deleteBooks, makeGhosts } = useBookActions();
   const last = useSyncExternalStore(lastBatch.subscribe, lastBatch.get);
   const undo = useUndo();
-  const leaveIfDone = (done: boolean) => done && navigation.isFocused() && navigation.goBack();
 
   return (
     <RowGroup>
@@ -45,10 +42,10 @@ export function BatchActions({ books }: { books: Book[] }) {
           icon="ghost"
           title={t('metadata.batch.ghost')}
           note={t('metadata.batch.ghostNote')}
-          onPress={() => makeGhosts(books).then(leaveIfDone)}
+          onPress={() => makeGhosts(books)}
         />
       )}
-      <Row danger icon="delete" title={t('common.delete')} onPress={() => deleteBooks(books).then(leaveIfDone)} />
+      <Row danger icon="delete" title={t('common.delete')} onPress={() => deleteBooks(books)} />
     </RowGroup>
   );
 }

@@ -1,18 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { t } from '@/src/infrastructure/localization';
 
-/** Stands in for an editor whose books were removed while it was open. */
-export function Gone({ title }: { title: string }) {
+/** Takes the place of an editor whose books were deleted, and closes its screen. */
+export function Gone() {
   const navigation = useNavigation();
-  return (
-    <Screen>
-      <EmptyState icon="book" title={title}>
-        <Button label={t('common.back')} onPress={() => navigation.goBack()} />
-      </EmptyState>
-    </Screen>
-  );
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) navigation.goBack();
+  }, [focused, navigation]);
+  return <Screen />;
 }

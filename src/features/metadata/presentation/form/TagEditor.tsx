@@ -39,6 +39,26 @@ export function TagEditor({ control, label }: { control: EditControl; label: str
     else setTyped(text);
   }
 
+  const chosenChips = tags.map((tag) => (
+    <Chip
+      key={tag}
+      selected
+      label={tag}
+      icon="close"
+      aria-label={t('metadata.tags.remove', { tag })}
+      onPress={() => setTags(tags.filter((other) => other !== tag))}
+    />
+  ));
+  const suggestedChips = suggestions.map((tag) => (
+    <Chip
+      key={tag}
+      label={tag}
+      icon="add"
+      aria-label={t('metadata.tags.suggest', { tag })}
+      onPress={() => add([tag])}
+    />
+  ));
+
   return (
     <View style={styles.editor}>
       <FormTextField
@@ -61,26 +81,9 @@ export function TagEditor({ control, label }: { control: EditControl; label: str
         }
       />
       {tags.length + suggestions.length > 0 && (
+        // While typing, suggestions come first: the keyboard leaves room for one row.
         <ChipRow>
-          {tags.map((tag) => (
-            <Chip
-              key={tag}
-              selected
-              label={tag}
-              icon="close"
-              aria-label={t('metadata.tags.remove', { tag })}
-              onPress={() => setTags(tags.filter((other) => other !== tag))}
-            />
-          ))}
-          {suggestions.map((tag) => (
-            <Chip
-              key={tag}
-              label={tag}
-              icon="add"
-              aria-label={t('metadata.tags.suggest', { tag })}
-              onPress={() => add([tag])}
-            />
-          ))}
+          {typed === '' ? [...chosenChips, ...suggestedChips] : [...suggestedChips, ...chosenChips]}
         </ChipRow>
       )}
     </View>

@@ -90,7 +90,13 @@ export function RuleRow({ rule, last, matches, onEdit }: RuleRowProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: space.xs, paddingLeft: space.lg },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    padding: space.xs,
+    paddingLeft: space.lg,
+  },
   pattern: {
     flexGrow: 1,
     flexShrink: 1,
@@ -100,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     minHeight: TOUCH_TARGET,
     paddingRight: space.md,
+    paddingVertical: space.sm,
   },
   number: {
     minWidth: 26,
@@ -112,5 +119,10 @@ const useStyles = themedStyles((colors) => ({
   matching: { backgroundColor: colors.success },
   words: { flex: 1 },
   controls: { flexDirection: 'row', marginLeft: 'auto' },
-  switch: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingLeft: space.sm, paddingRight: space.md },
+  switch: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+  },
 }));

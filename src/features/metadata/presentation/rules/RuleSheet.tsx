@@ -96,23 +96,29 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
             />
           ))}
         </ChipRow>
-        <Text variant="note" tone="muted">
-          {t('metadata.rules.help')}
-        </Text>
       </View>
       <SampleField value={sample} onChange={onSample} />
-      <Preview
-        matched={match !== null}
-        verdict={t(match ? 'metadata.rules.patternMatches' : 'metadata.rules.patternMisses')}
-        fields={match?.fields ?? {}}
-      />
-      {earlier && (
-        <Text variant="note" tone="warning">
-          {t('metadata.rules.shadowed', { number: earlier.order + 1 })}
-        </Text>
-      )}
+      <View style={styles.result}>
+        <Preview
+          matched={match !== null}
+          verdict={t(match ? 'metadata.rules.patternMatches' : 'metadata.rules.patternMisses')}
+          fields={match?.fields ?? {}}
+        />
+        {earlier && (
+          <Text variant="note" tone="warning">
+            {t('metadata.rules.shadowed', { number: earlier.order + 1 })}
+          </Text>
+        )}
+      </View>
+      <Text variant="note" tone="muted">
+        {t('metadata.rules.help')}
+      </Text>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ pattern: { gap: space.xs } });
+const styles = StyleSheet.create({
+  pattern: { gap: space.xs },
+  // Room for a usual result, so that the sheet does not jump with each letter.
+  result: { minHeight: 132, gap: space.sm },
+});
