@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +10,7 @@ import {
   type ReaderSettingsChange,
 } from '@/src/features/reader/domain/settings';
 import { ReaderSettingsForm } from '@/src/features/reader/presentation/settings/ReaderSettingsForm';
+import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
@@ -19,6 +20,7 @@ import { appSettingsChanged } from '../data/appSettingsSlice';
 export function DefaultReaderScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  useDismiss(navigation.goBack, { active: useIsFocused() });
   const settings = useAppSelector((state) => state.appSettings.defaultReader);
   const change = (changed: ReaderSettingsChange) =>
     dispatch(appSettingsChanged({ defaultReader: changeSettings(settings, changed) }));
