@@ -1,5 +1,6 @@
 import { fixture, QUIET_FERRY } from '@/tests/support/books';
 
+import { beginGesture, gesturesAt } from './support/input';
 import { device, eventually, frameOf, labelOf, phone, screen } from './support/phone';
 
 const centre = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
@@ -31,10 +32,10 @@ test('the contents and the search of a PDF lead to their pages', async () => {
     await phone.type('Search in Book', query);
     await eventually(() => {
       const hitPages = labelsOf('search-hit').map((label) => Number(/^Page (\d+), /.exec(label)[1]));
-      expect([[...new Set(hitPages)], hitPages.length, screen.queryByText('Stop')]).toEqual([
+      expect([[...new Set(hitPages)], hitPages.length, screen.queryAllByText('Stop').length]).toEqual([
         pages,
         count,
-        null,
+        0,
       ]);
     });
   }
@@ -52,8 +53,11 @@ test('a word on a rotated page is extended, copied, highlighted and kept', async
   const phrase = await eventually(() => frameOf(screen.getByTestId('match-mark')));
   await phone.press('End search');
 
+  // The line runs up the page.
   const pressFirstWord = async () => {
-    (await phone.gesture('Pan', { x: phrase.x + 2, y: centre(phrase).y }, 1)).end();
+    const point = { x: centre(phrase).x, y: phrase.y + phrase.height - 2 };
+    const hold = gesturesAt(point, 'Pan').find(({ gesture }) => gesture.config.testId === 'viewer-hold');
+    beginGesture(hold, point).end();
     return phone.find('selection-mark');
   };
   const word = frameOf(await pressFirstWord());
@@ -63,10 +67,10 @@ test('a word on a rotated page is extended, copied, highlighted and kept', async
   await pressFirstWord();
   const handle = centre(frameOf(await phone.find('selection-end')));
   const drag = await phone.gesture('Pan', handle);
-  drag.update({ absoluteX: handle.x + phrase.width - word.width });
+  drag.update({ absoluteY: handle.y - phrase.height + word.height });
   drag.end();
   await eventually(() =>
-    expect(frameOf(screen.getByTestId('selection-mark')).width).toBeCloseTo(phrase.width, 0),
+    expect(frameOf(screen.getByTestId('selection-mark')).height).toBeCloseTo(phrase.height, 0),
   );
   await phone.press('Highlight');
   await phone.type('Note', 'key');
