@@ -40,8 +40,10 @@ test('a large library mounts few covers, and the index labels answer a tap and a
   await expectAtTop(page, 'M 1');
   await page.mouse.up();
 
-  await page.getByTestId('library-search').fill('1');
+  await page.getByTestId('library-search').press('1');
   await expectAtTop(page, 'A 1');
+  await page.keyboard.type('0');
+  await expectAtTop(page, 'A 10');
 });
 
 test('the place survives a visit to a book, and a resize made meanwhile', async ({ app, page }) => {

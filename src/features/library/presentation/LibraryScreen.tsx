@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
 
@@ -12,6 +12,7 @@ import { SortSheet } from './header/SortSheet';
 import { useBookMenu } from './menu/useBookMenu';
 import { NoResults } from './NoResults';
 import { SideMenu } from './sideMenu/SideMenu';
+import { useOpenSheet } from './useOpenSheet';
 import { useSelection } from './useSelection';
 import { useShelf } from './useShelf';
 
@@ -20,12 +21,7 @@ export function LibraryScreen() {
   const selection = useSelection();
   const { handlers, menu } = useBookMenu();
   const grid = useRef<BookGridHandle>(null);
-  const [sheet, setSheet] = useState<LibrarySheet | null>(null);
-  const closeSheet = () => setSheet(null);
-  const openSheet = (name: LibrarySheet) => {
-    Keyboard.dismiss();
-    setSheet(name);
-  };
+  const { sheet, openSheet, closeSheet } = useOpenSheet<LibrarySheet>();
   const { toggle } = selection;
   const selectingHandlers = { onPress: toggle, onMenu: toggle };
 

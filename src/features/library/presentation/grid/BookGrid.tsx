@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useBottomClearance } from '@/components/ui/useBottomClearance';
@@ -105,7 +105,8 @@ export function BookGrid({ books, sort, request, selectedIds, handlers, whenEmpt
         getItemType={rowKind}
         onScroll={onScroll}
         drawDistance={DRAW_DISTANCE}
-        keyboardDismissMode="on-drag"
+        // On the web, keyboardDismissMode would also end the typing when a search scrolls to the top.
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={!labelled || !isTextField(sort.field)}
         contentContainerStyle={{ paddingBottom: clearance }}

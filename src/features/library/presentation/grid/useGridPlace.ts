@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
@@ -17,6 +17,7 @@ interface GridState {
 export function useGridPlace({ rows, shape, request }: GridState) {
   const focused = useIsFocused();
   const list = useRef<FlashListRef<GridRow>>(null);
+  useScrollToTop(list);
   /** The book at the top, or null at the very start. */
   const anchor = useRef<string | null>(null);
   const anchoredShape = useRef(shape);

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
 import { preloadBook } from '@/src/features/reader/data/preloadBook';
@@ -8,6 +7,7 @@ import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import type { Book } from '../../domain/book';
 import type { BookHandlers } from '../BookTouchable';
+import { useOpenSheet } from '../useOpenSheet';
 import { BookMenu } from './BookMenu';
 
 /** What a touch on a listed book does. Render `menu` once, anywhere in the screen. */
@@ -15,7 +15,7 @@ export function useBookMenu() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
-  const [bookId, setBookId] = useState<string | null>(null);
+  const { sheet: bookId, openSheet, closeSheet } = useOpenSheet<string>();
   const open = (book: Book) => {
     Keyboard.dismiss();
     navigation.navigate('Reader', { bookId: book.id });
@@ -24,11 +24,10 @@ export function useBookMenu() {
     onPress: open,
     onTouch: (book) => dispatch(preloadBook(book.id, { width, height })),
     onMenu(book) {
-      Keyboard.dismiss();
       void impactAsync(ImpactFeedbackStyle.Medium);
-      setBookId(book.id);
+      openSheet(book.id);
     },
   };
-  const menu = bookId !== null && <BookMenu bookId={bookId} onOpen={open} onClose={() => setBookId(null)} />;
+  const menu = bookId !== null && <BookMenu bookId={bookId} onOpen={open} onClose={closeSheet} />;
   return { handlers, menu };
 }
