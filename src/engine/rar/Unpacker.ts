@@ -1,4 +1,4 @@
-import createUnrar, { type Unrar } from 'node-unrar-js/esm/js/unrar.js';
+import type { Unrar } from 'node-unrar-js/esm/js/unrar.js';
 
 import { checkReadable } from '../archive/guards';
 import type { AssetLoader, ByteSource } from '../byteSource';
@@ -7,6 +7,7 @@ import { LIMITS } from '../protocol/limits';
 import type { RarEntry } from './entry';
 import { rar4Preamble } from './rar4';
 import { rar5Preamble } from './rar5';
+import { takeUnrar } from './unrarModule';
 import { UnrarPass } from './UnrarPass';
 
 /** The last bytes unpacked from cut data are noise. One match is at most about 4 KB long. */
@@ -83,7 +84,7 @@ export class Unpacker {
   private async newPass(entry: RarEntry) {
     this.pass?.decoder.end();
     this.pass = undefined;
-    this.unrar ??= await createUnrar({ wasmBinary: await this.loadAsset('unrar.wasm') });
+    this.unrar ??= await takeUnrar(this.loadAsset);
     const preamble = entry.method === 'rar4' ? rar4Preamble() : rar5Preamble();
     return (this.pass = { decoder: new UnrarPass(this.unrar, preamble), next: -1 });
   }

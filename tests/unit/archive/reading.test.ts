@@ -1,10 +1,11 @@
 import { openArchive } from '@/src/engine/archive/openArchive';
 import { listPages } from '@/src/engine/archive/pages';
+import { warmUpArchives } from '@/src/engine/archive/warmUpArchives';
 import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import { unpackRar4Name } from '@/src/engine/rar/rar4Name';
 
-import { digest, loadAsset, noise, open, pack } from './support';
+import { digest, loadAsset, memorySource, noise, open, pack } from './support';
 
 const PAGE_BYTES = 200_000;
 const files = [0, 1, 2, 3].map((seed) => ({ name: `${seed}.jpg`, data: noise(PAGE_BYTES, seed) }));
@@ -71,6 +72,14 @@ test.each(['zip stored', 'rar stored'])('%s lists many small entries in a few re
   const { reader, source } = await open(pack(kind, small));
   expect(reader.entries).toHaveLength(500);
   expect(source.reads).toBeLessThan(8);
+});
+
+test('after a warm-up, the first compressed page does not load UnRAR', async () => {
+  await warmUpArchives(loadAsset);
+  const load = jest.fn();
+  const reader = await openArchive(memorySource(pack('rar compressed', files)), 'cbr', load);
+  expect(await readAll(reader, [1])).toEqual([digests[1]]);
+  expect(load).not.toHaveBeenCalled();
 });
 
 test('two solid archives can be read side by side', async () => {
