@@ -37,6 +37,10 @@ describe('automatic cropping', () => {
     expect(autoCrop(page(600, 900, { content }), 'ltr').region).toEqual(content);
   });
 
+  test('leaves the plain band above a title', () => {
+    expect(widestMargin({ x: 0, y: 0.08, w: 1, h: 0.92 })).toBeNull();
+  });
+
   test('leaves a plain page with a small mark whole', () => {
     const content = { x: 0.05, y: 0.05, w: 0.6, h: 0.55 };
     expect(widestMargin(content)).toBeNull();

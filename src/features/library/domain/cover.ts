@@ -41,17 +41,21 @@ const STRIP_ASPECT = 1 / 3;
 
 export const isWide = ({ width, height }: Size) => width / height > WIDE_ASPECT;
 
-/** The widest of the borders around the content, or null if they are too narrow to matter or too wide to be margins. */
+/**
+ * The widest of the margins around the content, or null if it has none. Margins lie on facing sides and are
+ * narrow: a plain band above a title, or a plain field around an emblem, is the cover's design.
+ */
 export function widestMargin({ x, y, w, h }: Rect): Rect | null {
+  const [right, bottom] = [1 - x - w, 1 - y - h];
+  const facing = Math.min(x, right) >= MARGIN.min || Math.min(y, bottom) >= MARGIN.min;
+  if (!facing || Math.max(x, y, right, bottom) > MARGIN.max) return null;
   const margins = [
     { ...WHOLE_PAGE, w: x },
     { ...WHOLE_PAGE, h: y },
-    { ...WHOLE_PAGE, x: x + w, w: 1 - x - w },
-    { ...WHOLE_PAGE, y: y + h, h: 1 - y - h },
+    { ...WHOLE_PAGE, x: x + w, w: right },
+    { ...WHOLE_PAGE, y: y + h, h: bottom },
   ];
-  const widest = margins.reduce((a, b) => (b.w * b.h > a.w * a.h ? b : a));
-  const share = widest.w * widest.h;
-  return share >= MARGIN.min && share <= MARGIN.max ? widest : null;
+  return margins.reduce((a, b) => (b.w * b.h > a.w * a.h ? b : a));
 }
 
 /** Margins are paper, or the black of a scanner's lid. A border of any other #rrggbb is the cover's design. */

@@ -69,13 +69,13 @@ export function CoverCell({ book, width, captioned, accessories, selected, handl
 
 // What lies on the artwork has the same colours in both themes.
 const styles = StyleSheet.create({
-  cell: { borderRadius: radius.tile, userSelect: 'none' },
+  cell: { borderRadius: radius.tile, outlineOffset: 2, userSelect: 'none' },
   title: { marginTop: SHADOW_ROOM + 2, fontFamily: font.semibold },
   byline: { fontFamily: font.regular },
   volume: {
     position: 'absolute',
     left: 0,
-    bottom: 4,
+    bottom: 9,
     paddingHorizontal: 4,
     fontSize: 11,
     color: lightPalette.onPrimary,

@@ -23,8 +23,8 @@ interface LibraryHeaderProps {
   onOpen: (sheet: LibrarySheet) => void;
 }
 
-/** From this width, a short window has the whole header on one line. */
-const ONE_LINE_WIDTH = 640;
+/** From these widths, a short window saves a line by moving the summary, then the search, beside the title. */
+const INLINE_FROM = { summary: 520, search: 640 };
 
 function SelectionActions({ shelf, selection }: Omit<LibraryHeaderProps, 'onOpen'>) {
   const { ids } = selection;
@@ -52,7 +52,8 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
   const pickFiles = useImportPicker();
   const { sort, filters } = shelf;
   const hasBooks = shelf.all.length > 0;
-  const oneLine = short && width >= ONE_LINE_WIDTH * fontScale;
+  const summaryInline = short && width >= INLINE_FROM.summary * fontScale;
+  const searchInline = short && width >= INLINE_FROM.search * fontScale;
 
   const search = (
     <SearchBar
@@ -60,7 +61,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
       label={t('library.search')}
       value={shelf.query}
       onChangeText={shelf.setQuery}
-      style={oneLine && styles.inlineSearch}
+      style={searchInline && styles.inlineSearch}
       trailing={
         !wide &&
         hasBooks && (
@@ -89,7 +90,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
       label={t(`library.field.${sort.field}`)}
       aria-label={t('library.sort.title')}
       onPress={() => onOpen('sort')}
-      style={!oneLine && styles.flush}
+      style={!summaryInline && styles.flush}
     />
   );
   const tools = selection.ids ? (
@@ -109,16 +110,16 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
         title={selection.ids ? t('library.select.count', { count: selection.ids.size }) : t('tabs.Library')}
         actions={
           <>
-            {oneLine && count}
-            {oneLine && search}
-            {oneLine && hasBooks && shelfActions}
+            {summaryInline && count}
+            {searchInline && search}
+            {summaryInline && hasBooks && shelfActions}
             {hasBooks && tools}
           </>
         }
       >
-        {!oneLine && search}
+        {!searchInline && search}
       </ScreenHeader>
-      {!oneLine && (
+      {!summaryInline && (
         <View style={[styles.summary, !short && styles.tucked]}>
           {count}
           {hasBooks && shelfActions}
@@ -137,6 +138,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
