@@ -42,7 +42,13 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       {...props}
-      style={[styles.button, small && styles.small, fill && { backgroundColor: colors[fill] }, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        small && !fill && styles.tight,
+        fill && { backgroundColor: colors[fill] },
+        style,
+      ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
@@ -68,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
+  small: { minHeight: TOUCH_TARGET, paddingHorizontal: space.lg },
+  tight: { paddingHorizontal: space.md },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -106,6 +106,9 @@ const useStyles = themedStyles((colors) => ({
   action: {
     alignItems: 'center',
     justifyContent: 'center',
+    // The ring parts it from a cover of its own colour.
+    borderWidth: 2,
+    borderColor: colors.surface,
     backgroundColor: colors.primary,
     boxShadow: shadow.floating,
   },
