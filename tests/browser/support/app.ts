@@ -114,6 +114,38 @@ export class App {
     await expect(indicator).toBeVisible();
   }
 
+  /** Moves the page slider and lets go. */
+  async goToPage(page: number) {
+    await this.showChrome();
+    await this.page.getByTestId('page-slider').fill(String(page));
+    await expect.poll(() => this.visiblePages()).toContain(page);
+  }
+
+  /** Chooses an item in the first cover's menu. */
+  async chooseFromMenu(item: string) {
+    await this.cover().click({ button: 'right' });
+    await this.press(item);
+  }
+
+  /** Makes the next folder picker grant a folder that holds these books. A test cannot drive the real one. */
+  async offerFolder(books: BookFile[]) {
+    const contents = books.map((book) => ({
+      name: book.name,
+      bytes: new Uint8Array(readFileSync(book.path)),
+    }));
+    await this.page.evaluate(async (files) => {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('Cloud', { create: true });
+      for (const { name, bytes } of files) {
+        const output = await (await folder.getFileHandle(name, { create: true })).createWritable();
+        await output.write(bytes);
+        await output.close();
+      }
+      window.showDirectoryPicker = async () => folder;
+    }, contents);
+  }
+
   /** Opens the book's settings, presses controls such as `direction-rtl` or `trim`, and closes them. */
   async setReader(...testIds: string[]) {
     await this.showChrome();

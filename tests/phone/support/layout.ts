@@ -25,6 +25,7 @@ interface Host {
 const CHARACTER_WIDTH = 0.52;
 const INTRINSIC = {
   RCTScrollView: { flexGrow: 1, flexShrink: 1, overflow: 'scroll' },
+  KeyboardProvider: { flex: 1 },
   RNSScreen: StyleSheet.absoluteFill,
   RCTSwitch: { width: 51, height: 31 },
   AndroidSwitch: { width: 51, height: 31 },

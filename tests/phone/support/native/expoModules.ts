@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { device, type OfferedFile } from '../device';
 import { cloneFile, fileUri, isAndroid } from '../disk';
+import { decode } from '../views/ImageView';
 import { FileSystem } from './fileSystem';
 import { ExponentFileSystem } from './legacyFileSystem';
 
@@ -126,6 +127,10 @@ export const expoModules = {
       owner.hearsKeys = false;
     },
   }),
+  ExpoImage: {
+    loadAsync: async ({ uri }) => ({ ...(await decode(uri)), release() {} }),
+    clearMemoryCache: async () => true,
+  },
   ExpoClipboard: {
     setStringAsync: async (text: string) => Boolean((device.clipboard = text)),
   },

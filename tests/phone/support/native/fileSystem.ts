@@ -159,6 +159,12 @@ class FileSystemDirectory extends Entry {
     syncCall('write', 'mkdir', this.uri, () => fs.mkdirSync(folder, { recursive: intermediates }));
   }
 
+  info() {
+    if (!this.exists) return { exists: false, uri: this.uri };
+    const files = this.listAsRecords().map(({ uri }) => device.locate(uri).name);
+    return { exists: true, uri: this.uri, files, size: this.size };
+  }
+
   listAsRecords() {
     return syncCall('read', 'list', this.uri, () => {
       // Android lists a folder that is gone, or no longer granted, as empty.

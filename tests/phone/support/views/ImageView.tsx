@@ -4,17 +4,19 @@ import { createElement, useEffect, useEffectEvent } from 'react';
 import sharp from 'sharp';
 
 import { device } from '../device';
+import { isAndroid } from '../disk';
 
 /** Android refuses to draw a larger bitmap. */
 const MAX_DECODED_BYTES = 100 * 1024 ** 2;
 
-/** Accepts only what every supported phone decodes, which rules out HEIF and JPEG XL. */
-async function decode(uri: string) {
+/** Accepts only what every supported phone of the platform decodes: HEIF on iOS alone, and no JPEG XL. */
+export async function decode(uri: string) {
   const image = sharp(await readFile(device.pathOf(uri)), { failOn: 'error' });
   const { autoOrient: size, compression } = await image.metadata();
-  if (compression === 'hevc') throw new Error('No decoder for HEIF');
+  if (compression === 'hevc' && isAndroid) throw new Error('No decoder for HEIF');
   if (size.width * size.height * 4 > MAX_DECODED_BYTES) throw new Error('The bitmap is too large to draw');
-  await image.resize(8, 8).raw().toBuffer();
+  // sharp reads a HEIF's header, but not its pixels.
+  if (compression !== 'hevc') await image.resize(8, 8).raw().toBuffer();
   return size;
 }
 
