@@ -62,7 +62,8 @@ test('a word on a rotated page is extended, copied, highlighted and kept', async
   };
   const word = frameOf(await pressFirstWord());
   await phone.press('Copy');
-  await eventually(() => expect(device.clipboard).toBe(firstWord));
+  await eventually(() => expect(labelsOf('selection-mark')).toEqual([]));
+  expect(device.clipboard).toBe(firstWord);
 
   await pressFirstWord();
   const handle = centre(frameOf(await phone.find('selection-end')));
