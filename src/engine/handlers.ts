@@ -1,4 +1,5 @@
 import { failingAs } from './archive/guards';
+import { warmUpArchives } from './archive/warmUpArchives';
 import type { Book, Page } from './book/Book';
 import { createShelf } from './book/shelf';
 import { createBitmaps } from './image/bitmaps';
@@ -33,7 +34,7 @@ export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
 
   return {
     async warmUp({ pdf }) {
-      if (pdf) await warmUpPdf(io.loadAsset);
+      await Promise.all([warmUpArchives(io.loadAsset), pdf && warmUpPdf(io.loadAsset)]);
     },
     index: ({ book }) => shelf.using(book, async ({ index }) => index),
     metadata: ({ book }) => shelf.using(book, (open) => open.metadata()),
