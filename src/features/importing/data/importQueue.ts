@@ -30,11 +30,15 @@ const ALMOST_COPIED = 0.99;
 const inCopySlot = createSlots(4);
 let requests = 0;
 
-async function copy(source: ImportSource, { signal, copying }: Ticket): Promise<StagedFile | Shelved> {
+async function copy(
+  source: ImportSource,
+  { signal, cancelled, copying }: Ticket,
+): Promise<StagedFile | Shelved> {
   try {
     stopIfCancelled({ signal });
     copying(0);
-    const file = 'fetch' in source ? await source.fetch() : source;
+    const file = 'fetch' in source ? await Promise.race([source.fetch(), cancelled]) : source;
+    if (!file) return CANCELLED;
     const onProgress = (bytes: number) => copying(file.size ? Math.min(bytes / file.size, ALMOST_COPIED) : 0);
     return await stageFile(file, { signal, onProgress });
   } catch (error) {
