@@ -30,7 +30,7 @@ test('a pinch or a pan never turns; a fresh drag from the edge does, and ends th
   app,
   page,
 }) => {
-  await app.import([VELVET_SIGNAL]);
+  await app.import([QUIET_FERRY]);
   await app.open();
   await pinch(page, MIDDLE, 120, 300);
   await app.settle();
@@ -70,7 +70,6 @@ test('control and the wheel zoom at the pointer, and a zoomed PDF is drawn again
       .last()
       .evaluate((image: HTMLImageElement) => image.naturalWidth / image.getBoundingClientRect().width);
   await expect.poll(pixelsPerPoint).toBeGreaterThan(0.99);
-  await app.screenshots('zoomed-pdf');
 });
 
 test('a page larger than the window starts where reading starts', async ({ app, page }) => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Size } from '@/src/engine/protocol/values';
 import { hasPager } from '@/src/infrastructure/pager/Pager';
 
 import { pictureRequest } from '../../data/pages/pictureRequests';
@@ -21,12 +22,14 @@ interface PageFrameProps {
   frame: Frame;
   onScreen: boolean;
   near: Box;
+  /** How far the picture runs on past the frame's right and bottom edges, under the page next to it. */
+  lap: Size;
   /** The camera at rest, if this page is zoomed. */
   zoom: Pose | null;
 }
 
-export function PageFrame({ source, sheet, frame, onScreen, near, zoom }: PageFrameProps) {
-  const { file, measures, room, filters } = source;
+export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: PageFrameProps) {
+  const { file, measures, room, filters, onReady } = source;
   const { page } = frame;
   const { trimming } = sheet;
   const priority = onScreen ? 'screen' : 'neighbour';
@@ -51,6 +54,11 @@ export function PageFrame({ source, sheet, frame, onScreen, near, zoom }: PageFr
   if (!shown && sheet.measured && tiles.length > 0 && tiles.every(({ uri }) => loaded.includes(uri)))
     setShown(true);
 
+  const ready = shown || failure !== null;
+  useEffect(() => {
+    if (ready) onReady();
+  }, [ready, onReady]);
+
   if (failure) {
     return <PageFailure page={page} cause={failure} box={frame.box} onScreen={onScreen} onRetry={retry} />;
   }
@@ -62,15 +70,22 @@ export function PageFrame({ source, sheet, frame, onScreen, near, zoom }: PageFr
         collapsable={false}
         style={[styles.frame, positioned(frame.box), !shown && styles.unshown]}
       >
-        <Tiles
-          key={attempt}
-          tiles={tiles}
-          page={relativeTo(whole, frame.box)}
-          pixelRatio={room.pixelRatio}
-          onLoad={(uri) => shown || setLoaded((before) => [...before, uri])}
-          onError={onUnloadable}
-        />
-        {zoom && shown && <ZoomDetail source={source} frame={frame} strip={sheet.strip} pose={zoom} />}
+        <View style={styles.paper} />
+        <View style={[styles.window, { right: -lap.width, bottom: -lap.height }]}>
+          <Tiles
+            key={attempt}
+            tiles={tiles}
+            page={{
+              ...relativeTo(whole, frame.box),
+              width: whole.width + lap.width,
+              height: whole.height + lap.height,
+            }}
+            pixelRatio={room.pixelRatio}
+            onLoad={(uri) => shown || setLoaded((before) => [...before, uri])}
+            onError={onUnloadable}
+          />
+          {zoom && shown && <ZoomDetail source={source} frame={frame} strip={sheet.strip} pose={zoom} />}
+        </View>
       </View>
     </>
   );
@@ -78,6 +93,9 @@ export function PageFrame({ source, sheet, frame, onScreen, near, zoom }: PageFr
 
 const styles = StyleSheet.create({
   // The pager lies beneath the pages, and needs the touches that land on them.
-  frame: { overflow: 'hidden', backgroundColor: PAPER, pointerEvents: hasPager ? 'none' : 'auto' },
+  frame: { pointerEvents: hasPager ? 'none' : 'box-only' },
+  // Kept off the edge, where it would show as a pale line around a dark page.
+  paper: { position: 'absolute', inset: 1, backgroundColor: PAPER },
+  window: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   unshown: { opacity: 0 },
 });

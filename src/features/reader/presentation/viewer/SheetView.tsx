@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PAPER } from '../../domain/background';
 import { isZoomed, START_POSE } from '../../domain/camera';
-import { BLANK_PAGE } from '../../domain/fitting';
+import { BLANK_PAGE, type Frame } from '../../domain/fitting';
 import { isContinuous, type Sheet } from '../../domain/scene';
 import type { Motion } from './motion';
 import { PageFrame } from './PageFrame';
@@ -25,6 +25,13 @@ export function SheetView({ motion, source, state, sheet }: SheetViewProps) {
   const underCamera = isContinuous(room) || sheet === current;
   const near = underCamera ? state.near : nearBox(START_POSE, room.viewport);
   const zoom = underCamera && onScreen && isZoomed(state.rested) ? state.rested : null;
+  // Where edges fall between device pixels, pages that only touch would show a hairline.
+  const lapBy = zoom ? 1 / zoom.scale : Number.isInteger(room.pixelRatio) ? 0 : 1;
+  const scrollAxis = isContinuous(room) ? room.settings.axis : null;
+  const lapOf = (frame: Frame) => ({
+    width: scrollAxis === 'horizontal' || frame !== sheet.frames.at(-1) ? lapBy : 0,
+    height: scrollAxis === 'vertical' ? lapBy : 0,
+  });
   const backdrop = useBackground(source, sheet, room.settings);
 
   return (
@@ -39,7 +46,11 @@ export function SheetView({ motion, source, state, sheet }: SheetViewProps) {
             />
           )
         ) : (
-          <PageFrame key={frame.page} {...{ source, sheet, frame, onScreen, near, zoom }} />
+          <PageFrame
+            key={frame.page}
+            lap={lapOf(frame)}
+            {...{ source, sheet, frame, onScreen, near, zoom }}
+          />
         ),
       )}
     </SheetLayer>

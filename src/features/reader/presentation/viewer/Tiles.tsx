@@ -32,8 +32,8 @@ export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError 
   const large = { x: 0, y: 0, width: page.width * magnified, height: page.height * magnified };
   const boxOfTile = ({ rect }: Tile): Box => {
     const { x, y, width, height } = partOf(large, rect);
-    // Each slice runs one pixel under the next, or a zoom would open a hairline between them.
-    const lap = rect.y + rect.h < 1 - 1e-9 ? 1 / pixelRatio : 0;
+    // Each slice runs a point under the next, or a zoom would open a hairline between them.
+    const lap = rect.y + rect.h < 1 - 1e-9 ? 1 : 0;
     const top = snap(y, pixelRatio);
     return { x, y: top, width, height: snap(y + height, pixelRatio) - top + lap };
   };

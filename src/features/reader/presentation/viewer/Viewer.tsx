@@ -76,9 +76,14 @@ export function Viewer({
   const settledViewport = { width: useSettled(width, SETTLE_MS), height: useSettled(height, SETTLE_MS) };
   const settledFilters = useSettled(settings.filters, SETTLE_MS);
   const room = { viewport: settledViewport, pixelRatio, settings };
-  const live = { file, measures, room, filters: settings.filters };
-  const settled = { file, measures, room, filters: settledFilters };
+  const [opened, setOpened] = useState(false);
+  const onReady = () => setOpened(true);
+  const live = { file, measures, room, filters: settings.filters, onReady };
+  const settled = { ...live, filters: settledFilters };
   const backgroundColor = useBackground(live, scene.current, settings);
+
+  // The neighbours wait for the first page, which they would only slow down.
+  const sheets = scene.sheets.filter(({ turn }) => opened || state.onScreen.includes(turn));
 
   return (
     <View style={[styles.viewer, layout.viewport, { backgroundColor }]}>
@@ -96,7 +101,7 @@ export function Viewer({
         {...pointerListeners}
       >
         {/* Earlier sheets lie on top of later ones. */}
-        {scene.sheets.toReversed().map((sheet) => (
+        {sheets.toReversed().map((sheet) => (
           <SheetView
             key={sheet.turn}
             motion={motion}

@@ -11,4 +11,6 @@ export interface PageSource {
   /** Trails the real room during a resize, so that pictures scale meanwhile and are redrawn once. */
   room: Room;
   filters: ImageFilters;
+  /** A page is drawn, or has failed. */
+  onReady(): void;
 }

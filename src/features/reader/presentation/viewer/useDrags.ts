@@ -28,6 +28,7 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
 
   const down = useSharedValue({ x: 0, y: 0 });
   const mode = useSharedValue<'pan' | 'turn' | 'pinch' | null>(null);
+  const pinching = useSharedValue(false);
   const pinchedTo = useSharedValue(1);
   /** The last touch stopped a fling, so it is no tap. */
   const caught = useSharedValue(false);
@@ -113,7 +114,11 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     .minPointers(2)
     .minDistance(0)
     .averageTouches(true)
-    .onStart(startPinch)
+    .onStart(() => {
+      pinching.set(true);
+      startPinch();
+    })
+    .onFinalize(() => pinching.set(false))
     .onChange(({ changeX, changeY }) =>
       steer(motion, panned(poseOf(motion), changeX, changeY, motion.bounds.get().limits)),
     );
@@ -146,5 +151,5 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     },
   };
 
-  return { drags: Gesture.Simultaneous(drag, twoFingers, pinch), pager: usesPager ? pager : null, caught };
+  return { drag, pinches: [twoFingers, pinch], pinching, caught, pager: usesPager ? pager : null };
 }
