@@ -68,10 +68,11 @@ export class PdfDocument {
   async page(page: number): Promise<number> {
     this.sizesInARow = 0;
     if (this.loaded?.page === page) return this.loaded.handle;
-    this.closePage();
     await this.reach(page, true);
     const handle = await this.pdfium.run(() => this.pdfium.api.FPDF_LoadPage(this.handle, page - 1));
     if (handle === 0) throw new EngineError('bad-page');
+    // Only now, because fonts and their drawn glyphs live just as long as a page that uses them is open.
+    this.closePage();
     this.loaded = { page, handle };
     return handle;
   }
