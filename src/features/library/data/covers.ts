@@ -62,12 +62,10 @@ const drawCover =
         book.coverAuto && !book.coverCrop
           ? await findAutoCrop(book, file, direction, job)
           : { region: book.coverCrop ?? WHOLE_PAGE, wraparound: false };
-      const { width, height } = await engine.saveJpeg(
-        file,
-        { page: 1, box: COVER_PIXELS, region },
-        path,
-        job,
-      );
+      // Past cancelling from here: the engine would write the file all the same, and nothing would name it.
+      const { width, height } = await engine.saveJpeg(file, { page: 1, box: COVER_PIXELS, region }, path, {
+        priority: job.priority,
+      });
       if (!selectBook(getState(), bookId)) return await discard(coverFolder(bookId));
       const previous = selectCover(getState(), bookId);
       dispatch(

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { SearchBar } from '@/components/form/SearchBar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useImportPicker } from '@/src/features/importing/presentation/useImportPicker';
 import { t } from '@/src/infrastructure/localization';
 import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
+import { usePalette } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
+import type { Sort } from '../../domain/sort';
 import type { Selection } from '../useSelection';
 import type { Shelf } from '../useShelf';
 import { FilterChips } from './FilterChips';
@@ -43,6 +46,22 @@ function SelectionActions({ shelf, selection }: Omit<LibraryHeaderProps, 'onOpen
         disabled={!ids?.size}
         onPress={selection.batchEdit}
       />
+    </View>
+  );
+}
+
+/** The words and the arrow before the button answer to it too. */
+const SORT_REACH = { left: 64 };
+
+function SortButton({ sort, flush, onPress }: { sort: Sort; flush: boolean; onPress: () => void }) {
+  const colors = usePalette();
+  return (
+    <View style={[styles.sort, flush && styles.flush]}>
+      <Text variant="small" tone="muted">
+        {t(`library.field.${sort.field}`)}
+      </Text>
+      <Icon name={sort.direction === 'ascending' ? 'arrowUp' : 'arrowDown'} size={14} color={colors.muted} />
+      <IconButton icon="sort" label={t('library.sort.title')} hitSlop={SORT_REACH} onPress={onPress} />
     </View>
   );
 }
@@ -83,15 +102,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
   const shelfActions = selection.ids ? (
     <SelectionActions shelf={shelf} selection={selection} />
   ) : (
-    <Button
-      small
-      variant="ghost"
-      icon={sort.direction === 'ascending' ? 'arrowUp' : 'arrowDown'}
-      label={t(`library.field.${sort.field}`)}
-      aria-label={t('library.sort.title')}
-      onPress={() => onOpen('sort')}
-      style={!summaryInline && styles.flush}
-    />
+    <SortButton sort={sort} flush={!summaryInline} onPress={() => onOpen('sort')} />
   );
   const tools = selection.ids ? (
     <Button small variant="ghost" label={t('common.done')} onPress={selection.end} style={styles.flush} />
@@ -132,6 +143,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center' },
+  sort: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: space.md },
   flush: { marginRight: -space.md },
   inlineSearch: { flex: 2, marginLeft: space.md, marginRight: space.xs },
   summary: {
