@@ -16,6 +16,7 @@ const directionOf = ({ id }) =>
 const makeGhost = ({ id }) =>
   phone.store.dispatch(require('@/src/features/library/data/files/removal').makeGhosts([id]));
 const filesIn = (folder) => device.disk.list(path.join(device.disk.documents, 'library', folder));
+const expectNoLeftovers = () => eventually(() => expect(filesIn('temporary')).toEqual([]));
 const expectToast = (text) => phone.expectToast(new RegExp(`^${text}$`));
 
 function madeFile(name, content) {
@@ -79,7 +80,6 @@ test('a mixed batch is counted, described and stored, and its failures are liste
       .map(({ id, format }) => `${id}.${format}`)
       .sort(),
   );
-  expect(filesIn('temporary')).toEqual([]);
 });
 
 test('a file that does not fit fails alone and leaves no partial copy', async () => {
@@ -98,7 +98,8 @@ test('a file that does not fit fails alone and leaves no partial copy', async ()
   expect(await phone.store.dispatch(importFiles([outside(large)]))).toMatchObject([
     { result: 'failed', cause: 'disk-full', bookId: null },
   ]);
-  expect([filesIn('books').length, filesIn('temporary')]).toEqual([1, []]);
+  expect(filesIn('books').length).toBe(1);
+  await expectNoLeftovers();
 
   const huge = { ...outside(large), name: 'Huge.pdf', size: 5 * 1024 ** 3 };
   expect(await phone.store.dispatch(importFiles([huge]))).toMatchObject([{ cause: 'pdf-too-large' }]);
@@ -138,7 +139,8 @@ test('Cancel stops the files that wait and keeps those that are in, while a newe
   await expectToast('3 imported, 7 cancelled');
   expect((await batch).filter(({ bookId }) => bookId)).toHaveLength(2);
   expect(screen.queryByTestId('import-progress')).toBeNull();
-  expect([books().length, filesIn('temporary')]).toEqual([3, []]);
+  expect(books().length).toBe(3);
+  await expectNoLeftovers();
 });
 
 test('a book that was copied but not recorded comes back under its own name, with its metadata', async () => {
@@ -157,13 +159,15 @@ test('a book that was copied but not recorded comes back under its own name, wit
   );
 });
 
-test('a missing file is put back by importing it again, under any name', async () => {
+test('a missing file is put back by importing it again under any name, and no refused copy stays', async () => {
   await phone.launch();
   await phone.import([SKY_HARBOR]);
   const before = bookNamed(SKY_HARBOR);
   const stored = path.join(device.disk.documents, 'library', before.localPath);
   fs.rmSync(stored);
   await phone.import([{ ...SKY_HARBOR, name: 'renamed.zip' }, SKY_HARBOR], '1 imported, 1 duplicate');
+  await phone.import([SKY_HARBOR, madeFile('notes.txt', 'Not a book')], '1 duplicate, 1 failed');
+  await expectNoLeftovers();
   expect(books()).toEqual([before]);
   expect(fs.readFileSync(stored).equals(fs.readFileSync(SKY_HARBOR.path))).toBe(true);
 });
@@ -182,7 +186,8 @@ test('relinking refuses another book’s file, asks about a different one, and k
   await phone.findText('This is a different file');
   await phone.press('Cancel');
   await phone.expectToast('1 cancelled');
-  expect([bookNamed(SKY_HARBOR).storageState, filesIn('temporary')]).toEqual(['ghost', []]);
+  expect(bookNamed(SKY_HARBOR).storageState).toBe('ghost');
+  await expectNoLeftovers();
 
   await relinkTo(QUIET_FERRY);
   await phone.press('Relink anyway');

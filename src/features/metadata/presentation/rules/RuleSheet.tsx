@@ -32,6 +32,8 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
   const input = useRef<TextInput>(null);
   const caret = useRef({ start: rule.pattern.length, end: rule.pattern.length });
   const [pattern, setPattern] = useState(rule.pattern);
+  // Set only just after an insertion: a selection that is always controlled fights the keyboard.
+  const [placedCaret, setPlacedCaret] = useState<{ start: number; end: number }>();
   const [triedToSave, setTriedToSave] = useState(false);
 
   const parsed = parsePattern(pattern);
@@ -46,6 +48,7 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
     const { start, end } = caret.current;
     setPattern(pattern.slice(0, start) + token + pattern.slice(end));
     caret.current = { start: start + token.length, end: start + token.length };
+    setPlacedCaret(caret.current);
     input.current?.focus();
   }
 
@@ -77,12 +80,15 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
           autoCorrect={false}
           error={error}
           value={pattern}
+          selection={placedCaret}
           onChangeText={(text) => {
             caret.current = { start: text.length, end: text.length };
+            setPlacedCaret(undefined);
             setPattern(text);
           }}
           onSelectionChange={({ nativeEvent }) => {
             caret.current = nativeEvent.selection;
+            setPlacedCaret(undefined);
           }}
           onSubmitEditing={save}
         />
