@@ -1,6 +1,6 @@
 import { EngineError } from '../protocol/errors';
-import type { PageText } from '../protocol/values';
-import { displayedRect, scratchBox, visibleBox } from './pageGeometry';
+import type { PageText, Rect } from '../protocol/values';
+import { displayedRect, scratchBox, visibleBox, type PdfBox } from './pageGeometry';
 import type { Pdfium } from './Pdfium';
 
 const LINE_FEED = 0x0a;
@@ -23,6 +23,46 @@ function keptCode(code: number): number {
 
 const rounded = (fraction: number) => Math.round(fraction * 1e5) / 1e5;
 
+const isOffPage = ({ x, y, w, h }: Rect) => x > 1 || y > 1 || x + w < 0 || y + h < 0;
+
+/** A whole-book search runs this loop millions of times, so it measures characters only when it must. */
+function collectText(
+  { api }: Pdfium,
+  textPage: number,
+  rectOf: ((index: number) => Rect) | null,
+  isCropped: boolean,
+): PageText {
+  const codeAt = api.FPDFText_GetUnicode;
+  const count = Math.max(0, api.FPDFText_CountChars(textPage));
+  const units = new Uint16Array(count * 2);
+  const boxes: number[] = [];
+  let length = 0;
+  for (let index = 0; index < count; index++) {
+    const code = keptCode(codeAt(textPage, index));
+    if (code === 0) continue;
+    const rect = rectOf && code !== LINE_FEED ? rectOf(index) : null;
+    if (isCropped && rect && isOffPage(rect)) continue;
+
+    if (code > 0xffff) units[length++] = 0xd7c0 + (code >> 10);
+    units[length++] = code > 0xffff ? 0xdc00 + (code & 0x3ff) : code;
+    while (rectOf && boxes.length < length * 4) {
+      boxes.push(...(rect ? [rounded(rect.x), rounded(rect.y), rounded(rect.w), rounded(rect.h)] : NO_BOX));
+    }
+  }
+  return { text: utf16.decode(units.subarray(0, length)), boxes };
+}
+
+/** Many PDFs have a CropBox that is merely their MediaBox again. */
+async function isCutDown(pdfium: Pdfium, page: number, visible: PdfBox): Promise<boolean> {
+  const { api, scratch } = pdfium;
+  const read = (getBox: typeof api.FPDFPage_GetCropBox) =>
+    pdfium.run(() => getBox(page, scratch, scratch + 12, scratch + 8, scratch + 4));
+  if (!(await read(api.FPDFPage_GetCropBox))) return false;
+  return (
+    !(await read(api.FPDFPage_GetMediaBox)) || JSON.stringify(scratchBox(pdfium)) !== JSON.stringify(visible)
+  );
+}
+
 /** The text is the same with and without boxes, so a search hit's offsets find its boxes. */
 export async function readPageText(pdfium: Pdfium, page: number, withBoxes: boolean): Promise<PageText> {
   const { api, scratch } = pdfium;
@@ -32,29 +72,13 @@ export async function readPageText(pdfium: Pdfium, page: number, withBoxes: bool
   const visible = visibleBox(pdfium, page);
   const quarterTurns = await pdfium.run(() => api.FPDFPage_GetRotation(page));
   // Books made by cutting spreads in two keep the other half's text outside the CropBox.
-  const isCropped = await pdfium.run(() => api.FPDFPage_GetCropBox(page, scratch, scratch, scratch, scratch));
+  const isCropped = await isCutDown(pdfium, page, visible);
   const rectOf = (index: number) => {
     api.FPDFText_GetLooseCharBox(textPage, index, scratch);
     return displayedRect(scratchBox(pdfium), visible, quarterTurns);
   };
 
-  const count = Math.max(0, api.FPDFText_CountChars(textPage));
-  const units = new Uint16Array(count * 2);
-  const boxes: number[] = [];
-  let length = 0;
-  for (let index = 0; index < count; index++) {
-    const code = keptCode(api.FPDFText_GetUnicode(textPage, index));
-    if (code === 0) continue;
-    const rect = code !== LINE_FEED && (withBoxes || isCropped) ? rectOf(index) : null;
-    if (isCropped && rect && (rect.x > 1 || rect.y > 1 || rect.x + rect.w < 0 || rect.y + rect.h < 0))
-      continue;
-
-    if (code > 0xffff) units[length++] = 0xd7c0 + (code >> 10);
-    units[length++] = code > 0xffff ? 0xdc00 + (code & 0x3ff) : code;
-    while (withBoxes && boxes.length < length * 4) {
-      boxes.push(...(rect ? [rect.x, rect.y, rect.w, rect.h].map(rounded) : NO_BOX));
-    }
-  }
+  const text = collectText(pdfium, textPage, withBoxes || isCropped ? rectOf : null, isCropped);
   api.FPDFText_ClosePage(textPage);
-  return { text: utf16.decode(units.subarray(0, length)), boxes };
+  return text;
 }

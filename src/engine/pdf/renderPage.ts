@@ -7,8 +7,7 @@ import type { Pdfium } from './Pdfium';
 
 const FPDF_ANNOT = 0x01;
 const FPDF_REVERSE_BYTE_ORDER = 0x10;
-const BITMAP_WITHOUT_ALPHA = 3;
-const OPAQUE = 0xff000000;
+const BITMAP_WITH_ALPHA = 4;
 
 const isTooLarge = ({ width, height }: Size) => width * height > LIMITS.pagePixels;
 
@@ -35,13 +34,11 @@ export async function renderPage(
 
   const buffer = pdfium.allocate(width * height * 4);
   pdfium.bytes(buffer, width * height * 4).fill(0xff);
-  const bitmap = api.FPDFBitmap_CreateEx(width, height, BITMAP_WITHOUT_ALPHA, buffer, width * 4);
+  const bitmap = api.FPDFBitmap_CreateEx(width, height, BITMAP_WITH_ALPHA, buffer, width * 4);
   const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
   await pdfium.run(() => api.FPDF_RenderPageBitmap(bitmap, page, left, top, pageWidth, pageHeight, 0, flags));
 
-  // Drawing without alpha is faster, but leaves each pixel's fourth byte undefined.
-  const pixels = pdfium.words(buffer, width * height).slice();
-  for (let index = 0; index < pixels.length; index++) pixels[index] = (pixels[index] ?? 0) | OPAQUE;
+  const pixels = pdfium.bytes(buffer, width * height * 4).slice();
   api.FPDFBitmap_Destroy(bitmap);
   api.free(buffer);
   return { width, height, data: new Uint8ClampedArray(pixels.buffer) };

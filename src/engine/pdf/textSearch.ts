@@ -5,6 +5,7 @@ import type { SearchHit } from '../protocol/values';
 const CONTEXT_BEFORE = 36;
 const CONTEXT_AFTER = 80;
 
+const NON_ASCII = /[^\0-\x7f]/;
 /** A letter with its marks, or any other character outside ASCII. */
 const FOLDABLE = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]+|[^\0-\x7f]/gu;
 /** Accents that TeX sets as characters of their own, and characters without width. */
@@ -20,7 +21,7 @@ function foldPiece(piece: string): string {
 }
 
 function fold(text: string): string {
-  return text.replace(FOLDABLE, foldPiece).toLowerCase();
+  return (NON_ASCII.test(text) ? text.replace(FOLDABLE, foldPiece) : text).toLowerCase();
 }
 
 /** For each unit of fold(text), and for its end, the offset in `text` of the letter that it came from. */
