@@ -189,7 +189,13 @@ export class App {
   /** Waits until the frame of this page holds that page's own pixels. */
   async expectPixels(book: TestBook, page: number) {
     const frame = this.page.getByTestId(`page-${page}`);
-    await expect.poll(async () => pagesInPicture(book, await this.picture(frame))).toContain(page);
+    const [across, down] = book.expected.probe;
+    const probe = async () => {
+      const { x, y, width, height } = await frame.boundingBox();
+      const clip = { x: x + across * width, y: y + down * height, width: 1, height: 1 };
+      return pagesInPicture(book, await readPicture(await this.page.screenshot({ clip })));
+    };
+    await expect(async () => expect(await probe()).toContain(page)).toPass({ timeout: 20_000 });
   }
 
   async resize(size: WindowSize) {

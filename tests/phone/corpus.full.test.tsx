@@ -1,0 +1,72 @@
+import sharp from 'sharp';
+
+import { corpus } from '@/tests/support/books';
+import { CAUSES, expectedFields, pagesToCheck } from '@/tests/support/expectedResults';
+
+import { eventually, isAndroid, labelOf, phone, screen } from './support/phone';
+
+const labels = (testId: string) => screen.queryAllByTestId(testId).map(labelOf);
+
+async function checkPages(book) {
+  const { pageCount, colors, badPages = [] } = book.expected;
+  for (const page of pagesToCheck(book)) {
+    if (page > 1) await phone.slide('page-slider', page);
+    await phone.findText(`${page} / ${pageCount}`);
+    if (badPages.includes(page)) {
+      await phone.find(`page-error-${page}`);
+      continue;
+    }
+    await phone.expectPages(page);
+    if (colors && !(await showsHeif(page))) await phone.expectPixels(book, page);
+  }
+}
+
+/** iOS is handed a HEIF page as it is, and sharp cannot decode one. */
+async function showsHeif(page: number) {
+  const [file] = phone.imageFiles(await phone.find(`page-${page}`));
+  return !isAndroid && (await sharp(file).metadata()).compression === 'hevc';
+}
+
+async function checkText({ expected: { outline, search = [] } }) {
+  await phone.press(phone.find('reader-toc'));
+  if (outline.length === 0) await phone.findText('This PDF has no table of contents');
+  await eventually(() =>
+    expect(labels('toc-entry')).toEqual(
+      outline.map(({ title, page }) => expect.stringContaining(`${title}, page ${page}`)),
+    ),
+  );
+  await phone.key('Escape');
+
+  await phone.press(phone.find('reader-search'));
+  for (const { query, pages, count } of search) {
+    await phone.type('Search in Book', '');
+    await phone.findText('Find a word or a phrase');
+    await phone.type('Search in Book', query);
+    await phone.findText(count === 0 ? /No matches|no text to search/ : new RegExp(`^${count} match(es)?$`));
+    const hitPages = () => labels('search-hit').map((label) => Number(/\d+/.exec(label)[0]));
+    await eventually(() => expect([...new Set(hitPages())]).toEqual(pages));
+  }
+}
+
+test.each(corpus())('$name ($kind)', async (book) => {
+  const { opens, reason, outline } = book.expected;
+  await phone.launch();
+  await phone.import([book], opens ? '1 imported' : '1 failed');
+  if (!opens) {
+    await phone.press(phone.cover());
+    await phone.findText("Can't open this file");
+    await phone.findText(CAUSES[reason]);
+    return;
+  }
+
+  await phone.longPress(phone.cover());
+  await phone.press('Info/Edit');
+  for (const [field, value] of Object.entries(expectedFields(book))) {
+    expect([field, (await phone.find(`field-${field}`)).props.value]).toEqual([field, value]);
+  }
+  await phone.press('Open');
+  await phone.expectPages(1);
+  await phone.showChrome();
+  await checkPages(book);
+  if (outline) await checkText(book);
+});

@@ -1,0 +1,35 @@
+import type { Expected, TestBook } from './books';
+
+/** What the reader says for each reason that a book does not open. */
+export const CAUSES: Record<NonNullable<Expected['reason']>, RegExp> = {
+  password: /protected by a password/,
+  corrupt: /damaged or incomplete/,
+  'no-images': /no supported images/,
+  empty: /file is empty/,
+  'unknown-format': /not a PDF, ZIP or RAR/,
+};
+
+/** Every page of a short book; of a long one, both ends and an even sample between. */
+export function pagesToCheck({ expected: { pageCount } }: TestBook): number[] {
+  const step = Math.ceil(pageCount / 20);
+  return Array.from({ length: pageCount }, (_, index) => index + 1).filter(
+    (page) => page <= 11 || page === pageCount || page % step === 0,
+  );
+}
+
+/** The form fields of Book info that a book's own metadata must fill. */
+export function expectedFields({ expected: { comicInfo, title, author } }: TestBook): Record<string, string> {
+  const date = [comicInfo?.Year, comicInfo?.Month, comicInfo?.Day].filter(Boolean);
+  const fields = comicInfo
+    ? {
+        title: comicInfo.Title ?? comicInfo.Series,
+        series: comicInfo.Series,
+        volume: comicInfo.Number && String(Number(comicInfo.Number)),
+        author: comicInfo.Writer,
+        publisher: comicInfo.Publisher,
+        genre: comicInfo.Genre?.split(',')[0],
+        publishedDate: date.map((part) => part?.padStart(2, '0')).join('-'),
+      }
+    : { title, author };
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value)) as Record<string, string>;
+}
