@@ -2,6 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { drawnAhead } from '@/src/infrastructure/drawing/drawnAhead';
+
 import { START_POSE } from '../../domain/camera';
 import type { Room } from '../../domain/fitting';
 import { snap } from '../../domain/geometry';
@@ -32,7 +34,8 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
   const turning = useAnimatedStyle(() => {
     const { shift, scale, opacity, covered } = turnLook(style, turn - motion.position.get());
     return {
-      opacity: floats ? opacity * (1 - covered) ** 8 : opacity,
+      // A sheet that waits out of the window stays opaque, or its picture would not be drawn ahead.
+      opacity: floats ? opacity * (1 - covered) ** 8 : Math.abs(shift) === 1 ? 1 : opacity,
       transform: [
         { translateX: snap(shift * screenX, pixelRatio) },
         { translateY: snap(shift * screenY, pixelRatio) },
@@ -59,6 +62,7 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
       style={[
         StyleSheet.absoluteFill,
         opaque && styles.clipped,
+        opaque && drawnAhead,
         opaque && { backgroundColor: backdrop },
         turning,
       ]}
