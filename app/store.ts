@@ -1,4 +1,4 @@
-import { recoverLibrary } from '@/src/features/library/data/files/recovery';
+import { recoverFiles, recoverRecords } from '@/src/features/library/data/files/recovery';
 import type { OpeningProblem } from '@/src/features/storage/presentation/StoreProblem';
 import { becomeSoleWriter } from '@/src/infrastructure/store/lifecycle';
 import { openStore, type AppStore } from '@/src/infrastructure/store/persistence';
@@ -8,6 +8,8 @@ import { storeDefinition } from './rootReducer';
 
 /** A read is never given up on, but after this long the user is told what the wait is for. */
 const SLOW_MS = 2000;
+/** The disk is left to the first covers for this long. */
+const QUIET_MS = 1000;
 
 type Opening = { step: 'reading' } | { step: 'open'; store: AppStore } | OpeningProblem;
 
@@ -27,7 +29,9 @@ export async function openLibrary() {
       opening.set({ step: 'elsewhere' });
     });
     const store = await openStore(storeDefinition);
-    void store.dispatch(recoverLibrary());
+    void store
+      .dispatch(recoverRecords())
+      .then(() => setTimeout(() => store.dispatch(recoverFiles()), QUIET_MS));
     opening.set({ step: 'open', store });
   } catch (error) {
     started = false;

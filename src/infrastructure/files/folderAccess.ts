@@ -1,6 +1,8 @@
 import { Directory, File } from 'expo-file-system';
 import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
 
+import { t } from '@/src/infrastructure/localization';
+
 import type { FolderAccess, GrantedFile, GrantedFolder } from './folderContract';
 import { createPacer } from './pacer';
 
@@ -15,6 +17,8 @@ const DEVICE_STORAGE = 'content://com.android.externalstorage';
 /** iOS 16 lists a file that is not downloaded as a small stub with this name. */
 const ICLOUD_STUB = /^\.(.+)\.icloud$/;
 
+const hasOpaqueIds = (uri: string) => uri.startsWith('content:') && !uri.startsWith(DEVICE_STORAGE);
+
 function lastName(uri: string): string {
   const id = decodeURIComponent(uri.replace(/\/$/, '').replace(/.*\//, ''));
   return id.replace(/.*\/|^[^/]*?:(?=[^/]+$)/, '');
@@ -25,7 +29,7 @@ async function listChildren(uri: string): Promise<Child[]> {
     const names = (await readDirectoryAsync(uri)).map((name) => name.replace(ICLOUD_STUB, '$1'));
     return names.map((name) => ({ name, uri: `${uri.replace(/\/$/, '')}/${encodeURIComponent(name)}` }));
   }
-  if (uri.startsWith(DEVICE_STORAGE)) {
+  if (!hasOpaqueIds(uri)) {
     const uris = await StorageAccessFramework.readDirectoryAsync(uri.replace(/\/$/, ''));
     return uris.map((child) => ({ name: lastName(child), uri: child }));
   }
@@ -61,7 +65,7 @@ export const folderAccess: FolderAccess = {
   // Backing out rejects, and so does a folder that the system will not hand over.
   pick: () =>
     Directory.pickDirectoryAsync().then(
-      ({ uri }) => ({ location: uri, name: lastName(uri) }),
+      ({ uri }) => ({ location: uri, name: hasOpaqueIds(uri) ? t('cloud.unnamedFolder') : lastName(uri) }),
       () => null,
     ),
   // Android lists a folder that it may not read as empty, so this check must come first.

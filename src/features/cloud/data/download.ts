@@ -63,7 +63,9 @@ export const downloadBook =
   (folder: CloudFolder, bookId: string): AppThunk<Promise<DownloadResult>> =>
   async (dispatch, getState) => {
     const current = running.get(bookId);
-    if (current) return current.result;
+    if (current && !current.stop.signal.aborted) return current.result;
+    // A cancelled download may still be winding down.
+    if (current) return current.result.then(() => dispatch(downloadBook(folder, bookId)));
     const book = selectBook(getState(), bookId);
     if (book?.storageState !== 'cloudOnly' || book.cloudPath === null) return 'cancelled';
 

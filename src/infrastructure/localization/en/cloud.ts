@@ -4,6 +4,7 @@ export const cloud = {
   syncNote: 'Books in the folder appear in your library',
   footer: 'The app only reads this folder. It never changes or deletes anything there.',
   unavailable: 'This browser cannot open a folder. Try Chrome or Edge, or import the files.',
+  unnamedFolder: 'Cloud drive folder',
   change: 'Change folder',
   reconnect: 'Reconnect folder',
   scanNow: 'Look for new books',

@@ -14,6 +14,7 @@ export const storage = {
   unread: {
     title: "Can't read your library",
     message: 'Nothing has been changed. Check that this device has some free space, then try again.',
+    restart: 'Close the app and open it again.',
   },
   unsaved: {
     title: 'Your latest changes are not saved yet',

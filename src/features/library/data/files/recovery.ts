@@ -10,8 +10,6 @@ import { booksChanged, selectAllBooks, selectBook } from '../booksSlice';
 import { fileLost } from './missing';
 import { finishRemovals } from './removal';
 
-/** The disk is left to the first covers for this long. */
-const QUIET_MS = 1000;
 /** Each file is hashed from a megabyte held in memory. */
 const ADOPTED_AT_ONCE = 32;
 
@@ -49,15 +47,16 @@ const matchFilesToRecords = (): AppThunk<Promise<void>> => async (dispatch, getS
     await Promise.allSettled(strays.slice(start, start + ADOPTED_AT_ONCE).map(adopt));
 };
 
-/** Ends what the last launch left half done. Records are put right at once, and files after a pause. */
-export const recoverLibrary = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+/** Ends the downloads and removals that the last launch left half done. */
+export const recoverRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const interrupted = selectAllBooks(getState()).filter(({ storageState }) => storageState === 'downloading');
   dispatch(booksChanged(interrupted.map(({ id }) => ({ id, changes: { storageState: 'cloudOnly' } }))));
 
   const removals = allRows(getState().removals);
   if (removals.length > 0) await dispatch(finishRemovals(removals));
+};
 
-  await new Promise((resolve) => setTimeout(resolve, QUIET_MS));
-  // Whatever fails here is still there to be found at the next launch.
+/** Brings files and records back into step. Whatever fails here is still there to be found at the next launch. */
+export const recoverFiles = (): AppThunk<Promise<void>> => async (dispatch) => {
   await Promise.allSettled([sweepTemporaryFiles(), dispatch(matchFilesToRecords())]);
 };

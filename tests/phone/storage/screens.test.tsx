@@ -1,0 +1,61 @@
+import { VELVET_SIGNAL } from '@/tests/support/books';
+import { bookCalled } from '@/tests/support/shelf';
+
+import { device, eventually, phone } from '../support/phone';
+
+test('a failed and then a slow read write nothing, and the library opens whole', async () => {
+  const book = bookCalled('Alder');
+  const { shardOf } = require('@/src/infrastructure/store/table');
+  device.values.set(`books/${shardOf(book.id)}`, JSON.stringify({ [book.id]: book }));
+  const stored = [...device.values];
+
+  device.onAccess = ({ store, call }) => {
+    if (store === 'values' && call === 'multiGet') throw new Error('disk I/O error');
+  };
+  await phone.launch({ ready: false });
+  await phone.findText("Can't read your library");
+
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  device.onAccess = ({ store, call }) => store === 'values' && call === 'multiGet' && answered;
+  await phone.press('Retry');
+  await phone.findText('Opening your library');
+  device.setAppState('background');
+  device.setAppState('active');
+  expect([...device.values]).toEqual(stored);
+
+  answer();
+  await phone.cover('Alder');
+});
+
+test('a download can be cancelled and retried, and opens the book that it merges into', async () => {
+  await phone.launch();
+  await phone.import([VELVET_SIGNAL]);
+  const folder = phone.offerFolder([{ ...VELVET_SIGNAL, name: 'Twin.cbz' }]);
+  await phone.press('Settings');
+  await phone.press('Cloud folder sync');
+  await phone.expectToast('1 book found in the cloud folder');
+  await phone.press('Library');
+
+  const readsBook = ({ call, target }) =>
+    /copy|read(?!Dir|SAF)|open/i.test(call) &&
+    (target.startsWith(`${folder}/`) || target.includes('/temporary/'));
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  device.onAccess = (access) => readsBook(access) && released;
+  await phone.press(phone.cover('Twin'));
+  await phone.press('Cancel download');
+  await phone.cover('Twin, In the cloud');
+  release();
+
+  device.onAccess = (access) => {
+    if (readsBook(access)) throw new Error('The provider refused');
+  };
+  await phone.press(phone.cover('Twin'));
+  await phone.expectToast('Could not download “Twin”');
+  device.onAccess = null;
+  await phone.press(phone.find('toast-action'));
+  await phone.expectPixels(VELVET_SIGNAL, 1);
+  await phone.closeBook();
+  await eventually(() => expect(phone.covers()).toHaveLength(1));
+});
