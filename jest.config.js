@@ -56,5 +56,10 @@ function phone(platform) {
   };
 }
 
-// The first test of a cold run also waits for the whole app to be compiled.
-module.exports = { testTimeout: 240_000, projects: [unit, phone('ios'), phone('android')] };
+module.exports = {
+  projects: [unit, phone('ios'), phone('android')],
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: 2,
+  // The first test of a cold run also waits for the whole app to be compiled.
+  testTimeout: 240_000,
+};

@@ -75,19 +75,25 @@ function exportPhones() {
   return run('expo', ['export', ...platforms, '--output-dir', '.cache/bundles', ...bytecode]);
 }
 
+async function checkSource() {
+  await step('Lint', () => run('npm', ['run', '--silent', 'lint']));
+  await step('Types', () => run('npm', ['run', '--silent', 'typecheck']));
+  await jestSuite('Unit tests', ['unit']);
+}
+
+async function bundle() {
+  await step('Web build', exportWeb);
+  await step('iOS and Android bundles', exportPhones);
+}
+
 await asCommand(import.meta.url, async () => {
   await setUp();
   await ensureChromium();
   rmSync(path.join(ROOT, REPORTS), { recursive: true, force: true });
   mkdirSync(path.join(ROOT, REPORTS), { recursive: true });
 
-  await Promise.all([
-    step('Lint', () => run('npm', ['run', '--silent', 'lint'])),
-    step('Types', () => run('npm', ['run', '--silent', 'typecheck'])),
-  ]);
-  await step('Web build', exportWeb);
-  await step('iOS and Android bundles', exportPhones);
-  await jestSuite('Unit tests', ['unit']);
+  // Each of these keeps about one core busy.
+  await Promise.all([checkSource(), bundle()]);
   await jestSuite('Phone suite', ['ios', 'android']);
   await browserSuite();
 
