@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useAppSelector } from '@/src/infrastructure/store/state';
@@ -6,17 +7,21 @@ import { sortedBooks } from '../data/sortedBooks';
 import type { Book } from '../domain/book';
 import { filterBooks, toggleFilter, type Filter } from '../domain/filters';
 import { searchBooks, searchText } from '../domain/search';
+import { sortKey, TEXT_SORT_FIELDS } from '../domain/sort';
 import { useWhileFocused } from './useWhileFocused';
 
 const NO_FILTERS: readonly Filter[] = [];
 const PREPARE_AFTER_MS = 300;
-const PREPARED_AT_ONCE = 500;
+const PREPARED_AT_ONCE = 250;
 
-/** Folds the books' text in short steps after the covers are up, so the first keystroke is as quick as any. */
-function prepareSearch(books: readonly Book[]) {
+/** Folds the books' text in short steps after the covers are up, so no keystroke or sort has to. */
+function prepareKeys(books: readonly Book[]) {
   const prepareFrom = (start: number) => {
     const end = start + PREPARED_AT_ONCE;
-    books.slice(start, end).forEach(searchText);
+    for (const book of books.slice(start, end)) {
+      searchText(book);
+      for (const field of TEXT_SORT_FIELDS) sortKey(book, field);
+    }
     if (end < books.length) timer = setTimeout(prepareFrom, 0, end);
   };
   let timer = setTimeout(prepareFrom, PREPARE_AFTER_MS, 0);
@@ -24,10 +29,11 @@ function prepareSearch(books: readonly Book[]) {
 }
 
 function useSortedBooks() {
+  const focused = useIsFocused();
   const table = useWhileFocused((state) => state.books);
   const sort = useAppSelector((state) => state.libraryView.sort);
   const all = sortedBooks(table, sort);
-  useEffect(() => prepareSearch(all), [all]);
+  useEffect(() => (focused ? prepareKeys(all) : undefined), [all, focused]);
   return { all, sort };
 }
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { FACETS } from '../../domain/filters';
+import { FACETS, type Facet } from '../../domain/filters';
 import type { Shelf } from '../useShelf';
 import { FacetChips } from './FacetChips';
 import { FacetList, type Listing } from './FacetList';
@@ -17,17 +17,26 @@ interface FiltersProps {
 
 export function Filters({ shelf, listing, onList, clearance }: FiltersProps) {
   // Counting waits until the grid has shown a keystroke or a filter.
-  const books = useDeferredValue(shelf.found);
-  const filters = useDeferredValue(shelf.filters);
-  const common = { books, filters, onToggle: shelf.toggleFilter };
-  if (listing) return <FacetList {...common} {...listing} clearance={clearance} onList={onList} />;
+  const { found, shown, filters } = useDeferredValue(shelf);
+  const { toggleFilter } = shelf;
+  const propsOf = (facet: Facet) => ({
+    facet,
+    filters,
+    // Only a facet with chosen values of its own counts beyond what the grid holds.
+    books: filters.some((filter) => filter.facet === facet) ? found : shown,
+    onToggle: toggleFilter,
+  });
+  if (listing)
+    return (
+      <FacetList {...propsOf(listing.facet)} query={listing.query} clearance={clearance} onList={onList} />
+    );
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.groups, { paddingBottom: clearance }]}
     >
       {FACETS.map((facet) => (
-        <FacetChips key={facet} {...common} facet={facet} onShowAll={() => onList({ facet, query: '' })} />
+        <FacetChips key={facet} {...propsOf(facet)} onShowAll={() => onList({ facet, query: '' })} />
       ))}
     </ScrollView>
   );
