@@ -170,6 +170,7 @@ describe('the cache', () => {
       [C, 2023],
     ] as const) {
       await cloud.download(file);
+      await eventually(() => expect(cloud.app.book(file.name).pageCount).toBeGreaterThan(0));
       cloud.change(file, { openedAt: `${year}-01-01T00:00:00.000Z` });
     }
     const { app, folder } = cloud;
