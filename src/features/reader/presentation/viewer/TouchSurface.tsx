@@ -33,7 +33,7 @@ export function TouchSurface({
 }: TouchSurfaceProps) {
   const view = useRef<View>(null);
   const [input] = useState(() => new PointerInput(controller));
-  const { drag, pinches, pinching, caught, pager } = useDrags(controller, state, locked);
+  const { drags, caught, pager } = useDrags(controller, state, locked);
   useWheel(view, (tick) => input.turnWheel(tick));
   useEffect(() => {
     input.listen(listeners);
@@ -49,24 +49,18 @@ export function TouchSurface({
       caught.set(false);
     });
 
-  const onHold = (at: Point) => input.hold(at);
-  const onHeldDrag = (at: Point) => input.dragHeld(at);
   const hold = Gesture.Pan()
     .withTestId('viewer-hold')
     .enabled(listeners.onPageLongPress !== undefined)
     .maxPointers(1)
     .activateAfterLongPress(HOLD_MS)
-    // A browser starts its timer again for the second finger, and it must not end the pinch.
-    .simultaneousWithExternalGesture(...pinches)
-    .onStart(({ x, y }) => {
-      if (!pinching.get()) scheduleOnRN(onHold, { x, y });
-    })
-    .onUpdate(({ x, y }) => {
-      if (!pinching.get()) scheduleOnRN(onHeldDrag, { x, y });
-    });
+    .runOnJS(true)
+    .onStart((at) => input.hold(at))
+    .onUpdate((at) => input.dragHeld(at));
 
+  // The hold comes first: behind the pinch, a browser would start it afresh on the second finger.
   return (
-    <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(drag, ...pinches), hold, tap)}>
+    <GestureDetector gesture={Gesture.Race(hold, drags, tap)}>
       <View ref={view} collapsable={false} style={StyleSheet.absoluteFill}>
         {/* A pager cannot be trusted to keep its place through a change of size or axis. */}
         {pager && <Pager key={`${pager.axis} ${sizeKey}`} {...pager} />}

@@ -76,14 +76,11 @@ export function Viewer({
   const settledViewport = { width: useSettled(width, SETTLE_MS), height: useSettled(height, SETTLE_MS) };
   const settledFilters = useSettled(settings.filters, SETTLE_MS);
   const room = { viewport: settledViewport, pixelRatio, settings };
-  const [opened, setOpened] = useState(false);
-  const onReady = () => setOpened(true);
-  const live = { file, measures, room, filters: settings.filters, onReady };
+  const live = { file, measures, room, filters: settings.filters, onReady: controller.onPageReady };
   const settled = { ...live, filters: settledFilters };
   const backgroundColor = useBackground(live, scene.current, settings);
 
-  // The neighbours wait for the first page, which they would only slow down.
-  const sheets = scene.sheets.filter(({ turn }) => opened || state.onScreen.includes(turn));
+  const sheets = scene.sheets.filter(({ turn }) => !state.landing || state.onScreen.includes(turn));
 
   return (
     <View style={[styles.viewer, layout.viewport, { backgroundColor }]}>

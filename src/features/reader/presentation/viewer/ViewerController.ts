@@ -7,7 +7,7 @@ import { PageMeasures } from '../../data/pages/PageMeasures';
 import { samePose, type Pose } from '../../domain/camera';
 import type { Place } from '../../domain/place';
 import { Reading, type Layout } from '../../domain/Reading';
-import { isContinuous } from '../../domain/scene';
+import { isContinuous, sheetWith } from '../../domain/scene';
 import { pagesOf } from '../../domain/spreads';
 import type { ViewerHandle, ViewerProps } from './contract';
 import { boundsOf, createMotion, moveCamera, turnTo, type Motion } from './motion';
@@ -38,6 +38,7 @@ export class ViewerController implements ViewerHandle {
   private rested: Pose;
   private restTimer: ReturnType<typeof setTimeout> | null = null;
   private steering = false;
+  private landing = true;
   private toldPlace: Place;
   private toldPages = '';
 
@@ -53,7 +54,7 @@ export class ViewerController implements ViewerHandle {
     this.seen = { position: scene.current.turn, pose };
     this.rested = pose;
     this.toldPlace = this.reading.place;
-    this.state = createCell(viewStateOf(scene, this.seen, pose, false));
+    this.state = createCell(viewStateOf(scene, this.seen, { rested: pose, moving: false, landing: true }));
   }
 
   listen(listeners: Listeners): void {
@@ -81,7 +82,9 @@ export class ViewerController implements ViewerHandle {
   };
 
   goTo = (page: number, spot?: Rect): void => {
+    const { scene } = this.reading;
     this.reading.goTo(page, spot);
+    if (!sheetWith(scene, this.reading.place.page)) this.landing = true;
     this.show(false);
   };
 
@@ -89,6 +92,11 @@ export class ViewerController implements ViewerHandle {
     this.reading.lookFrom(pose);
     this.show(true);
   }
+
+  onPageReady = (): void => {
+    this.landing = false;
+    this.publish();
+  };
 
   /** A swipe, which is already moving the page, has decided on a turn. */
   onSwiped = (turn: number, order: number): void => {
@@ -178,7 +186,11 @@ export class ViewerController implements ViewerHandle {
     const { scene } = this.reading;
     const before = this.state.get();
     if (scene !== before.scene) this.motion.bounds.set(boundsOf(scene));
-    const state = viewStateOf(scene, this.seen, this.rested, this.restTimer !== null);
+    const state = viewStateOf(scene, this.seen, {
+      rested: this.rested,
+      moving: this.restTimer !== null,
+      landing: this.landing,
+    });
     if (!sameViewState(state, before)) this.state.set(state);
     this.tell();
   }

@@ -27,8 +27,9 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
   const pagerTurns = usesPager && !overflows[axis] && !locked;
 
   const down = useSharedValue({ x: 0, y: 0 });
+  /** The last movement along the axis, in turns. */
+  const heading = useSharedValue(0);
   const mode = useSharedValue<'pan' | 'turn' | 'pinch' | null>(null);
-  const pinching = useSharedValue(false);
   const pinchedTo = useSharedValue(1);
   /** The last touch stopped a fling, so it is no tap. */
   const caught = useSharedValue(false);
@@ -86,7 +87,9 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
       caught.set(motion.coasting.get());
       if (motion.coasting.get()) stopCoasting(motion);
     })
-    .onUpdate((event) => {
+    .onChange((event) => {
+      const step = (horizontal ? event.changeX : event.changeY) / pointsPerTurn;
+      if (step !== 0) heading.set(step);
       if (mode.get() === null) chooseMode(event.x - down.get().x, event.y - down.get().y);
       if (mode.get() === 'turn') follow(motion, travelTo(event));
       if (mode.get() !== 'pan') return;
@@ -95,7 +98,9 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
       steer(motion, panned(poseOf(motion), event.x - from.x, event.y - from.y, motion.bounds.get().limits));
     })
     .onEnd((event, lifted) => {
-      const speed = (horizontal ? event.velocityX : event.velocityY) / pointsPerTurn;
+      const estimate = (horizontal ? event.velocityX : event.velocityY) / pointsPerTurn;
+      // The estimate for a finger that was slowing down can point backwards.
+      const speed = estimate * heading.get() > 0 ? estimate : 0;
       if (mode.get() === 'turn') releaseTurn(lifted ? releasedTurn(travelTo(event), speed) : 0);
       if (mode.get() === 'pan' && lifted) coast(motion, event.velocityX, event.velocityY);
     });
@@ -114,11 +119,7 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     .minPointers(2)
     .minDistance(0)
     .averageTouches(true)
-    .onStart(() => {
-      pinching.set(true);
-      startPinch();
-    })
-    .onFinalize(() => pinching.set(false))
+    .onStart(startPinch)
     .onChange(({ changeX, changeY }) =>
       steer(motion, panned(poseOf(motion), changeX, changeY, motion.bounds.get().limits)),
     );
@@ -151,5 +152,5 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     },
   };
 
-  return { drag, pinches: [twoFingers, pinch], pinching, caught, pager: usesPager ? pager : null };
+  return { drags: Gesture.Simultaneous(drag, twoFingers, pinch), caught, pager: usesPager ? pager : null };
 }

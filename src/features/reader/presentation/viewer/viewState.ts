@@ -22,6 +22,8 @@ export interface ViewState {
   /** Where the camera last came to rest. */
   rested: Pose;
   moving: boolean;
+  /** The page that was opened or jumped to is still being drawn, and its neighbours would slow it down. */
+  landing: boolean;
   /** Whether there is more of the page to pan to. */
   overflows: Record<Axis, boolean>;
 }
@@ -37,8 +39,7 @@ export function nearBox(pose: Pose, viewport: Size): Box {
 export function viewStateOf(
   scene: Scene,
   { position, pose }: Seen,
-  rested: Pose,
-  moving: boolean,
+  { rested, moving, landing }: Pick<ViewState, 'rested' | 'moving' | 'landing'>,
 ): ViewState {
   const { room, limits, current } = scene;
   const visible = visibleBox(pose, room.viewport);
@@ -52,6 +53,7 @@ export function viewStateOf(
     onScreen: scene.sheets.filter((sheet) => sheet === current || shows(sheet)).map((sheet) => sheet.turn),
     near: nearBox(pose, room.viewport),
     rested,
+    landing,
     moving: moving || (!isContinuous(room) && position !== current.turn),
     overflows: { horizontal: overflows('horizontal'), vertical: overflows('vertical') },
   };
