@@ -70,6 +70,7 @@ async function checkEngine({ run, version }: WebKitSession) {
     }
   }
   async function checkBooks() {
+    await engine.call('warmUp', { pdf: true });
     for (const book of BOOKS) await checkBook(engine.call, book);
   }
   await Promise.all([carryFrames(), checkBooks().finally(() => (checking = false))]);
