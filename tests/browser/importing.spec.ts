@@ -42,6 +42,7 @@ test('the library can be searched during an import, and Cancel leaves only whole
   });
   await app.pick(['zip-stored', 'rar5-stored', 'pdf-scanned', 'zip-junk', 'single-page'].map(fixture));
   await expect(page.getByTestId('import-progress')).toContainText('Importing 1 of 5');
+  await expect(app.toast).toHaveCount(0);
   await app.screenshots('import-progress');
   await page.getByTestId('library-search').fill('harbor');
   await expect(page.getByTestId('library-count')).toHaveText('1 book');

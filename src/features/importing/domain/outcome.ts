@@ -1,7 +1,7 @@
 import type { EngineErrorCode } from '@/src/engine/protocol/errors';
 
-export const IMPORT_RESULTS = ['imported', 'duplicate', 'failed', 'cancelled'] as const;
-export type ImportResult = (typeof IMPORT_RESULTS)[number];
+const IMPORT_RESULTS = ['imported', 'duplicate', 'failed', 'cancelled'] as const;
+type ImportResult = (typeof IMPORT_RESULTS)[number];
 
 export type FailureCause = EngineErrorCode | 'unreadable' | 'incomplete' | 'not-saved';
 

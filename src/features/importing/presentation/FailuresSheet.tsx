@@ -8,6 +8,9 @@ import { space } from '@/src/infrastructure/theme/scales';
 
 import type { FailureCause, ImportOutcome } from '../domain/outcome';
 
+/** So few get a sheet of their own height, rather than a full one with a list. */
+const FEW = 3;
+
 function describeCause(cause: FailureCause): string {
   return cause === 'unreadable' || cause === 'incomplete' || cause === 'not-saved'
     ? t(`importing.cause.${cause}`)
@@ -30,14 +33,19 @@ function Failure({ name, cause, bookId }: ImportOutcome) {
 }
 
 export function FailuresSheet({ failures, onClose }: { failures: ImportOutcome[]; onClose: () => void }) {
+  const many = failures.length > FEW;
   return (
-    <Sheet list title={t('importing.failures', { count: failures.length })} onClose={onClose}>
-      <FlatList
-        tabIndex={0}
-        data={failures}
-        renderItem={({ item }) => <Failure {...item} />}
-        contentContainerStyle={styles.list}
-      />
+    <Sheet list={many} title={t('importing.failures', { count: failures.length })} onClose={onClose}>
+      {many ? (
+        <FlatList
+          tabIndex={0}
+          data={failures}
+          renderItem={({ item }) => <Failure {...item} />}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        failures.map((failure, index) => <Failure key={index} {...failure} />)
+      )}
     </Sheet>
   );
 }

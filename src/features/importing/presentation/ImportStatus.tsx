@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { showToast } from '@/components/ui/Toast';
+import { setToastAside, showToast } from '@/components/ui/Toast';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 
@@ -26,14 +26,22 @@ export function ImportStatus() {
   useEffect(() => dispatch(examineUnfinished()), [dispatch]);
 
   useEffect(() => {
+    let shown = false;
+    function follow(next: ImportProgress) {
+      // The last import's toast stands where the card goes.
+      if (!shown) setToastAside();
+      shown = true;
+      setProgress(next);
+    }
     function report(outcomes: ImportOutcome[]) {
       const failed = outcomes.filter(({ result }) => result === 'failed');
       const details = { label: t('importing.details'), onPress: () => setFailures(failed), stay: true };
+      shown = false;
       setProgress(null);
       showToast(summaryOf(outcomes), failed.length > 0 ? details : undefined);
     }
-    importEvents.on('progress', setProgress).on('finished', report);
-    return () => void importEvents.off('progress', setProgress).off('finished', report);
+    importEvents.on('progress', follow).on('finished', report);
+    return () => void importEvents.off('progress', follow).off('finished', report);
   }, []);
 
   return (

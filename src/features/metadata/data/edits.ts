@@ -46,7 +46,7 @@ export const editBooks =
     return revisions;
   };
 
-/** Resolves to the number of books that changed. */
+/** Gives the number of books that changed. */
 export const batchEdit =
   (ids: readonly string[], edit: BookEdit, reader: ReaderSettingsChange): AppThunk<number> =>
   (dispatch, getState) => {
@@ -76,7 +76,9 @@ export const undoBatchEdit = (): AppThunk => (dispatch, getState) => {
   });
   dispatch(booksChanged(restored));
 
-  const untouched = batch.settings.filter(({ bookId, after }) => selectOwnReaderSettings(state, bookId) === after);
+  const untouched = batch.settings.filter(
+    ({ bookId, after }) => selectOwnReaderSettings(state, bookId) === after,
+  );
   dispatch(readerSettingsSaved(untouched.flatMap(({ before }) => before ?? [])));
   dispatch(readerSettingsCleared(untouched.filter(({ before }) => !before).map(({ bookId }) => bookId)));
 };

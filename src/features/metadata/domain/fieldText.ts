@@ -42,7 +42,7 @@ function authorsText(names: readonly string[]): string {
   return names.length === 1 ? `${names[0]};` : names.join('; ');
 }
 
-export function readTags(text: string, separator: string | RegExp = TAG_SEPARATOR): Reading<string[]> {
+function readTags(text: string, separator: string | RegExp = TAG_SEPARATOR): Reading<string[]> {
   const tags = uniqueTags(splitList(text, separator));
   return tags.some((tag) => lengthOf(tag) > MAX_TAG_LENGTH) ? { problem: 'tagTooLong' } : { value: tags };
 }
