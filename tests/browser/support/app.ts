@@ -157,8 +157,9 @@ export class App {
 
   /** The numbers of the drawn pages that lie in the window, from left to right and top to bottom. */
   visiblePages(): Promise<number[]> {
-    return this.page.getByTestId(/^page-\d+$/).evaluateAll((frames) =>
-      frames
+    return this.page.evaluate(() =>
+      [...document.querySelectorAll('[data-testid^=page-]')]
+        .filter((frame) => /^page-\d+$/.test(frame.dataset.testid))
         .filter((frame) => frame.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
         .map((frame) => ({ page: Number(frame.dataset.testid.slice(5)), box: frame.getBoundingClientRect() }))
         .filter(({ box }) => box.right > 1 && box.left < innerWidth - 1)

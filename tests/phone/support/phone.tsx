@@ -14,6 +14,7 @@ import { device, type OfferedFile } from './device';
 import { isAndroid } from './disk';
 import { beginGesture, frameOf, gesturesAt, pressElement, sendKey, type Point } from './input';
 import { hostOf, reportLayouts, scrollHost } from './layout';
+import { forgetQueriedTree, speedUpQueries } from './queries';
 
 export { device, fireEvent, frameOf, isAndroid, screen, within };
 
@@ -77,6 +78,7 @@ export const phone = {
     const owner = device.process;
     let layoutDue = false;
     const scheduleLayout = () => {
+      forgetQueriedTree();
       if (layoutDue) return;
       layoutDue = true;
       setImmediate(() => {
@@ -92,10 +94,7 @@ export const phone = {
         </View>
       </Profiler>,
     ));
-    // Otherwise each failed check in `eventually` prints the whole React tree, which takes seconds.
-    Object.getPrototypeOf(screen.UNSAFE_root).toJSON = function describe() {
-      return `<${this.type} ${this.props.testID ?? labelOf(this)}>`;
-    };
+    speedUpQueries(screen.UNSAFE_root);
     if (ready) await phone.find(/^(import-button|reader)$/);
   },
 
@@ -103,6 +102,7 @@ export const phone = {
   kill() {
     device.process.kill();
     unmount?.();
+    forgetQueriedTree();
     unmount = undefined;
     device.process = device.newProcess();
     jest.resetModules();

@@ -1,0 +1,24 @@
+let currentFibers = new WeakMap();
+
+/** Call it after each commit. */
+export function forgetQueriedTree() {
+  currentFibers = new WeakMap();
+}
+
+/** Takes two costs out of the test renderer's elements, which are polled many times between commits. */
+export function speedUpQueries(element: object) {
+  const prototype = Object.getPrototypeOf(element);
+  if (prototype.toJSON) return;
+
+  // Otherwise each failed expectation prints the whole React tree, which takes seconds.
+  prototype.toJSON = function describe() {
+    return `<${this.type} ${this.props.testID ?? ''}>`;
+  };
+
+  // The renderer walks up to the root at every look at an element's props or children.
+  const findCurrentFiber = prototype._currentFiber;
+  prototype._currentFiber = function cached() {
+    if (!currentFibers.has(this)) currentFibers.set(this, findCurrentFiber.call(this));
+    return currentFibers.get(this);
+  };
+}
