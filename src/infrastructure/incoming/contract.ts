@@ -8,5 +8,3 @@ export type Deliver = (files: IncomingFile[], way: 'opened' | 'copied') => Promi
 
 /** Passes on every file that reaches the app from outside, until the returned function is called. */
 export type WatchIncoming = (deliver: Deliver) => () => void;
-
-export const BOOK_NAME = /\.(pdf|cbz|cbr|zip|rar)$/i;

@@ -1,7 +1,9 @@
 import { Directory, Paths, type File } from 'expo-file-system';
 
+import { formatOfName } from '@/src/shared/fileName';
+
 import { MANAGED_FOLDER } from '../files/location';
-import { BOOK_NAME, type Deliver } from './contract';
+import type { Deliver } from './contract';
 
 const NOT_THE_USERS = new Set([MANAGED_FOLDER, 'Inbox']);
 const SETTLE_MS = 2000;
@@ -10,7 +12,7 @@ function filesIn(entries: (File | Directory)[]): File[] {
   return entries
     .filter(({ name }) => !name.startsWith('.'))
     .flatMap((entry) =>
-      entry instanceof Directory ? filesIn(entry.list()) : BOOK_NAME.test(entry.name) ? [entry] : [],
+      entry instanceof Directory ? filesIn(entry.list()) : formatOfName(entry.name) ? [entry] : [],
     );
 }
 

@@ -1,9 +1,11 @@
 import { Directory, File } from 'expo-file-system';
 
+import { formatOfName } from '@/src/shared/fileName';
+
 import { FileError, type OutsideFile } from '../files/contract';
 import { nativeUri } from '../files/location';
 import { temporaryPath } from '../files/paths';
-import { BOOK_NAME, type IncomingFile } from './contract';
+import type { IncomingFile } from './contract';
 
 // Where iOS puts the copy that it makes for us.
 const INBOX = /[/-]Inbox\/[^/]+$/;
@@ -28,7 +30,7 @@ function nameIn(uri: string): string {
 
 export function fileAtUri(uri: string): IncomingFile {
   const name = nameIn(uri);
-  if (uri.startsWith('content:') && !BOOK_NAME.test(name))
+  if (uri.startsWith('content:') && !formatOfName(name))
     return { name, fetch: () => copyUnderDisplayName(uri) };
   return { name, size: null, source: uri, disposable: uri.startsWith('file:') && INBOX.test(uri) };
 }

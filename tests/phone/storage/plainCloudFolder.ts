@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import type { CloudFolder } from '@/src/features/cloud/domain/cloudFolder';
-import { formatOfName } from '@/src/features/metadata/domain/fileName';
+import { formatOfName } from '@/src/shared/fileName';
 
 import { device } from '../support/phone';
 import { managed } from './headless';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatOfName, withoutExtension } from '@/src/features/metadata/domain/fileName';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 import { matchPattern, parsePattern, tidyName } from '@/src/features/metadata/domain/pattern';
 import { DEFAULT_RULES, matchRules } from '@/src/features/metadata/domain/rules';
 
@@ -65,7 +65,12 @@ describe('a pattern', () => {
 });
 
 test('the first enabled rule that matches wins', () => {
-  const rules = [rule('{series} - {title}', false), rule('{title} ({year})'), rule('{author} - {title}'), rule('{title}')];
+  const rules = [
+    rule('{series} - {title}', false),
+    rule('{title} ({year})'),
+    rule('{author} - {title}'),
+    rule('{title}'),
+  ];
   expect(matchRules('Roe - Moths.pdf', rules).rule).toBe(rules[2]);
 });
 
@@ -121,10 +126,20 @@ describe('fuzzing', () => {
   test('mutated patterns and names give no error and no empty field', () => {
     const mutated = (samples) =>
       fc
-        .tuple(fc.constantFrom(...samples), fc.nat(50), fc.nat(4), fc.string({ unit: 'binary', maxLength: 4 }), fc.constantFrom('', '{', '}', '{*}', '\\', '(', '\ud83d'))
+        .tuple(
+          fc.constantFrom(...samples),
+          fc.nat(50),
+          fc.nat(4),
+          fc.string({ unit: 'binary', maxLength: 4 }),
+          fc.constantFrom('', '{', '}', '{*}', '\\', '(', '\ud83d'),
+        )
         .map(([text, at, cut, junk, mark]) => text.slice(0, at) + junk + mark + text.slice(at + cut));
     const patterns = mutated(DEFAULT_RULES.map(({ pattern }) => pattern));
-    const names = mutated(['Kim - Sky Harbor v03.cbz', '[霧野] 雲海 第03巻.zip', 'Tin Vol. 01 - Rust (2020) (x).cbr']);
+    const names = mutated([
+      'Kim - Sky Harbor v03.cbz',
+      '[霧野] 雲海 第03巻.zip',
+      'Tin Vol. 01 - Rust (2020) (x).cbr',
+    ]);
     let matches = 0;
     fc.assert(
       fc.property(patterns, names, (pattern, name) => {

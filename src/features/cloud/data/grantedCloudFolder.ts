@@ -1,4 +1,4 @@
-import { formatOfName } from '@/src/features/metadata/domain/fileName';
+import { formatOfName } from '@/src/shared/fileName';
 import { FileError } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { folderAccess } from '@/src/infrastructure/files/folderAccess';

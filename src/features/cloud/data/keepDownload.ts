@@ -10,7 +10,7 @@ import {
 } from '@/src/features/library/data/booksSlice';
 import { coverFolder } from '@/src/features/library/data/coversSlice';
 import type { Book } from '@/src/features/library/domain/book';
-import { withoutExtension } from '@/src/features/metadata/domain/fileName';
+import { withoutExtension } from '@/src/shared/fileName';
 import { readerSettingsSaved, selectOwnReaderSettings } from '@/src/features/reader/data/readerSettingsSlice';
 import { leaveOutOfBackups } from '@/src/infrastructure/files/backup';
 import type { StoredPath } from '@/src/infrastructure/files/contract';

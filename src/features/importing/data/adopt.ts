@@ -1,4 +1,4 @@
-import { formatOfName, withoutExtension } from '@/src/features/metadata/domain/fileName';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { splitPath } from '@/src/infrastructure/files/paths';

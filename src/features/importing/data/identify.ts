@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
 import { sniffFormat } from '@/src/engine/protocol/format';
 import type { BookFormat } from '@/src/engine/protocol/values';
-import { formatOfName } from '@/src/features/metadata/domain/fileName';
+import { formatOfName } from '@/src/shared/fileName';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 

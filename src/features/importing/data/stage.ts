@@ -1,7 +1,7 @@
 import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import type { Book } from '@/src/features/library/domain/book';
-import { formatOfName } from '@/src/features/metadata/domain/fileName';
+import { formatOfName } from '@/src/shared/fileName';
 import type { CopyOptions, OutsideFile, StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { temporaryPath } from '@/src/infrastructure/files/paths';

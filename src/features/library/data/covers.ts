@@ -29,7 +29,7 @@ async function withoutMargins(file: BookFile, job: JobOptions) {
 }
 
 /** The part of the first page that automatic cropping takes. */
-export async function findAutoCrop(book: Book, file: BookFile, direction: Direction, job: JobOptions) {
+async function findAutoCrop(book: Book, file: BookFile, direction: Direction, job: JobOptions) {
   const [size] = await engine.pageSizes(file, 1, 1, job);
   if (!size) return { region: WHOLE_PAGE, wraparound: false };
   // A PDF's margins are typeset, and its own crop box has already removed any others.

@@ -1,9 +1,9 @@
 import type { BookFormat } from '@/src/engine/protocol/values';
 
-import { formatOfName, withoutExtension } from './fileName';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 
 export const PATTERN_TOKENS = ['title', 'author', 'series', 'volume', 'year', 'publisher', '*'] as const;
-export const MAX_PATTERN_LENGTH = 200;
+const MAX_PATTERN_LENGTH = 200;
 
 export type PatternToken = (typeof PATTERN_TOKENS)[number];
 export type Captures = Partial<Record<PatternToken, string>>;

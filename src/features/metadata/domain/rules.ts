@@ -2,7 +2,7 @@ import type { BookFormat } from '@/src/engine/protocol/values';
 import type { BookMetadata } from '@/src/features/library/domain/book';
 
 import { foundFields } from './fields';
-import { formatOfName, withoutExtension } from './fileName';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 import { matchPattern, parsePattern, tidyName, type Pattern, type PatternProblem } from './pattern';
 
 export interface ExtractionRule {

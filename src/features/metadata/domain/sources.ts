@@ -3,7 +3,7 @@ import type { BookMetadata } from '@/src/features/library/domain/book';
 
 import { calendarDate } from './date';
 import { foundFields, lengthOf, MAX_TAG_LENGTH, splitList, tidyText, uniqueTags } from './fields';
-import { withoutExtension } from './fileName';
+import { withoutExtension } from '@/src/shared/fileName';
 import { matchRules, type ExtractionRule } from './rules';
 
 type ComicInfo = NonNullable<EmbeddedMetadata['comicInfo']>;

@@ -16,6 +16,7 @@ import { useAppSelector } from '@/src/infrastructure/store/state';
 import { usePalette } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
+import { preloadPage } from '../data/pages/preloadPage';
 import { selectReaderSettings } from '../data/readerSettingsSlice';
 import { commandForKey } from '../domain/keys';
 import { Chrome, CHROME_REACH } from './chrome/Chrome';
@@ -90,6 +91,7 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
           bookmarked={annotating.bookmarked}
           onBookmark={annotating.addBookmark}
           onPanel={setPanel}
+          onPause={(page) => preloadPage({ file, format: book.format, page, settings, viewport })}
           onJump={goTo}
           onClose={navigation.goBack}
         />

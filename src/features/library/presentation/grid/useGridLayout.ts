@@ -11,7 +11,7 @@ export const SIDE_MENU_WIDTH = 300;
 export const INDEX_WIDTH = 28;
 /** Room under a cover for its deepest shadow. */
 export const SHADOW_ROOM = 10;
-export const LARGEST_CAPTION_SCALE = 2;
+const LARGEST_CAPTION_SCALE = 2;
 
 /** Every measure of the grid, from the window alone, so that the first frame is already right. */
 export function useGridLayout() {

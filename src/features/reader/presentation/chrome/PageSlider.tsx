@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { Slider } from '@/components/form/Slider';
@@ -11,16 +11,20 @@ import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { PageThumbnail } from '../thumbnails/PageThumbnail';
 
+const PAUSE_MS = 80;
+
 export interface PageSliderProps {
   file: BookFile;
   /** On screen, in reading order. */
   pages: readonly number[];
   pageCount: number;
   rtl: boolean;
+  /** The thumb has paused on a page, which is likely to be the one chosen. */
+  onPause: (page: number) => void;
   onJump: (page: number) => void;
 }
 
-export function PageSlider({ file, pages, pageCount, rtl, onJump }: PageSliderProps) {
+export function PageSlider({ file, pages, pageCount, rtl, onPause, onJump }: PageSliderProps) {
   const styles = useStyles();
   const { short } = useWindowClass();
   const [dragged, setDragged] = useState<number | null>(null);
@@ -29,6 +33,13 @@ export function PageSlider({ file, pages, pageCount, rtl, onJump }: PageSliderPr
   const [first = 1] = pages;
   const last = pages.at(-1) ?? first;
   const resting = pages.includes(chosen) ? chosen : last === pageCount ? last : first;
+
+  const pause = useEffectEvent(onPause);
+  useEffect(() => {
+    if (dragged === null) return;
+    const timer = setTimeout(() => pause(dragged), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [dragged]);
 
   return (
     <View style={[styles.row, rtl && styles.rtl]}>

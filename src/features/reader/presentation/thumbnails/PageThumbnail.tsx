@@ -8,7 +8,7 @@ import { engine } from '@/src/infrastructure/engine/engine';
 import { radius } from '@/src/infrastructure/theme/scales';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 
-export const THUMBNAIL_RATIO = 1.42;
+const THUMBNAIL_RATIO = 1.42;
 // One size for the grid and the slider, so that each serves the other from the cache.
 const PIXEL_WIDTH = 280;
 
