@@ -23,6 +23,17 @@ async function read(book) {
   await phone.open();
 }
 
+const middleSlot = () => {
+  const { children } = native('PagerView')[0];
+  return frameOf(children[(children.length - 1) / 2].children[0]).x;
+};
+
+async function dragPager(pages: number) {
+  const before = middleSlot();
+  pager().drag(pages);
+  await eventually(() => expect(middleSlot()).not.toBe(before));
+}
+
 /** The stand-in reports that it is idle two ticks after the release. */
 async function releasePager() {
   pager().release();
@@ -33,36 +44,36 @@ async function releasePager() {
 test('the native pager drives scroll and stack, both ways, with a fixed number of children', async () => {
   await read(SKY_HARBOR);
   const slots = native('PagerView')[0].children.length;
-  pager().drag(0.5);
+  await dragPager(0.5);
   await expectLook(1, { x: near(-width / 2) });
   await expectLook(2, { x: near(width / 2) });
   await releasePager();
   await phone.expectPages(2);
 
   for (const page of [4, 6]) {
-    pager().drag(2);
+    await dragPager(2);
     await releasePager();
     await phone.expectPages(page);
   }
-  const middleSlot = () => native('PagerView')[0].children[(slots - 1) / 2].children[0];
-  await eventually(() => expect(frameOf(middleSlot()).x).toBe(0));
+  await eventually(() => expect(middleSlot()).toBe(0));
   await phone.expectPages(6);
   expect(native('PagerView')[0].children.length).toBe(slots);
 
-  pager().drag(0.7);
+  await dragPager(0.7);
   await expectLook(7, { x: near(0.3 * width) });
   phone.resize(WINDOWS.overlay);
   await expectLook(6, { x: near(0), width: near(320) });
+  await releasePager();
   phone.resize(WINDOWS.phone);
   await expectLook(6, { x: near(0), width: near(width) });
 
   await phone.key('Home');
   await phone.setReader('style-stack', 'direction-rtl');
   await phone.expectPages(1);
-  pager().drag(-0.5);
+  await dragPager(-0.5);
   await expectLook(1, { x: near(width / 2), opacity: 1 });
   await expectLook(2, { x: near(0), opacity: 1 });
-  pager().drag(-0.25);
+  await dragPager(-0.25);
   await releasePager();
   await phone.expectPages(2);
   await phone.expectPixels(SKY_HARBOR, 2);
@@ -119,7 +130,7 @@ describe('react-native-pdf', () => {
     await eventually(() => expect(drawnPdfPages()).toEqual([1]));
     expect(frameOf(native('PdfView')[0])).toMatchObject(lookOf(1));
 
-    pager().drag(0.6);
+    await dragPager(0.6);
     await eventually(() => expect(drawnPdfPages()).toEqual([]));
     expect(native('PdfView').length).toBe(1);
     await releasePager();

@@ -113,9 +113,10 @@ export class ViewerController implements ViewerHandle {
     this.seen = seen;
     if (steeredAt === this.order && !samePose(seen.pose, reading.pose, 0.01)) {
       this.steering = true;
+      const { scene } = reading;
       reading.lookFrom(seen.pose);
       // The end of the book came into the scene only now, and the scroll has run past it.
-      if (!samePose(seen.pose, reading.pose)) moveCamera(this.motion, reading.pose, false);
+      if (reading.scene !== scene && !samePose(seen.pose, reading.pose)) this.moveCamera(false);
     }
     this.awaitRest();
     this.publish();
