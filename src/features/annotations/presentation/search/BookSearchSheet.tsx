@@ -56,7 +56,7 @@ function Search({ search, onChoose }: SearchProps) {
       onPress={() => onChoose(index)}
       style={[styles.hit, index === current && styles.current]}
     >
-      <Text variant="caption" tone="link">
+      <Text variant="caption" tone={index === current ? 'primary' : 'link'}>
         {t('common.page', { page })}
       </Text>
       <Text variant="small" numberOfLines={3}>
