@@ -172,9 +172,10 @@ test('a turn to a prefetched page shows no blank frame', async ({ app, page }) =
   await app.settle();
   const frames = await page.evaluateHandle(() => {
     const shownByFrame: number[] = [];
+    const inWindow = (image: Element) => Math.abs(image.getBoundingClientRect().x) < 1;
     const look = () => {
       const shown = [...document.querySelectorAll<HTMLImageElement>('[data-testid=reader] img')].filter(
-        (image) => image.complete && image.checkVisibility({ opacityProperty: true }),
+        (image) => image.complete && image.checkVisibility({ opacityProperty: true }) && inWindow(image),
       );
       shownByFrame.push(shown.length);
       requestAnimationFrame(look);
