@@ -1,5 +1,5 @@
 import { corpus, type TestBook } from '@/tests/support/books';
-import { CAUSES, expectedFields, pagesToCheck } from '@/tests/support/expectedResults';
+import { CAUSES, expectedFields, outlineLabels, pagesToCheck } from '@/tests/support/expectedResults';
 
 import type { App } from './support/app';
 import { expect, test } from './support/test';
@@ -35,7 +35,7 @@ async function checkText({ page }: App, { expected: { outline, search = [] } }: 
   if (outline.length === 0) await expect(page.getByText('This PDF has no table of contents')).toBeVisible();
   await expect
     .poll(() => labels('toc-entry'))
-    .toEqual(outline.map((entry) => expect.stringContaining(`${entry.title}, page ${entry.page}`)));
+    .toEqual(outlineLabels(outline).map((label) => expect.stringContaining(label)));
   await page.keyboard.press('Escape');
 
   await page.getByTestId('reader-search').click();

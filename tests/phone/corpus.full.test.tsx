@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { corpus } from '@/tests/support/books';
-import { CAUSES, expectedFields, pagesToCheck } from '@/tests/support/expectedResults';
+import { CAUSES, expectedFields, outlineLabels, pagesToCheck } from '@/tests/support/expectedResults';
 
 import { eventually, isAndroid, labelOf, phone, screen } from './support/phone';
 
@@ -32,7 +32,7 @@ async function checkText({ expected: { outline, search = [] } }) {
   if (outline.length === 0) await phone.findText('This PDF has no table of contents');
   await eventually(() =>
     expect(labels('toc-entry')).toEqual(
-      outline.map(({ title, page }) => expect.stringContaining(`${title}, page ${page}`)),
+      outlineLabels(outline).map((label) => expect.stringContaining(label)),
     ),
   );
   await phone.key('Escape');

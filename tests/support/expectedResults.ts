@@ -33,3 +33,8 @@ export function expectedFields({ expected: { comicInfo, title, author } }: TestB
     : { title, author };
   return Object.fromEntries(Object.entries(fields).filter(([, value]) => value)) as Record<string, string>;
 }
+
+/** How each row of a PDF's contents begins its label. */
+export function outlineLabels(outline: NonNullable<Expected['outline']>): string[] {
+  return outline.map(({ title, page }) => `${title.trim() || 'Untitled'}, page ${page}`);
+}
