@@ -1,11 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PANEL_WIDTH } from '@/components/ui/Sheet';
-import { setToastAside } from '@/components/ui/Toast';
 import type { Rect } from '@/src/engine/protocol/values';
 import { MatchBar } from '@/src/features/annotations/presentation/search/MatchBar';
 import { useAnnotating } from '@/src/features/annotations/presentation/useAnnotating';
@@ -35,7 +34,6 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
   const viewer = useRef<ViewerHandle>(null);
   const [chromeShown, setChromeShown] = useState(false);
   const [panel, setPanel] = useState<Panel | null>(null);
-  useEffect(() => setToastAside(), []);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const viewport = { width: roomForPanel && panel ? width - PANEL_WIDTH : width, height };

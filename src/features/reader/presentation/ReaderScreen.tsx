@@ -4,6 +4,7 @@ import { useEffect, type PropsWithChildren } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { setToastAside } from '@/components/ui/Toast';
 import { CloudDownload } from '@/src/features/cloud/presentation/CloudDownload';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
 import { selectBook } from '@/src/features/library/data/booksSlice';
@@ -20,6 +21,7 @@ export function ReaderScreen({ bookId, page }: { bookId: string; page?: number }
   const focused = useIsFocused();
   const book = useAppSelector((state) => selectBook(state, bookId));
   useDismiss(navigation.goBack, { active: focused });
+  useEffect(() => setToastAside(), []);
 
   const deleted = book === undefined;
   useEffect(() => {
