@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useFocusScope } from '@/src/infrastructure/keys/useFocusScope';
@@ -28,6 +28,7 @@ const open = createCell<OpenQuestion | null>(null);
 
 /** Asks before something that cannot be taken back. */
 export function confirm(question: Question): Promise<boolean> {
+  Keyboard.dismiss();
   open.get()?.answer(false);
   return new Promise((resolve) => {
     open.set({

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -17,6 +17,7 @@ import { useEntrance } from './entrances';
 import { IconButton } from './IconButton';
 import { Portal } from './Portal';
 import { Scrim } from './Scrim';
+import { SheetScroll } from './SheetScroll';
 import { Text } from './Text';
 
 export const PANEL_WIDTH = 380;
@@ -133,9 +134,7 @@ function SheetLayer({
               {list ? (
                 <View style={styles.list}>{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
+                <SheetScroll style={styles.content}>{children}</SheetScroll>
               )}
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </View>

@@ -1,5 +1,5 @@
 import { DragDropContentView } from 'expo-drag-drop-content-view';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { OutgoingFile } from '../sharing/contract';
 import { namedCopy } from '../sharing/namedCopy';
@@ -40,7 +40,10 @@ export function DragSource({ file, children }: DragSourceProps) {
       draggableSources={[{ type: 'file', value: file.uri }]}
       allowedMimeTypes={[]}
     >
-      {children}
+      {/* The long press has to reach the native view itself. */}
+      <View collapsable={false} pointerEvents="none">
+        {children}
+      </View>
     </DragDropContentView>
   );
 }

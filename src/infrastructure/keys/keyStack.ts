@@ -23,10 +23,6 @@ export function pushKeyLayer(handler: KeyHandler): () => void {
   };
 }
 
-export function hasKeyLayers(): boolean {
-  return layers.length > 0;
-}
-
 /** Offers the key to each layer from the topmost. True when one used it. */
 export function offerKey(press: KeyPress): boolean {
   for (const handler of [...layers].reverse()) {

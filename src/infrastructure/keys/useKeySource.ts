@@ -2,7 +2,7 @@ import { useKeyEventListener } from 'expo-key-event';
 import { useEffect } from 'react';
 import { BackHandler, TextInput } from 'react-native';
 
-import { hasKeyLayers, keyEvents, offerKey } from './keyStack';
+import { keyEvents, offerKey } from './keyStack';
 
 // Long enough for focus to pass from one text field to the next.
 const RECLAIM_DELAY_MS = 150;
@@ -33,7 +33,7 @@ export function useKeySource(): void {
       clearTimeout(timer);
       timer = setTimeout(() => {
         stopListening();
-        if (hasKeyLayers() && !TextInput.State.currentlyFocusedInput()) startListening();
+        if (!TextInput.State.currentlyFocusedInput()) startListening();
       }, RECLAIM_DELAY_MS);
     };
     reclaim();

@@ -15,7 +15,6 @@ export function useLeaving(dirty: boolean) {
   const [saving, setSaving] = useState(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    Keyboard.dismiss();
     if (settled.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
@@ -29,6 +28,8 @@ export function useLeaving(dirty: boolean) {
 
   /** Leaves once the store is on disk. If it cannot be written, says so and stays. */
   async function leaveWhenStored(): Promise<boolean> {
+    // The toast that tells of a failure would lie behind the keyboard.
+    Keyboard.dismiss();
     setSaving(true);
     const [{ status }] = await Promise.allSettled([flushStorage()]);
     if (status === 'fulfilled') leave();
