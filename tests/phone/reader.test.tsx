@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { pagesInPicture, readPicture } from '@/tests/support/colors';
+import { bookCalled } from '@/tests/support/shelf';
 
 import { device, eventually, isAndroid, labelOf, phone, screen } from './support/phone';
 
@@ -151,3 +152,24 @@ if (isAndroid) {
     await phone.gone('reader');
   });
 }
+
+test('either page of a spread can be shared', async () => {
+  await read();
+  phone.resize({ width: 844, height: 390 });
+  await phone.key('ArrowRight');
+  await phone.expectPages(2, 3);
+  await openTool('share');
+  await phone.press('Page 3');
+  await eventually(() => expect(device.shared).toHaveLength(1));
+  expect(pagesInPicture(VELVET_SIGNAL, await readPicture(device.shared[0].bytes))).toEqual([3]);
+});
+
+test('a Ghost of a cloud book that was never downloaded comes back when its file is imported', async () => {
+  await phone.launch();
+  const { booksAdded } = require('@/src/features/library/data/booksSlice');
+  const facts = { fileName: VELVET_SIGNAL.name, fileSize: fs.statSync(VELVET_SIGNAL.path).size };
+  phone.store.dispatch(booksAdded([bookCalled('Renamed', { ...facts, editedFields: ['title'] })]));
+  await phone.import([VELVET_SIGNAL]);
+  await phone.open('Renamed');
+  await phone.expectPixels(VELVET_SIGNAL, 1);
+});

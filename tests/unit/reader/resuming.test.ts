@@ -4,6 +4,7 @@ import { booksAdded, booksReducer, selectBook } from '@/src/features/library/dat
 import { readerSettingsReducer } from '@/src/features/reader/data/readerSettingsSlice';
 import { beginReading, moveTo, passTrial, resumeReading } from '@/src/features/reader/data/reading';
 import { sessionReducer } from '@/src/features/reader/data/sessionSlice';
+import { openingPlace } from '@/src/features/reader/domain/place';
 import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
 import { bookCalled } from '@/tests/support/shelf';
 
@@ -45,4 +46,13 @@ it.each([
   const { store, id } = reopened();
   store.dispatch(act(id));
   expect(store.dispatch(resumeReading())).toBe(id);
+});
+
+it.each([
+  ['finished', 60, 60],
+  ['unread', 60, 1],
+  ['unread', 59, 1],
+  ['unread', 40, 40],
+])('opens a book that is %s and was left at page %i of 60 at page %i', (status, lastPage, page) => {
+  expect(openingPlace(bookCalled('Long', { status, lastPage, pageCount: 60 })).page).toBe(page);
 });

@@ -5,7 +5,7 @@ import {
   selectBook,
   type BookChange,
 } from '@/src/features/library/data/booksSlice';
-import { createBook, type Book } from '@/src/features/library/domain/book';
+import { createBook, isFileAbsent, type Book } from '@/src/features/library/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticMetadata } from '@/src/features/metadata/domain/sources';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
@@ -75,6 +75,9 @@ const shelveAll =
       rememberNames(fresh.map(({ id, format, fileName }) => [bookPath(id, format), fileName])),
     ]);
 
+    // A cloud book that was never downloaded has no hash to be known by.
+    const unhashed = selectAllBooks(state).filter((book) => book.fileHash === '' && isFileAbsent(book));
+
     const shelf: Shelf = { added: [], changed: [] };
     const firstWithHash = new Map<string, Promise<Shelved>>();
     async function shelveOne(arrival: Arrival, first: Promise<Shelved> | undefined): Promise<Shelved> {
@@ -83,7 +86,12 @@ const shelveAll =
         await discard(arrival.path);
         return twin.result === 'failed' ? twin : { ...twin, result: 'duplicate' };
       }
-      const known = byHash.get(arrival.fileHash) ?? selectBook(state, arrival.id);
+      const known =
+        byHash.get(arrival.fileHash) ??
+        selectBook(state, arrival.id) ??
+        unhashed.find(
+          ({ fileName, fileSize }) => fileName === arrival.fileName && fileSize === arrival.fileSize,
+        );
       return place(arrival, known, state, shelf).catch((error: unknown) => ({
         result: 'failed',
         bookId: null,

@@ -1,8 +1,8 @@
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { t } from '@/src/infrastructure/localization';
+import { secondaryClick } from '@/src/infrastructure/pointer/secondaryClick';
 
 import type { Book } from '../domain/book';
-import { secondaryClick } from './menu/secondaryClick';
 import { bookLabel } from './wording';
 
 export interface BookHandlers {

@@ -3,6 +3,7 @@ import { selectBook } from '@/src/features/library/data/booksSlice';
 import { fileOf } from '@/src/features/library/domain/book';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
+import { openingPlace } from '../domain/place';
 import { preloadPage } from './pages/preloadPage';
 import { selectReaderSettings } from './readerSettingsSlice';
 
@@ -12,7 +13,7 @@ export const preloadBook =
   (_dispatch, getState) => {
     const book = selectBook(getState(), bookId);
     const file = book && fileOf(book);
-    if (!book || !file) return;
+    if (!book || !file || book.pageCount === 0) return;
     const settings = selectReaderSettings(getState(), bookId);
-    preloadPage({ file, format: book.format, page: book.lastPage, settings, viewport });
+    preloadPage({ file, format: book.format, page: openingPlace(book).page, settings, viewport });
   };

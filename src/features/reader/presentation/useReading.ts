@@ -2,10 +2,9 @@ import { useEffect, useState } from 'react';
 
 import type { Book } from '@/src/features/library/domain/book';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
-import { clamp } from '@/src/shared/numbers';
 
 import { beginReading, endReading, finishBook, moveTo, passTrial } from '../data/reading';
-import type { Place } from '../domain/place';
+import { openingPlace, type Place } from '../domain/place';
 
 const TRIAL_MS = 3000;
 
@@ -13,10 +12,7 @@ const TRIAL_MS = 3000;
 export function useReading(book: Book, startPage: number | undefined) {
   const dispatch = useAppDispatch();
   const { id, pageCount } = book;
-  const [initialPlace] = useState<Place>(() => ({
-    page: clamp(startPage ?? book.lastPage, 1, pageCount),
-    offset: startPage === undefined ? book.lastPageOffset : 0,
-  }));
+  const [initialPlace] = useState(() => openingPlace(book, startPage));
   const [pages, setPages] = useState([initialPlace.page]);
 
   useEffect(() => {

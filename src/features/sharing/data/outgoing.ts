@@ -14,7 +14,7 @@ const MIME_TYPES: Record<BookFormat, string> = {
 };
 
 const EXPORT_FOLDER = 'cache/exported';
-// Sharp enough to print or to recognise, and tall enough for a strip.
+// Sharp enough to print or to recognise, within the largest canvas that a phone's WebView allows.
 const EXPORT_BOX = { width: 2400, height: 8192 };
 
 export function outgoingBook({ localPath, fileName, format }: Book): OutgoingFile {

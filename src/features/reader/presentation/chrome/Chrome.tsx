@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +15,7 @@ import { themedStyles } from '@/src/infrastructure/theme/theme';
 
 import type { Panel } from '../ReaderPanel';
 import { PageSlider, type PageSliderProps } from './PageSlider';
+import { SharePageSheet } from './SharePageSheet';
 
 // From here the title and every tool fit on one line.
 const ONE_BAR_WIDTH = 620;
@@ -54,7 +56,10 @@ export function Chrome({
   const entrance = useEntrance('fade');
   const { top, bottom, left, right } = useSafeAreaInsets();
   const oneBar = width >= ONE_BAR_WIDTH;
-  const [page = 1] = slider.pages;
+  const [choosingPage, setChoosingPage] = useState(false);
+  const share = (page: number) => sharePage(book.title, slider.file, page);
+  const [page = 1, facingPage] = slider.pages;
+  const startSharing = () => (facingPage ? setChoosingPage(true) : share(page));
   const buttons = TOOLS.map(({ name, icon }) => (
     <IconButton
       key={name}
@@ -62,9 +67,7 @@ export function Chrome({
       label={t(`reader.${name}`)}
       testID={`reader-${name}`}
       active={name === panel}
-      onPress={() =>
-        name === 'share' ? sharePage(book.title, slider.file, page) : onPanel(name === panel ? null : name)
-      }
+      onPress={() => (name === 'share' ? startSharing() : onPanel(name === panel ? null : name))}
     />
   ));
 
@@ -105,6 +108,9 @@ export function Chrome({
         <PageSlider {...slider} pageCount={book.pageCount} />
         {!oneBar && <View style={styles.tools}>{buttons}</View>}
       </View>
+      {choosingPage && (
+        <SharePageSheet pages={slider.pages} onShare={share} onClose={() => setChoosingPage(false)} />
+      )}
     </Animated.View>
   );
 }
