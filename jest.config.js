@@ -17,6 +17,12 @@ const unit = {
   transformIgnorePatterns: ['/node_modules/(?!node-unrar-js/esm|encoding-sniffer|@exodus/bytes)'],
 };
 
+// The quick run takes these on the other platform alone.
+const LEFT_TO_FULL_RUN = {
+  ios: ['covers', 'editing', 'library', 'privacy', 'reader', 'viewer'],
+  android: ['annotations', 'importing', 'storage/cloud', 'storage/screens'],
+};
+
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babel, { caller }] = preset.transform['\\.[jt]sx?$'];
@@ -24,6 +30,9 @@ function phone(platform) {
     ...common,
     displayName: platform,
     testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: process.env.FULL_RUN
+      ? []
+      : [...common.testPathIgnorePatterns, `/phone/(${LEFT_TO_FULL_RUN[platform].join('|')})\\.test\\.`],
     haste: preset.haste,
     moduleFileExtensions: preset.moduleFileExtensions,
     setupFiles: preset.setupFiles,
