@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clipped } from '@/src/infrastructure/drawing/layerStyles';
 import { useFocusScope } from '@/src/infrastructure/keys/useFocusScope';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
@@ -146,7 +147,7 @@ function SheetLayer({
 }
 
 const useStyles = themedStyles((colors) => ({
-  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  layer: { ...StyleSheet.absoluteFill, ...clipped, pointerEvents: 'box-none' },
   anchor: { flex: 1, pointerEvents: 'box-none' },
   low: { justifyContent: 'flex-end' },
   bottom: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },

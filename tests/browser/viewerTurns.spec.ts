@@ -153,6 +153,15 @@ test('one bad page fails alone, with its cause and Retry', async ({ app, page })
   await expect(page.getByTestId('page-indicator')).toBeHidden();
 });
 
+test('nothing that the browser scrolls into view can shift the page', async ({ app, page }) => {
+  await app.import([VELVET_SIGNAL]);
+  await app.open();
+  const pictures = app.reader.locator('img');
+  await expect.poll(() => pictures.count()).toBeGreaterThan(1);
+  await pictures.first().evaluate((neighbour) => neighbour.scrollIntoView());
+  expect((await page.getByTestId('page-1').boundingBox()).x).toBe(0);
+});
+
 test('the wheel turns one page a notch, and scrolls a continuous book to its end', async ({ app, page }) => {
   await app.import([VELVET_SIGNAL]);
   await app.open();

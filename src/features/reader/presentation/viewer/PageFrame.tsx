@@ -28,6 +28,17 @@ interface PageFrameProps {
   zoom: Pose | null;
 }
 
+const FRAMES_TO_DRAW = 3;
+
+function afterFrames(count: number, act: () => void): () => void {
+  const wait = (left: number) => {
+    frame = requestAnimationFrame(() => (left > 1 ? wait(left - 1) : act()));
+  };
+  let frame = 0;
+  wait(count);
+  return () => cancelAnimationFrame(frame);
+}
+
 export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: PageFrameProps) {
   const { file, measures, room, filters, onReady } = source;
   const { page } = frame;
@@ -56,7 +67,9 @@ export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: P
 
   const ready = shown || failure !== null;
   useEffect(() => {
-    if (ready) onReady();
+    if (!ready) return;
+    // A loaded picture has yet to be drawn, and work on its neighbours would slow that.
+    return afterFrames(FRAMES_TO_DRAW, onReady);
   }, [ready, onReady]);
 
   if (failure) {

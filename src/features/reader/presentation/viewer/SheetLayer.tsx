@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { drawnAhead } from '@/src/infrastructure/drawing/drawnAhead';
+import { clipped, drawnAhead } from '@/src/infrastructure/drawing/layerStyles';
 
 import { START_POSE } from '../../domain/camera';
 import type { Room } from '../../domain/fitting';
@@ -61,7 +61,7 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
       pointerEvents="box-none"
       style={[
         StyleSheet.absoluteFill,
-        opaque && styles.clipped,
+        opaque && clipped,
         opaque && drawnAhead,
         opaque && { backgroundColor: backdrop },
         turning,
@@ -86,7 +86,6 @@ function Shade({ motion, turn }: Pick<SheetLayerProps, 'motion' | 'turn'>) {
 }
 
 const styles = StyleSheet.create({
-  clipped: { overflow: 'hidden' },
   camera: { transformOrigin: '0 0' },
   shade: { ...StyleSheet.absoluteFill, backgroundColor: '#000000', pointerEvents: 'none' },
 });

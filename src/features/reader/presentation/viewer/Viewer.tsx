@@ -6,8 +6,9 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { clipped } from '@/src/infrastructure/drawing/layerStyles';
 import { hasNativePdf } from '@/src/infrastructure/nativePdf/NativePdfPages';
 
 import { settingsFor } from '../../data/pages/pictureRequests';
@@ -83,7 +84,7 @@ export function Viewer({
   const sheets = scene.sheets.filter(({ turn }) => !state.landing || state.onScreen.includes(turn));
 
   return (
-    <View style={[styles.viewer, layout.viewport, { backgroundColor }]}>
+    <View style={[clipped, layout.viewport, { backgroundColor }]}>
       <ScreenReaderTarget
         spread={scene.current.spread}
         pageCount={pageCount}
@@ -113,7 +114,3 @@ export function Viewer({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  viewer: { overflow: 'hidden' },
-});
