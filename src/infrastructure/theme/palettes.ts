@@ -17,7 +17,7 @@ export const lightPalette = {
   border: '#E0E0E0',
   track: '#C4C8D0',
   text: '#333333',
-  muted: '#666666',
+  muted: '#5C5C5C',
   danger: '#C9251B',
   dangerTint: '#FF3B3015',
   success: '#1B7A36',
