@@ -215,7 +215,11 @@ export class App {
       for (let still = 0, before = ''; still < STILL_FRAMES;) {
         await new Promise(requestAnimationFrame);
         const now = layout();
-        still = now === before ? still + 1 : 0;
+        // A CSS fade moves no box and changes no inline style. Spinners never end.
+        const fading = document
+          .getAnimations()
+          .some(({ playState, effect }) => playState === 'running' && effect.getTiming().iterations < Infinity);
+        still = now === before && !fading ? still + 1 : 0;
         before = now;
       }
     });
