@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { DialogHost } from '@/components/ui/Dialog';
 import { PortalHost } from '@/components/ui/Portal';
@@ -7,6 +8,7 @@ import { ToastHost } from '@/components/ui/Toast';
 import { CloudSync } from '@/src/features/cloud/presentation/CloudSync';
 import { ImportStatus } from '@/src/features/importing/presentation/ImportStatus';
 import { useIncomingFiles } from '@/src/features/importing/presentation/incoming/useIncomingFiles';
+import { preloadLatestBook } from '@/src/features/reader/data/preloadBook';
 import { resumeReading } from '@/src/features/reader/data/reading';
 import { StorageNotice } from '@/src/features/storage/presentation/StorageNotice';
 import { engine } from '@/src/infrastructure/engine/engine';
@@ -24,6 +26,7 @@ export function Shell() {
   const dispatch = useAppDispatch();
   const colors = useColorChoice(useAppSelector((state) => state.appSettings.theme));
   const base = colors === darkPalette ? DarkTheme : DefaultTheme;
+  const { width, height } = useWindowDimensions();
   useKeySource();
   useIncomingFiles();
   useEffect(() => engine.warmUp({ pdf: true }), []);
@@ -31,6 +34,7 @@ export function Shell() {
   const returnToOpenBook = () => {
     const bookId = dispatch(resumeReading());
     if (bookId) navigationRef.navigate('Reader', { bookId });
+    else dispatch(preloadLatestBook({ width, height }));
   };
 
   return (

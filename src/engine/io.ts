@@ -1,6 +1,7 @@
 import type { AssetLoader, ByteRange, ByteSource } from './byteSource';
 import type { RgbaPixels } from './pdf/PdfBook';
-import type { BookRef } from './protocol/calls';
+import type { BookRef, WorkerHostCalls } from './protocol/calls';
+import type { ParamsOf } from './protocol/peer';
 
 export interface BookSource extends ByteSource {
   /** Puts a range of the book in the page cache without passing it through the engine. */
@@ -14,8 +15,10 @@ export interface EngineIo {
   /** Null when the page cache does not hold the file. */
   openCached(path: string): Promise<ByteSource | null>;
   /** Puts a file in the page cache. The host need not load one that is already there. */
-  store(path: string, load: () => Promise<Blob>): Promise<void>;
+  store(path: string, load: () => Promise<Uint8Array>): Promise<void>;
   storeJpeg(path: string, pixels: RgbaPixels): Promise<void>;
+  /** Only a Worker can pass pixels to the app. */
+  show?(picture: ParamsOf<WorkerHostCalls['show']>): void;
   loadAsset: AssetLoader;
 }
 

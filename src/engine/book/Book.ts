@@ -8,7 +8,7 @@ export interface PageImage {
   header: ImageHeader;
   /** Its place in the page cache. */
   path: string;
-  load(): Promise<Blob>;
+  load(): Promise<Uint8Array>;
   /** Puts it at `path`, untouched. */
   store(): Promise<void>;
 }

@@ -3,13 +3,15 @@ import { readComicInfo } from '../archive/comicInfo';
 import { openArchive } from '../archive/openArchive';
 import { listPages } from '../archive/pages';
 import { readImageHeader } from '../image/header';
-import { readAll, toBlob, type BookSource, type EngineIo } from '../io';
+import { readAll, type BookSource, type EngineIo } from '../io';
 import type { BookRef } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
 import { originalPath, type Book, type PageImage } from './Book';
 import { createSolidPass } from './solidPass';
 
 type ArchiveFormat = 'cbz' | 'cbr';
+
+const QUICK_ZIP_ENTRIES = 100;
 
 export async function openComicArchive(
   ref: BookRef,
@@ -31,12 +33,13 @@ export async function openComicArchive(
     if (openSolidPage) {
       const cached = await openSolidPage(path, signal);
       const header = await readImageHeader(entry.size, (length) => cached.read(0, length));
-      const load = async () => toBlob(await readAll(cached));
+      const load = () => readAll(cached);
       return { header, path, load, store: () => io.store(path, load) };
     }
 
     const header = await readImageHeader(entry.size, (length) => reader.readStart(entry, length));
-    const load = async () => toBlob(await reader.read(entry));
+    let unpacked: Promise<Uint8Array> | undefined;
+    const load = () => (unpacked ??= reader.read(entry));
     const store = async () => {
       const range = await reader.storedRange(entry);
       await (range ? source.storeRange(range, path) : io.store(path, load));
@@ -57,20 +60,21 @@ export async function openComicArchive(
   };
 }
 
-/** A ZIP lists its entries in one place. A RAR takes a read for each, so its listing is cached. */
+/** A listing is cached: a RAR takes a read for each entry, and a ZIP's directory 60 ms for each thousand. */
 async function openListed(
   ref: BookRef,
   format: ArchiveFormat,
   source: BookSource,
   io: EngineIo,
 ): Promise<ArchiveReader> {
-  if (format === 'cbz') return openArchive(source, format, io.loadAsset);
   const path = `${ref.folder}/entries.json`;
   const cached = await readListing(path, io).catch(() => undefined);
   const reader = await openArchive(source, format, io.loadAsset, cached);
   // The book opens just as well when the listing cannot be kept.
-  if (!cached)
-    await Promise.allSettled([io.store(path, async () => new Blob([JSON.stringify(reader.entries)]))]);
+  if (!cached && (format === 'cbr' || reader.entries.length > QUICK_ZIP_ENTRIES))
+    await Promise.allSettled([
+      io.store(path, async () => new TextEncoder().encode(JSON.stringify(reader.entries))),
+    ]);
   return reader;
 }
 

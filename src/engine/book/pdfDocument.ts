@@ -1,6 +1,6 @@
 import type { ByteSource } from '../byteSource';
 import { parseImageHeader } from '../image/header';
-import { toBlob, type EngineIo } from '../io';
+import type { EngineIo } from '../io';
 import { openPdf } from '../pdf/openPdf';
 import type { BookRef } from '../protocol/calls';
 import { originalPath, type Book, type PageImage } from './Book';
@@ -12,7 +12,7 @@ export async function openPdfDocument(ref: BookRef, source: ByteSource, io: Engi
     const jpeg = await pdf.scannedJpeg(page);
     const header = jpeg && parseImageHeader(jpeg);
     if (!header || header === 'incomplete') return null;
-    const load = async () => toBlob(jpeg);
+    const load = async () => jpeg;
     const path = originalPath(ref, page);
     return { header, path, load, store: () => io.store(path, load) };
   }

@@ -1,6 +1,6 @@
 import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
 import type { ByteSource } from '../byteSource';
-import { memorySource, toBlob, type EngineIo } from '../io';
+import { memorySource, type EngineIo } from '../io';
 import { engineErrorCode } from '../protocol/errors';
 import { stopIfAborted } from '../protocol/peer';
 
@@ -18,7 +18,7 @@ export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, 
 
   async function unpack(entry: ArchiveEntry, path: string): Promise<ByteSource> {
     const bytes = await reader.read(entry);
-    await io.store(path, async () => toBlob(bytes));
+    await io.store(path, async () => bytes);
     return memorySource(bytes);
   }
 

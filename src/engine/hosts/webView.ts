@@ -76,7 +76,7 @@ const io: EngineIo = {
     return size === null ? null : bridgedSource(path, size);
   },
 
-  store: (path, load) => unlessCached(path, async () => write(path, await load())),
+  store: (path, load) => unlessCached(path, async () => write(path, toBlob(await load()))),
 
   storeJpeg: (path, pixels) => write(path, toBlob(fromBase64(base64Of(jpegDataUrl(pixels))))),
 

@@ -20,7 +20,8 @@ const unwritten = new Map<string, { blob: Blob; written: Promise<unknown> }>();
 function send(message: Message) {
   lastSentAt = performance.now();
   unlockBooks();
-  postMessage(message);
+  const body = message.kind === 'call' ? Object.values(message.body ?? {}) : [];
+  postMessage(message, { transfer: body.filter((value) => value instanceof ImageBitmap) });
 }
 
 /** Waits for the app only when it has fallen behind: while a book opens, its thread is busy with the reader. */
@@ -67,9 +68,11 @@ const io: EngineIo = {
     return blob?.size ? cachedSource(blob) : null;
   },
 
-  store: async (path, load) => write(path, await load()),
+  store: async (path, load) => write(path, toBlob(await load())),
 
   storeJpeg: async (path, pixels) => write(path, await jpegBlob(pixels)),
+
+  show: (picture) => void app.call('show', picture),
 
   async loadAsset(name) {
     const response = await fetch(ASSET_URLS[name] ?? '').catch(() => null);

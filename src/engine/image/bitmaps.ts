@@ -1,6 +1,7 @@
 import { RecentMap } from '../../shared/RecentMap';
 import type { PageImage } from '../book/Book';
 import type { AssetLoader } from '../byteSource';
+import { toBlob } from '../io';
 import { EngineError } from '../protocol/errors';
 import { decodeWithWasm } from './wasmDecoders';
 
@@ -21,7 +22,7 @@ export function createBitmaps(loadAsset: AssetLoader) {
   const recent = new RecentMap<string, Decoded>();
 
   async function decode({ header, load }: PageImage): Promise<ImageBitmap> {
-    const blob = await load();
+    const blob = toBlob(await load());
     return createImageBitmap(blob).catch(async (refusal: unknown) => {
       const pixels = await decodeWithWasm(header.format, blob, loadAsset);
       if (!pixels) throw new EngineError('bad-page', String(refusal));

@@ -36,7 +36,7 @@ export function cropPixels(bitmap: ImageBitmap, { rect, size }: Drawing): Promis
   });
 }
 
-const imageData = ({ data, width, height }: RgbaPixels) => new ImageData(data, width, height);
+export const imageData = ({ data, width, height }: RgbaPixels) => new ImageData(data, width, height);
 
 export function jpegBlob(pixels: RgbaPixels): Promise<Blob> {
   return withCanvas(pixels, (context) => {

@@ -15,6 +15,9 @@ export interface ImageHeader {
   reoriented: boolean;
 }
 
+/** Browsers differ on whether a JPEG that is decoded smaller obeys its EXIF. */
+export const isUprightJpeg = ({ format, reoriented }: ImageHeader) => format === 'jpeg' && !reoriented;
+
 /** A camera's EXIF block and an editor's profile can push the size far into the file. */
 const HEAD_LENGTHS = [4096, 128 * 1024, 2 * 1024 ** 2, Infinity];
 

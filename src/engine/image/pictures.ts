@@ -1,3 +1,4 @@
+import { decodeReduced, eighthsFor } from '../../shared/reducedJpeg';
 import type { Page } from '../book/Book';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
@@ -13,10 +14,11 @@ import {
 } from '../protocol/values';
 import type { Bitmaps } from './bitmaps';
 import { cropPixels } from './canvas';
+import { deliverDrawn, deliverUntouched } from './delivery';
 import { applyFilters } from './filters';
+import { isUprightJpeg } from './header';
 import { averageEdgeColor, findContent } from './margins';
 import { onOneCanvas, planImage, planVector, rowsOf, slices, untouchedUse, type Drawing } from './plan';
-import { decodeReduced } from './reducedJpeg';
 
 /** A larger image is searched for margins at half size or less: far quicker, and out by about a thousandth. */
 const MAX_EXACT_TRIM_PIXELS = 4_000_000;
@@ -34,9 +36,10 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
 
   async function pixelsOf(page: Page, region: Rect, box: Size): Promise<RgbaPixels> {
     const drawing = onOneCanvas(plan(page, region, box));
-    if ('image' in page && !bitmaps.has(page.image)) {
-      const scale = drawing.size.width / (drawing.rect.w * page.image.header.size.width);
-      const reduced = await decodeReduced(page.image, scale);
+    if ('image' in page && isUprightJpeg(page.image.header) && !bitmaps.has(page.image)) {
+      const { header, load } = page.image;
+      const scale = drawing.size.width / (drawing.rect.w * header.size.width);
+      const reduced = await decodeReduced(load, header.size, eighthsFor(scale));
       if (reduced) return cropPixels(reduced, drawing).finally(() => reduced.close());
     }
     return painting(page, (paint) => paint(drawing));
@@ -51,8 +54,11 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       if ('image' in page && isNeutral(filters) && shownAsIs.includes(page.image.header.format)) {
         const untouchedFor = untouchedUse(page.image.header.size);
         if (untouchedFor === 'any-region' || (untouchedFor && isWholePage(region))) {
-          await page.image.store();
-          return { pageSize: page.size, tiles: [{ path: page.image.path, rect: WHOLE_PAGE }], untouchedFor };
+          return {
+            pageSize: page.size,
+            tiles: [await deliverUntouched(io, page.image, region, box)],
+            untouchedFor,
+          };
         }
       }
       const drawing = plan(page, region, box);
@@ -63,8 +69,8 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
           stopIfAborted(signal);
           const joins = { above: index > 0, below: index < parts.length - 1 };
           const pixels = await paintFiltered(paint, part, filters, joins);
-          const tile = { path: `${path}-${index}.jpg`, rect: part.rect };
-          await io.storeJpeg(tile.path, pixels);
+          const tile = { path: `${path}-${index}.jpg`, rect: part.rect, jpeg: part.size };
+          await (parts.length === 1 ? deliverDrawn(io, tile.path, pixels) : io.storeJpeg(tile.path, pixels));
           tiles.push(tile);
         }
       });

@@ -38,9 +38,17 @@ export interface DrawRequest extends PageView {
   path: string;
 }
 
+export interface StoredTile {
+  path: string;
+  /** Its place on the whole page. */
+  rect: Rect;
+  /** Its pixels, if it is an upright JPEG, which can be decoded straight at a smaller size. */
+  jpeg: Size | null;
+}
+
 export interface StoredPicture {
   pageSize: Size;
-  tiles: { path: string; rect: Rect }[];
+  tiles: StoredTile[];
   /** The requests that an untouched page answers. Null when the picture was drawn for this one. */
   untouchedFor: 'any-region' | 'whole-page' | null;
 }
@@ -66,6 +74,8 @@ export interface EngineCalls {
 export interface WorkerHostCalls {
   /** The app can show the file as soon as it has this call, and answers once the file is written. */
   store(params: { path: string; blob: Blob }): void;
+  /** Hands over the pixels of the JPEG at `path`: decoded at some eighths, or with null as they were drawn. */
+  show(params: { path: string; eighths: number | null; bitmap: ImageBitmap }): void;
 }
 
 /** What the WebView asks of the phone app. Only strings cross, so bytes go in chunks of base64. */

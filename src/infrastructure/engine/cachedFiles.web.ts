@@ -9,7 +9,7 @@ export const SHOWN_AS_IS: ImageFormat[] = ['jpeg', 'png', 'gif', 'webp', 'avif']
 /** Recent files stay in memory, so their object URLs outlive an eviction or a purge. */
 const HELD = { bytes: 32 * 1024 ** 2, fewest: 8, most: 500 };
 
-const held = new RecentMap<StoredPath, { url: string; bytes: number }>();
+const held = new RecentMap<StoredPath, { url: string; blob: Blob }>();
 let heldBytes = 0;
 let lastWrite: Promise<unknown> = Promise.resolve();
 
@@ -17,7 +17,7 @@ function release(path: StoredPath) {
   const file = held.get(path);
   if (!file) return;
   URL.revokeObjectURL(file.url);
-  heldBytes -= file.bytes;
+  heldBytes -= file.blob.size;
   held.delete(path);
 }
 
@@ -25,7 +25,7 @@ function hold(path: StoredPath, blob: Blob): string {
   const known = held.use(path);
   if (known) return known.url;
   const url = URL.createObjectURL(blob);
-  held.set(path, { url, bytes: blob.size });
+  held.set(path, { url, blob });
   heldBytes += blob.size;
   for (const oldest of held.keys()) {
     if (held.size <= HELD.fewest || (held.size <= HELD.most && heldBytes <= HELD.bytes)) break;
@@ -53,6 +53,10 @@ export async function cachedUri(path: StoredPath, bytes: number): Promise<string
   await lastWrite;
   const file = await opfsFile(path);
   return file.size === bytes ? hold(path, new Blob([await file.arrayBuffer()])) : null;
+}
+
+export async function cachedBlob(path: StoredPath): Promise<Blob> {
+  return held.use(path)?.blob ?? opfsFile(path);
 }
 
 export async function removeCached(path: StoredPath): Promise<void> {

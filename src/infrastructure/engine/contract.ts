@@ -1,3 +1,4 @@
+import type { StoredTile } from '@/src/engine/protocol/calls';
 import type {
   BookIndex,
   EmbeddedMetadata,
@@ -34,6 +35,8 @@ export interface PictureRequest {
   filters?: ImageFilters;
 }
 
+export type PageTile = StoredTile & { uri: string };
+
 export interface PagePicture {
   /** The whole page's own size. */
   pageSize: Size;
@@ -41,7 +44,7 @@ export interface PagePicture {
    * Images that together cover at least the requested region, each with its place on the whole page.
    * A page that needs no work comes back whole and untouched; a very tall one comes in slices.
    */
-  tiles: { uri: string; rect: Rect }[];
+  tiles: PageTile[];
 }
 
 /** Every call rejects only with an EngineError. */

@@ -7,7 +7,7 @@ import { BookCache } from './BookCache';
 import { planEviction } from './eviction';
 
 /** Raise it when cached pictures, listings or records change in meaning. Older folders then age out. */
-const VERSION = 1;
+const VERSION = 2;
 const LEDGER = `${CACHE_ROOT}/books.json`;
 const RECORD = 'book.json';
 const BOOKS_IN_MEMORY = 8;
@@ -133,12 +133,10 @@ export function createPageCache(disk: Disk, maxBytes: number) {
     update,
     save,
 
-    /** Reads the ledger and the latest records ahead of need. Gives those books' folders, the latest last. */
-    async preload(): Promise<StoredPath[]> {
+    /** Reads the ledger and the latest records ahead of need. */
+    async preload() {
       await upkeep(async () => void (ledger ??= await readLedger()));
-      const recent = [...(ledger?.keys() ?? [])].slice(-BOOKS_IN_MEMORY);
-      await Promise.all(recent.map(book));
-      return recent;
+      await Promise.all([...(ledger?.keys() ?? [])].slice(-BOOKS_IN_MEMORY).map(book));
     },
 
     markShown(folder: StoredPath) {

@@ -6,7 +6,7 @@ import type { JobOptions, PageEngine } from './contract';
 import { cacheFolder } from './createPageCache';
 import { asEngineError } from './failures';
 import { ask, bookRef, fromCache, supervisor } from './jobs';
-import { pageCache, preloadRecentPages } from './pageCache';
+import { pageCache } from './pageCache';
 import { pageView, picture, saveJpeg, thumbnail, viewKey } from './pictures';
 
 /** Small enough that more urgent work never waits long for its turn. */
@@ -29,7 +29,7 @@ async function remembered<Kind extends keyof Answers>(
 export const engine: PageEngine = {
   warmUp({ pdf } = { pdf: false }) {
     // A failure here shows when the first book is opened.
-    void Promise.allSettled([supervisor.call('warmUp', { pdf }), preloadRecentPages()]);
+    void Promise.allSettled([supervisor.call('warmUp', { pdf }), pageCache.preload()]);
   },
 
   async index(file, job) {

@@ -4,6 +4,7 @@ import { createPeer, type Handlers, type Message } from '@/src/engine/protocol/p
 import { ENGINE_ASSETS, engineAsset } from './assets';
 import { storeBlob } from './cachedFiles.web';
 import { asEngineError } from './failures';
+import { keepBitmap } from './pageBitmaps.web';
 import { pageCache } from './pageCache';
 import type { EngineLink, LinkEvents } from './supervisor';
 
@@ -13,6 +14,7 @@ const handlers: Handlers<WorkerHostCalls> = {
   async store({ path, blob }) {
     await Promise.all([storeBlob(path, blob), pageCache.addFile(path, blob.size)]).catch(asEngineError);
   },
+  show: async ({ path, eighths, bitmap }) => keepBitmap(path, eighths, bitmap),
 };
 
 /** The script is not served as JavaScript, since the bundler would take a .js file for a module of the app. */

@@ -8,6 +8,7 @@ import { newId } from '@/src/infrastructure/store/id';
 import { SHOWN_AS_IS } from './cachedFiles';
 import type { BookFile, JobOptions, PagePicture, PictureRequest } from './contract';
 import { bookRef, cachedOrScheduled, queue, schedule, supervisor } from './jobs';
+import { isDrawn } from './pageBitmaps';
 import { pageCache, pictureUri } from './pageCache';
 
 /** Keeps a strip's thumbnail within one texture. */
@@ -26,8 +27,9 @@ export function viewKey({ page, region: { x, y, w, h }, filters }: PageView, box
 }
 
 async function withUris({ pageSize, tiles }: StoredPicture): Promise<PagePicture | null> {
-  const uris = await Promise.all(tiles.map(({ path }) => pictureUri(path)));
-  const found = tiles.flatMap(({ rect }, index) => (uris[index] ? [{ uri: uris[index], rect }] : []));
+  // Pixels that the app already holds need no file, and their path names them.
+  const uris = await Promise.all(tiles.map(async ({ path }) => (isDrawn(path) ? path : pictureUri(path))));
+  const found = tiles.flatMap((tile, index) => (uris[index] ? [{ ...tile, uri: uris[index] }] : []));
   return found.length === tiles.length ? { pageSize, tiles: found } : null;
 }
 

@@ -26,7 +26,7 @@ function setUp(bytes, size = bytes.length) {
     openCached: async (path) => (cache.has(path) ? memorySource(cache.get(path)) : null),
     async store(path, load) {
       if (cache.has(path)) return;
-      cache.set(path, Buffer.from(await (await load()).arrayBuffer()));
+      cache.set(path, Buffer.from(await load()));
       traffic.stored.push(path);
     },
     loadAsset: async () => readFileSync('node_modules/node-unrar-js/esm/js/unrar.wasm'),

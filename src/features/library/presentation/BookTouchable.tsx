@@ -22,6 +22,7 @@ export function BookTouchable({
   ...props
 }: TouchableProps & { book: Book; handlers: BookHandlers }) {
   const showMenu = () => handlers.onMenu(book);
+  const touch = () => handlers.onTouch?.(book);
   return (
     <Touchable
       aria-label={bookLabel(book)}
@@ -29,7 +30,9 @@ export function BookTouchable({
       onAccessibilityAction={showMenu}
       delayLongPress={LONG_PRESS_MS}
       onPress={() => handlers.onPress(book)}
-      onPressIn={() => handlers.onTouch?.(book)}
+      onPressIn={touch}
+      // A browser holds onPressIn back for 50 ms.
+      onPointerDown={touch}
       onLongPress={showMenu}
       {...secondaryClick(showMenu)}
       {...props}

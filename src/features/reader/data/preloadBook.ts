@@ -17,3 +17,11 @@ export const preloadBook =
     const settings = selectReaderSettings(getState(), bookId);
     preloadPage({ file, format: book.format, page: openingPlace(book).page, settings, viewport });
   };
+
+/** The book read last is the likeliest to be opened next. */
+export const preloadLatestBook =
+  (viewport: Size): AppThunk =>
+  (dispatch, getState) => {
+    const [latest] = getState().history.opened;
+    if (latest) dispatch(preloadBook(latest.bookId, viewport));
+  };

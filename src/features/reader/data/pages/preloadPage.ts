@@ -3,6 +3,7 @@ import { PixelRatio } from 'react-native';
 import { WHOLE_PAGE, type BookFormat, type Size } from '@/src/engine/protocol/values';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
+import { decodeAhead } from '@/src/infrastructure/engine/pageBitmaps';
 
 import { pictureBox } from '../../domain/fitting';
 import type { ReaderSettings } from '../../domain/settings';
@@ -26,7 +27,9 @@ export function preloadPage({ file, format, page, settings, viewport }: Opening)
   const box = pictureBox(room, settings.sizing, facing, WHOLE_PAGE);
   const work = settingsFor(format, settings).trim
     ? engine.contentRect(file, page, job)
-    : engine.picture(file, pictureRequest(page, box, settings.filters), job);
+    : engine
+        .picture(file, pictureRequest(page, box, settings.filters), job)
+        .then((picture) => decodeAhead(picture, box));
   // The viewer meets the same failure, and shows it.
   work.catch(() => {});
 }

@@ -1,24 +1,22 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import type { PagePicture } from '@/src/infrastructure/engine/contract';
+import { TileView } from '@/src/infrastructure/drawing/TileView';
+import type { PagePicture, PageTile } from '@/src/infrastructure/engine/contract';
 
 import { overlap, partOf, snap, type Box } from '../../domain/geometry';
-
-export type Tile = PagePicture['tiles'][number];
 
 export function positioned({ x, y, width, height }: Box) {
   return { position: 'absolute', left: x, top: y, width, height } as const;
 }
 
 /** A strip is far too large to keep decoded whole. */
-export function tilesNear(picture: PagePicture, page: Box, near: Box): Tile[] {
+export function tilesNear(picture: PagePicture, page: Box, near: Box): PageTile[] {
   const { tiles } = picture;
   return tiles.length === 1 ? tiles : tiles.filter(({ rect }) => overlap(partOf(page, rect), near));
 }
 
 interface TilesProps {
-  tiles: Tile[];
+  tiles: PageTile[];
   /** Where the whole page lies in the parent. */
   page: Box;
   pixelRatio: number;
@@ -30,7 +28,7 @@ interface TilesProps {
 
 export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError }: TilesProps) {
   const large = { x: 0, y: 0, width: page.width * magnified, height: page.height * magnified };
-  const boxOfTile = ({ rect }: Tile): Box => {
+  const boxOfTile = ({ rect }: PageTile): Box => {
     const { x, y, width, height } = partOf(large, rect);
     // Each slice runs a point under the next, or a zoom would open a hairline between them.
     const lap = rect.y + rect.h < 1 - 1e-9 ? 1 : 0;
@@ -41,16 +39,12 @@ export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError 
   return (
     <View aria-hidden style={[styles.page, positioned({ ...large, x: page.x, y: page.y }), shrunk]}>
       {tiles.map((tile) => (
-        <Image
+        <TileView
           key={`${tile.rect.x} ${tile.rect.y}`}
-          source={{ uri: tile.uri }}
+          tile={tile}
           style={positioned(boxOfTile(tile))}
-          // Android decodes "cover" down to the layout, and "fill" at full size within its drawing limit.
-          contentFit={magnified === 1 && tiles.length === 1 ? 'cover' : 'fill'}
-          cachePolicy="memory"
-          loading="eager"
-          draggable={false}
-          accessibilityLabel=""
+          pixelRatio={pixelRatio}
+          fit={magnified === 1 && tiles.length === 1 ? 'cover' : 'fill'}
           onLoad={() => onLoad?.(tile.uri)}
           onError={onError}
         />

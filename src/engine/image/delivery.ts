@@ -1,0 +1,35 @@
+/** How a finished picture reaches the app: as a file in the page cache, and first as pixels where it can. */
+import { decodeReduced, eighthsFor } from '../../shared/reducedJpeg';
+import type { PageImage } from '../book/Book';
+import type { EngineIo } from '../io';
+import type { RgbaPixels } from '../pdf/PdfBook';
+import type { StoredTile } from '../protocol/calls';
+import { WHOLE_PAGE, type Rect, type Size } from '../protocol/values';
+import { imageData } from './canvas';
+import { isUprightJpeg } from './header';
+
+export async function deliverUntouched(
+  io: EngineIo,
+  image: PageImage,
+  region: Rect,
+  box: Size,
+): Promise<StoredTile> {
+  const { header, path, load } = image;
+  const jpeg = isUprightJpeg(header) ? header.size : null;
+  if (jpeg && io.show) {
+    const eighths = eighthsFor(
+      Math.min(box.width / region.w / jpeg.width, box.height / region.h / jpeg.height),
+    );
+    const bitmap = await decodeReduced(load, jpeg, eighths);
+    if (bitmap) io.show({ path, eighths, bitmap });
+  }
+  await image.store();
+  return { path, rect: WHOLE_PAGE, jpeg };
+}
+
+export async function deliverDrawn(io: EngineIo, path: string, pixels: RgbaPixels): Promise<void> {
+  if (!io.show) return io.storeJpeg(path, pixels);
+  io.show({ path, eighths: null, bitmap: await createImageBitmap(imageData(pixels)) });
+  // After the job's answer has gone. A file that is never written is only missing from the cache.
+  setTimeout(() => Promise.allSettled([io.storeJpeg(path, pixels)]));
+}

@@ -1,0 +1,1 @@
+export { TileImage as TileView } from './TileImage';

@@ -1,0 +1,57 @@
+/** Decoded pages on their way to a canvas. */
+import type { Size } from '@/src/engine/protocol/values';
+import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { RecentMap } from '@/src/shared/RecentMap';
+import { decodeReduced, eighthsFor } from '@/src/shared/reducedJpeg';
+
+import { cachedBlob } from './cachedFiles.web';
+import type { PagePicture } from './contract';
+
+type Decoding = ImageBitmap | Promise<ImageBitmap | null>;
+
+const MOST_WAITING = 4;
+
+const waiting = new RecentMap<string, Decoding>();
+
+const keyOf = (path: StoredPath, eighths: number | null) => `${path} ${eighths}`;
+
+function take(key: string): Decoding | undefined {
+  const bitmap = waiting.get(key);
+  waiting.delete(key);
+  return bitmap;
+}
+
+const discard = async (key: string) => (await take(key))?.close();
+
+export function keepBitmap(path: StoredPath, eighths: number | null, bitmap: Decoding): void {
+  const key = keyOf(path, eighths);
+  void discard(key);
+  waiting.set(key, bitmap);
+  for (const oldest of waiting.keys()) if (waiting.size > MOST_WAITING) void discard(oldest);
+}
+
+/** True of a picture that the engine has just drawn, whose JPEG may be still to come. */
+export const isDrawn = (path: StoredPath): boolean => waiting.has(keyOf(path, null));
+
+async function decode(path: StoredPath, size: Size, eighths: number): Promise<ImageBitmap> {
+  const blob = await cachedBlob(path);
+  const resizeWidth = Math.ceil((size.width * eighths) / 8);
+  return (
+    (await decodeReduced(async () => new Uint8Array(await blob.arrayBuffer()), size, eighths)) ??
+    createImageBitmap(blob, eighths < 8 ? { resizeWidth, resizeQuality: 'high' } : {})
+  );
+}
+
+/** A cached JPEG at some eighths of its size, for the caller to own. Null if it is gone or damaged. */
+export function takeBitmap(path: StoredPath, size: Size, eighths: number): Decoding {
+  return (
+    take(keyOf(path, null)) ?? take(keyOf(path, eighths)) ?? decode(path, size, eighths).catch(() => null)
+  );
+}
+
+/** Starts to decode a picture for the view that is about to fit it into `box`. */
+export function decodeAhead({ tiles: [tile, another] }: PagePicture, box: Size): void {
+  if (!tile?.jpeg || another || isDrawn(tile.path)) return;
+  const eighths = eighthsFor(Math.min(box.width / tile.jpeg.width, box.height / tile.jpeg.height));
+  keepBitmap(tile.path, eighths, takeBitmap(tile.path, tile.jpeg, eighths));
+}

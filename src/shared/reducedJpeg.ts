@@ -1,0 +1,34 @@
+/** Above half size, a full decode costs little more. */
+const MAX_EIGHTHS = 4;
+
+/** The first eighth of a JPEG's size that holds `scale`, or 8 when decoding it smaller does not pay. */
+export function eighthsFor(scale: number): number {
+  const eighths = Math.max(1, Math.ceil(scale * 8));
+  return eighths > MAX_EIGHTHS ? 8 : eighths;
+}
+
+/**
+ * Decodes an upright JPEG straight at some eighths of its size, in well under half the time. Null when that
+ * cannot be done: WebKit has no ImageDecoder.
+ */
+export async function decodeReduced(
+  load: () => Promise<Uint8Array>,
+  { width, height }: { width: number; height: number },
+  eighths: number,
+): Promise<ImageBitmap | null> {
+  if (typeof ImageDecoder === 'undefined' || eighths === 8) return null;
+  const decoder = new ImageDecoder({
+    type: 'image/jpeg',
+    data: await load(),
+    desiredWidth: Math.ceil((width * eighths) / 8),
+    desiredHeight: Math.ceil((height * eighths) / 8),
+  });
+  try {
+    const { image } = await decoder.decode();
+    return await createImageBitmap(image).finally(() => image.close());
+  } catch {
+    return null;
+  } finally {
+    decoder.close();
+  }
+}
