@@ -7,6 +7,7 @@ import type { StoredTile } from '../protocol/calls';
 import { WHOLE_PAGE, type Rect, type Size } from '../protocol/values';
 import { imageData } from './canvas';
 import { isUprightJpeg } from './header';
+import { recycle } from './spareBuffer';
 
 export async function deliverUntouched(
   io: EngineIo,
@@ -28,8 +29,9 @@ export async function deliverUntouched(
 }
 
 export async function deliverDrawn(io: EngineIo, path: string, pixels: RgbaPixels): Promise<void> {
-  if (!io.show) return io.storeJpeg(path, pixels);
+  const store = () => io.storeJpeg(path, pixels).finally(() => recycle(pixels.data));
+  if (!io.show) return store();
   io.show({ path, eighths: null, bitmap: await createImageBitmap(imageData(pixels)) });
   // After the job's answer has gone. A file that is never written is only missing from the cache.
-  setTimeout(() => Promise.allSettled([io.storeJpeg(path, pixels)]));
+  setTimeout(() => Promise.allSettled([store()]));
 }

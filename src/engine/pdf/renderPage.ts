@@ -1,3 +1,4 @@
+import { copyIntoSpare } from '../image/spareBuffer';
 import { EngineError } from '../protocol/errors';
 import { LIMITS } from '../protocol/limits';
 import type { Rect, Size } from '../protocol/values';
@@ -38,8 +39,8 @@ export async function renderPage(
   const flags = FPDF_ANNOT | FPDF_REVERSE_BYTE_ORDER;
   await pdfium.run(() => api.FPDF_RenderPageBitmap(bitmap, page, left, top, pageWidth, pageHeight, 0, flags));
 
-  const pixels = pdfium.bytes(buffer, width * height * 4).slice();
+  const data = copyIntoSpare(pdfium.bytes(buffer, width * height * 4));
   api.FPDFBitmap_Destroy(bitmap);
   api.free(buffer);
-  return { width, height, data: new Uint8ClampedArray(pixels.buffer) };
+  return { width, height, data };
 }

@@ -48,6 +48,8 @@ export function undoChanges(current: Book, before: Book, changes: Partial<Book>)
 /** The values that all the books share. A field in which they differ is absent. */
 export function sharedValues([first, ...others]: readonly Book[]): Partial<Book> {
   if (!first) return {};
-  const shared = EDITABLE_FIELDS.filter((field) => others.every((book) => isSameValue(book[field], first[field])));
+  const shared = EDITABLE_FIELDS.filter((field) =>
+    others.every((book) => isSameValue(book[field], first[field])),
+  );
   return Object.fromEntries(shared.map((field) => [field, first[field]]));
 }

@@ -11,7 +11,10 @@ export function sharedSettings(all: readonly ReaderSettings[]): ReaderSettingsCh
   return { ...sharedFields(all), filters: sharedFields(all.map(({ filters }) => filters)) };
 }
 
-export function mergeChanges(first: ReaderSettingsChange, second: ReaderSettingsChange): ReaderSettingsChange {
+export function mergeChanges(
+  first: ReaderSettingsChange,
+  second: ReaderSettingsChange,
+): ReaderSettingsChange {
   const filters = { ...first.filters, ...second.filters };
   return { ...first, ...second, ...(Object.keys(filters).length > 0 && { filters }) };
 }

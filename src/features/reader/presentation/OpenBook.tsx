@@ -39,6 +39,12 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
   const viewport = { width: roomForPanel && panel ? width - PANEL_WIDTH : width, height };
   const rtl = settings.direction === 'rtl';
   const goTo = (page: number, spot?: Rect) => viewer.current?.goTo(page, spot);
+  const preload = (page: number) => preloadPage({ file, format: book.format, page, settings, viewport });
+  const jumpTo = (page: number, spot?: Rect) => {
+    preload(page);
+    // The request leaves first, so that the engine draws while React renders.
+    setTimeout(() => goTo(page, spot));
+  };
   const lift = chromeShown ? CHROME_REACH : 0;
   const annotating = useAnnotating({ book, file, pages, lift, goTo });
   const { search } = annotating;
@@ -89,15 +95,15 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
           bookmarked={annotating.bookmarked}
           onBookmark={annotating.addBookmark}
           onPanel={setPanel}
-          onPause={(page) => preloadPage({ file, format: book.format, page, settings, viewport })}
-          onJump={goTo}
+          onPause={preload}
+          onJump={jumpTo}
           onClose={navigation.goBack}
         />
       )}
       {panel && (
         <ReaderPanel
           {...{ panel, book, file, pages, rtl, annotating }}
-          onJump={goTo}
+          onJump={jumpTo}
           onClose={() => setPanel(null)}
         />
       )}

@@ -28,7 +28,9 @@ export function BatchFields({ form, shared, cleared, onCleared }: BatchFieldsPro
       return {
         aside: t('metadata.batch.changed'),
         placeholder: field === 'title' ? undefined : t('metadata.batch.cleared'),
-        trailing: <IconButton icon="undo" label={t('metadata.batch.revert', names)} onPress={() => revert(field)} />,
+        trailing: (
+          <IconButton icon="undo" label={t('metadata.batch.revert', names)} onPress={() => revert(field)} />
+        ),
       };
     if (!mixed) return {};
     return {

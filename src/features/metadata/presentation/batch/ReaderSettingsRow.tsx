@@ -45,7 +45,12 @@ function SettingsSheet({ books, change, onChange, onClose }: PendingSettings & {
       onClose={onClose}
       action={
         countChanges(change) > 0 && (
-          <Button small variant="ghost" label={t('metadata.batch.readerRevert')} onPress={() => onChange({})} />
+          <Button
+            small
+            variant="ghost"
+            label={t('metadata.batch.readerRevert')}
+            onPress={() => onChange({})}
+          />
         )
       }
       footer={<Button label={t('common.done')} onPress={onClose} />}

@@ -33,7 +33,11 @@ function useFirstPage({ path, size, hash }: BookFile) {
   useEffect(() => {
     const job = new AbortController();
     engine
-      .picture({ path, size, hash }, { page: 1, box: PICTURE_BOX }, { priority: 'screen', signal: job.signal })
+      .picture(
+        { path, size, hash },
+        { page: 1, box: PICTURE_BOX },
+        { priority: 'screen', signal: job.signal },
+      )
       .then(
         (picture) => setPage({ picture }),
         (error: unknown) => job.signal.aborted || setPage({ failure: engineErrorCode(error) }),
@@ -45,7 +49,10 @@ function useFirstPage({ path, size, hash }: BookFile) {
 
 /** The page fitted into the stage, with room for the handles that overhang its corners. */
 function fitted(page: Size, stage: Size): Size {
-  const scale = Math.min((stage.width - TOUCH_TARGET) / page.width, (stage.height - TOUCH_TARGET) / page.height);
+  const scale = Math.min(
+    (stage.width - TOUCH_TARGET) / page.width,
+    (stage.height - TOUCH_TARGET) / page.height,
+  );
   return { width: page.width * scale, height: page.height * scale };
 }
 
@@ -62,11 +69,20 @@ export function CropSheet({ file, initial, onApply, onClose }: CropSheetProps) {
       testID="crop-sheet"
       action={<Button small label={t('common.done')} disabled={!picture} onPress={() => onApply(rect)} />}
     >
-      <View testID="crop-stage" style={styles.stage} onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}>
+      <View
+        testID="crop-stage"
+        style={styles.stage}
+        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+      >
         {failure ? (
           <EmptyState danger icon="error" title={t('common.cantOpen')} message={t(`cause.${failure}`)} />
         ) : picture && stage ? (
-          <CropCanvas picture={picture} size={fitted(picture.pageSize, stage)} rect={rect} onChange={setRect} />
+          <CropCanvas
+            picture={picture}
+            size={fitted(picture.pageSize, stage)}
+            rect={rect}
+            onChange={setRect}
+          />
         ) : (
           <ActivityIndicator aria-hidden />
         )}
