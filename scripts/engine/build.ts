@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { TEXT_WORKER } from '../../src/engine/pdf/assetNames';
 import { pdfAssets } from './pdfAssets';
 
 const ROOT = path.resolve(__dirname, '../..');
@@ -50,7 +51,7 @@ async function selfContainedPage(code: string, binaries: [name: string, file: st
   const script = code.replaceAll('<!--', '\\x3C!--');
   const digest = createHash('sha256').update(script).digest('base64');
   // UnRAR's bindings build their functions from text.
-  const policy = `default-src 'none'; script-src 'sha256-${digest}' 'unsafe-eval'; base-uri 'none'; form-action 'none'`;
+  const policy = `default-src 'none'; script-src 'sha256-${digest}' 'unsafe-eval'; worker-src blob:; base-uri 'none'; form-action 'none'`;
   const blocks = await Promise.all(
     binaries.map(
       async ([name, file]) =>
@@ -65,6 +66,9 @@ async function selfContainedPage(code: string, binaries: [name: string, file: st
   ].join('\n');
 }
 
+/** Fonts are too large, and are loaded only by the books that need them. */
+const isInlined = (name: string) => !name.endsWith('.otf');
+
 /** Metro finds assets only through literal requires. */
 const assetList = (names: string[]) =>
   `module.exports = {\n${names.map((name) => `  '${name}': require('./${name}'),\n`).join('')}};\n`;
@@ -73,11 +77,14 @@ async function buildEngine() {
   const inputs = await hashOfInputs();
   if ((await readFile(STAMP, 'utf8').catch(() => null)) === inputs) return;
 
+  const textWorker = inRoot('.cache/engine', TEXT_WORKER);
   const assets: [name: string, file: string][] = [
+    [TEXT_WORKER, textWorker],
     ...Object.entries(DECODERS).map(([name, file]): [string, string] => [name, inRoot('node_modules', file)]),
     ...Object.entries(await pdfAssets(inRoot('.cache/engine'))),
   ];
-  const binaries = assets.filter(([name]) => name.endsWith('.wasm'));
+  await writeFile(textWorker, await bundle('src/engine/hosts/textWorker.ts'));
+  const binaries = assets.filter(([name]) => isInlined(name));
   const names = assets.map(([name]) => name);
   const [worker, webView] = await Promise.all([
     bundle('src/engine/hosts/worker.ts'),
@@ -86,7 +93,7 @@ async function buildEngine() {
   const texts = {
     'script.worker': worker,
     'engine.html': await selfContainedPage(webView, binaries),
-    'index.js': assetList(['engine.html', ...names.filter((name) => !name.endsWith('.wasm'))]),
+    'index.js': assetList(['engine.html', ...names.filter((name) => !isInlined(name))]),
     'index.web.js': assetList(['script.worker', ...names]),
   };
 

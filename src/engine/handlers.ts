@@ -49,11 +49,8 @@ export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
     outline: ({ book }) => shelf.using(book, async ({ pdf }) => pdf?.outline() ?? []),
     pageText: ({ book, page }) =>
       shelf.using(book, async ({ pdf }) => pdf?.text(page) ?? { text: '', boxes: [] }),
-    search: ({ book, query, firstPage, lastPage }) =>
-      shelf.using(
-        book,
-        async ({ pdf }) => pdf?.search(query, firstPage, lastPage) ?? { hits: [], hasText: false },
-      ),
+    search: (request) =>
+      shelf.using(request.book, async ({ search }) => search?.(request) ?? { hits: [], hasText: false }),
     close({ folder }) {
       bitmaps.clear();
       return shelf.close(folder);

@@ -1,4 +1,5 @@
 import type { ImageHeader } from '../image/header';
+import type { BookSearch } from '../pdf/bookSearch';
 import type { PdfBook, RgbaPixels } from '../pdf/PdfBook';
 import type { BookRef } from '../protocol/calls';
 import type { BookIndex, EmbeddedMetadata, Rect, Size } from '../protocol/values';
@@ -22,6 +23,7 @@ export interface Book {
   index: BookIndex;
   /** Null for an image book, which has no text or outline. */
   pdf: PdfBook | null;
+  search: BookSearch | null;
   metadata(): Promise<EmbeddedMetadata>;
   pageSize(page: number, signal: AbortSignal): Promise<Size>;
   page(page: number, signal: AbortSignal): Promise<Page>;

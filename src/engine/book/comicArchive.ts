@@ -50,6 +50,7 @@ export async function openComicArchive(
   return {
     index: { format, pageCount: pages.length },
     pdf: null,
+    search: null,
     metadata: async () => ({ title: null, author: null, comicInfo: await readComicInfo(reader) }),
     pageSize: async (page, signal) => (await imageOf(page, signal)).header.size,
     async page(page, signal) {

@@ -1,12 +1,25 @@
 import type { ByteSource } from '../byteSource';
 import { parseImageHeader } from '../image/header';
 import type { EngineIo } from '../io';
+import { createBookSearch } from '../pdf/bookSearch';
 import { openPdf } from '../pdf/openPdf';
+import { createTextWorkers } from '../pdf/textWorkers';
 import type { BookRef } from '../protocol/calls';
 import { originalPath, type Book, type PageImage } from './Book';
 
+/** Its text is read in the time that workers take to start. */
+const SHORT_BOOK = 24;
+
 export async function openPdfDocument(ref: BookRef, source: ByteSource, io: EngineIo): Promise<Book> {
   const pdf = await openPdf(source, io.loadAsset);
+
+  const readAside = createTextWorkers(source, io.loadAsset);
+  const readHere = (page: number) => pdf.plainText(page);
+  // A worker that the system refuses or ends costs only time.
+  const readText =
+    pdf.pageCount <= SHORT_BOOK
+      ? readHere
+      : (page: number, gently: boolean) => readAside(page, gently).catch(() => readHere(page));
 
   async function scanOf(page: number): Promise<PageImage | null> {
     const jpeg = await pdf.scannedJpeg(page);
@@ -20,6 +33,7 @@ export async function openPdfDocument(ref: BookRef, source: ByteSource, io: Engi
   return {
     index: { format: 'pdf', pageCount: pdf.pageCount },
     pdf,
+    search: createBookSearch(pdf.pageCount, readText),
     metadata: async () => ({ ...(await pdf.info()), comicInfo: null }),
     pageSize: (page) => pdf.pageSize(page),
     async page(page) {

@@ -1,4 +1,4 @@
-import type { OutlineEntry, PageText, Rect, SearchBatch, Size } from '../protocol/values';
+import type { OutlineEntry, PageText, Rect, Size } from '../protocol/values';
 
 export interface RgbaPixels extends Size {
   data: Uint8ClampedArray<ArrayBuffer>;
@@ -15,6 +15,7 @@ export interface PdfBook {
   scannedJpeg(page: number): Promise<Uint8Array | null>;
   outline(): Promise<OutlineEntry[]>;
   text(page: number): Promise<PageText>;
-  search(query: string, firstPage: number, lastPage: number): Promise<SearchBatch>;
+  /** Without boxes, and empty for a page that cannot be read. */
+  plainText(page: number): Promise<string>;
   close(): Promise<void>;
 }

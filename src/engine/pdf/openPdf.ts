@@ -2,7 +2,7 @@ import type { AssetLoader, ByteSource } from '../byteSource';
 import { memorySource } from '../io';
 import { EngineError, type EngineErrorCode } from '../protocol/errors';
 import { LIMITS } from '../protocol/limits';
-import { WHOLE_PAGE, type Rect, type SearchBatch, type Size } from '../protocol/values';
+import { WHOLE_PAGE, type Rect, type Size } from '../protocol/values';
 import { BlockCache } from './BlockCache';
 import { readInfoField, readOutline } from './documentFacts';
 import { flatPageObjects } from './flatPageTree';
@@ -13,16 +13,10 @@ import type { Pdfium } from './Pdfium';
 import { renderPage } from './renderPage';
 import { readScannedJpeg } from './scannedJpeg';
 import { withPdfium } from './sharedPdfium';
-import { findHits, searchPattern } from './textSearch';
-
-const MAX_REMEMBERED_CHARACTERS = 10_000_000;
 
 class PdfiumBook implements PdfBook {
   pageCount = 0;
   private document: PdfDocument | null = null;
-  /** The text of searched pages, which makes the next search instant. */
-  private readonly texts = new Map<number, string>();
-  private rememberedCharacters = 0;
   private readonly pageObjects: number[] = [];
 
   constructor(
@@ -68,33 +62,17 @@ class PdfiumBook implements PdfBook {
     return this.withPage(page, ({ pdfium }, handle) => readPageText(pdfium, handle, true));
   }
 
-  async search(query: string, firstPage: number, lastPage: number): Promise<SearchBatch> {
-    const pattern = searchPattern(query);
-    const batch: SearchBatch = { hits: [], hasText: false };
-    for (let page = firstPage; page <= Math.min(lastPage, this.pageCount); page++) {
-      const text = this.texts.get(page) ?? (await this.searchableText(page));
-      batch.hasText ||= /\S/.test(text);
-      if (pattern) batch.hits = batch.hits.concat(findHits(page, text, pattern));
-    }
-    return batch;
-  }
-
-  close() {
-    return withPdfium(this.loadAsset, 'corrupt', async (pdfium) => this.unload(pdfium));
-  }
-
-  private async searchableText(page: number): Promise<string> {
+  async plainText(page: number): Promise<string> {
     try {
-      const { text } = await this.withPage(page, ({ pdfium }, handle) => readPageText(pdfium, handle, false));
-      if (this.rememberedCharacters < MAX_REMEMBERED_CHARACTERS) {
-        this.texts.set(page, text);
-        this.rememberedCharacters += text.length;
-      }
-      return text;
+      return (await this.withPage(page, ({ pdfium }, handle) => readPageText(pdfium, handle, false))).text;
     } catch (error) {
       if (error instanceof EngineError && ['bad-page', 'page-too-large'].includes(error.code)) return '';
       throw error;
     }
+  }
+
+  close() {
+    return withPdfium(this.loadAsset, 'corrupt', async (pdfium) => this.unload(pdfium));
   }
 
   private withPage<Result>(page: number, job: (document: PdfDocument, handle: number) => Promise<Result>) {

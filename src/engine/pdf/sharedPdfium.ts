@@ -11,10 +11,18 @@ let compiled: WebAssembly.Module | null = null;
 let current: Pdfium | null = null;
 let queue: Promise<unknown> = Promise.resolve();
 
+export async function compiledPdfium(loadAsset: AssetLoader): Promise<WebAssembly.Module> {
+  return (compiled ??= await WebAssembly.compile((await loadAsset(PDFIUM_WASM)) as Uint8Array<ArrayBuffer>));
+}
+
+/** Threads that share a module share the browser's work in optimising it. */
+export function adoptPdfium(module: WebAssembly.Module): void {
+  compiled = module;
+}
+
 async function start(loadAsset: AssetLoader): Promise<Pdfium> {
   try {
-    compiled ??= await WebAssembly.compile((await loadAsset(PDFIUM_WASM)) as Uint8Array<ArrayBuffer>);
-    const pdfium = await Pdfium.start(compiled);
+    const pdfium = await Pdfium.start(await compiledPdfium(loadAsset));
     installFallbackFonts(pdfium, loadAsset);
     return pdfium;
   } catch (error) {

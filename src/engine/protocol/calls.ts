@@ -53,6 +53,14 @@ export interface StoredPicture {
   untouchedFor: 'any-region' | 'whole-page' | null;
 }
 
+export interface SearchRequest {
+  query: string;
+  firstPage: number;
+  lastPage: number;
+  /** On one core, because pages are being turned. */
+  gently: boolean;
+}
+
 /** What the app asks of the engine. */
 export interface EngineCalls {
   warmUp(params: { pdf: boolean }): void;
@@ -65,7 +73,7 @@ export interface EngineCalls {
   edgeColor(params: PageView): string;
   outline(params: { book: BookRef }): OutlineEntry[];
   pageText(params: PageRef): PageText;
-  search(params: { book: BookRef; query: string; firstPage: number; lastPage: number }): SearchBatch;
+  search(params: SearchRequest & { book: BookRef }): SearchBatch;
   /** Closes one book, or with null all of them. */
   close(params: { folder: string | null }): void;
 }

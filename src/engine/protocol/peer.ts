@@ -28,7 +28,7 @@ export type Caller<Calls> = <Method extends keyof Calls & string>(
 export interface Peer<Remote> {
   call: Caller<Remote>;
   receive(message: Message): void;
-  /** Fails every call that still waits for an answer. */
+  /** Fails every call that still waits for an answer, and every later one. */
   close(error: EngineError): void;
 }
 
@@ -40,6 +40,7 @@ export function createPeer<Local, Remote>(
   const waiting = new Map<number, { resolve(body: unknown): void; reject(error: EngineError): void }>();
   const answering = new Map<number, AbortController>();
   let lastId = 0;
+  let closedBy: EngineError | null = null;
 
   async function answer(id: number, method: keyof Local, params: unknown) {
     const controller = new AbortController();
@@ -57,6 +58,7 @@ export function createPeer<Local, Remote>(
 
   return {
     async call<Method extends keyof Remote & string>(method: Method, body: unknown, signal?: AbortSignal) {
+      if (closedBy) throw closedBy;
       const id = ++lastId;
       const cancel = () => send({ kind: 'cancel', id });
       signal?.addEventListener('abort', cancel);
@@ -85,6 +87,7 @@ export function createPeer<Local, Remote>(
     },
 
     close(error) {
+      closedBy = error;
       waiting.forEach(({ reject }) => reject(error));
     },
   };

@@ -5,7 +5,7 @@ import type { Answers } from './BookCache';
 import type { JobOptions, PageEngine } from './contract';
 import { cacheFolder } from './createPageCache';
 import { asEngineError } from './failures';
-import { ask, bookRef, fromCache, supervisor } from './jobs';
+import { ask, bookRef, fromCache, queue, supervisor } from './jobs';
 import { pageCache } from './pageCache';
 import { pageView, picture, saveJpeg, thumbnail, viewKey } from './pictures';
 
@@ -86,7 +86,7 @@ export const engine: PageEngine = {
   pageText: (file, page, job) => ask('pageText', { book: bookRef(file), page }, job),
 
   search: (file, query, firstPage, lastPage, job) =>
-    ask('search', { book: bookRef(file), query, firstPage, lastPage }, job),
+    ask('search', { book: bookRef(file), query, firstPage, lastPage, gently: queue.turnedLately() }, job),
 
   async forget(file) {
     const folder = cacheFolder(file.hash);

@@ -7,6 +7,8 @@ const PRIORITIES: JobPriority[] = ['screen', 'neighbour', 'visible', 'background
 /** Two, so that one job can decode or cross the bridge while the other has the engine's thread. */
 const JOBS_AT_ONCE = 2;
 const QUIET_AFTER_TURN_MS = 300;
+/** Someone who turned a page this recently is likely to turn another. */
+const SKIMMING_MS = 800;
 
 interface Waiter {
   priority: JobPriority;
@@ -36,6 +38,7 @@ export function createJobQueue() {
     visible: new Set(),
     background: new Set(),
   };
+  let turnedAt = -Infinity;
   let quietTimer: ReturnType<typeof setTimeout> | null = null;
 
   function startNext() {
@@ -107,8 +110,11 @@ export function createJobQueue() {
 
     has: (key: string) => jobs.has(key),
 
+    turnedLately: () => performance.now() - turnedAt < SKIMMING_MS,
+
     /** Holds background work back until pages have stopped turning. */
     noteTurn() {
+      turnedAt = performance.now();
       if (quietTimer) clearTimeout(quietTimer);
       quietTimer = setTimeout(() => {
         quietTimer = null;

@@ -13,6 +13,8 @@ import { pageCache, pictureUri } from './pageCache';
 
 /** Keeps a strip's thumbnail within one texture. */
 const MAX_THUMBNAIL_HEIGHT = 4096;
+/** A spread and its neighbours. */
+const PAGES_IN_HAND = 6;
 
 export function pageView(file: BookFile, request: Omit<PictureRequest, 'box'>): PageView {
   const { page, region = WHOLE_PAGE, filters = NEUTRAL_FILTERS } = request;
@@ -41,12 +43,21 @@ async function cachedPicture(view: PageView, box: Size): Promise<PagePicture | n
   return stored ? withUris(stored) : null;
 }
 
+const shownLately: string[] = [];
+
+/** Drawing the same pages again, for a new window or a zoom, is no turn. */
+function noteShown(page: string) {
+  if (shownLately.includes(page)) return;
+  if (shownLately.push(page) > PAGES_IN_HAND) shownLately.shift();
+  queue.noteTurn();
+}
+
 export function picture(file: BookFile, request: PictureRequest, job: JobOptions): Promise<PagePicture> {
   const view = pageView(file, request);
   const { folder } = view.book;
   const box = { width: Math.round(request.box.width), height: Math.round(request.box.height) };
   const key = viewKey(view, box);
-  if (job.priority === 'screen' || job.priority === 'neighbour') queue.noteTurn();
+  if (job.priority === 'screen' || job.priority === 'neighbour') noteShown(`${folder} ${view.page}`);
   pageCache.markShown(folder);
 
   const draw = async (signal: AbortSignal) => {

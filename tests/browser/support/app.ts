@@ -218,7 +218,9 @@ export class App {
         // A CSS fade moves no box and changes no inline style. Spinners never end.
         const fading = document
           .getAnimations()
-          .some(({ playState, effect }) => playState === 'running' && effect.getTiming().iterations < Infinity);
+          .some(
+            ({ playState, effect }) => playState === 'running' && effect.getTiming().iterations < Infinity,
+          );
         still = now === before && !fading ? still + 1 : 0;
         before = now;
       }

@@ -27,8 +27,22 @@ function library() {
   const shared = { format: 'cbz', publisher: 'Drift' };
   dispatch(
     booksAdded([
-      createBook({ ...shared, id: 'a', title: 'A', fileName: 'Kim - Sky v01.cbz', genre: 'Noir', tags: ['Western'] }),
-      createBook({ ...shared, id: 'b', title: 'B', fileName: 'Kim - Sky v02.cbz', tags: ['old'], editedFields: ['title'] }),
+      createBook({
+        ...shared,
+        id: 'a',
+        title: 'A',
+        fileName: 'Kim - Sky v01.cbz',
+        genre: 'Noir',
+        tags: ['Western'],
+      }),
+      createBook({
+        ...shared,
+        id: 'b',
+        title: 'B',
+        fileName: 'Kim - Sky v02.cbz',
+        tags: ['old'],
+        editedFields: ['title'],
+      }),
     ]),
   );
   dispatch(changeReaderSettings(['a'], { sizing: 'fitWidth', filters: { gamma: 2 } }));
@@ -50,11 +64,29 @@ describe('a batch edit', () => {
 
   test('applies only what was changed', () => {
     const { dispatch, books, settings } = library();
-    const edit = { values: { series: 'Sky' }, addedTags: ['western'], removedTags: ['OLD'], status: 'finished' };
+    const edit = {
+      values: { series: 'Sky' },
+      addedTags: ['western'],
+      removedTags: ['OLD'],
+      status: 'finished',
+    };
     expect(dispatch(batchEdit(IDS, edit, { direction: 'rtl', filters: { contrast: 2 } }))).toBe(2);
     expect(books()).toMatchObject([
-      { title: 'A', series: 'Sky', genre: 'Noir', tags: ['Western'], status: 'finished', editedFields: ['series'] },
-      { title: 'B', series: 'Sky', genre: null, tags: ['western'], editedFields: ['title', 'series', 'tags'] },
+      {
+        title: 'A',
+        series: 'Sky',
+        genre: 'Noir',
+        tags: ['Western'],
+        status: 'finished',
+        editedFields: ['series'],
+      },
+      {
+        title: 'B',
+        series: 'Sky',
+        genre: null,
+        tags: ['western'],
+        editedFields: ['title', 'series', 'tags'],
+      },
     ]);
     expect(settings()).toMatchObject([
       { direction: 'rtl', sizing: 'fitWidth', filters: { gamma: 2, contrast: 2 } },
@@ -101,7 +133,10 @@ describe('a batch edit', () => {
     dispatch(changeReaderSettings(['b'], { trim: true }));
     dispatch(booksRemoved(['a']));
     dispatch(undoBatchEdit());
-    expect(books()).toMatchObject([undefined, { series: 'Later', genre: null, editedFields: ['title', 'series'] }]);
+    expect(books()).toMatchObject([
+      undefined,
+      { series: 'Later', genre: null, editedFields: ['title', 'series'] },
+    ]);
     expect(settings()[1].trim).toBe(true);
     expect(selectOwnReaderSettings(getState(), 'a')).toBeUndefined();
   });
@@ -115,12 +150,18 @@ test('rules stay numbered by their place as they are added, moved and removed', 
     ruleRemoved(third.id),
   ];
   const { list } = actions.reduce(rulesReducer, { list: [first, second, third] });
-  expect(list.map(({ id, order }) => [order, id])).toEqual([[0, 'new'], [1, second.id], [2, first.id]]);
+  expect(list.map(({ id, order }) => [order, id])).toEqual([
+    [0, 'new'],
+    [1, second.id],
+    [2, first.id],
+  ]);
 });
 
 test('no run of drags takes a crop off the page or collapses it', () => {
   const distance = fc.double({ min: -2, max: 2, noNaN: true });
-  const drags = fc.array(fc.record({ grip: fc.constantFrom('whole', ...CORNERS), dx: distance, dy: distance }));
+  const drags = fc.array(
+    fc.record({ grip: fc.constantFrom('whole', ...CORNERS), dx: distance, dy: distance }),
+  );
   fc.assert(
     fc.property(drags, (run) => {
       const { x, y, w, h } = run.reduce(dragCrop, { x: 0, y: 0, w: 1, h: 1 });

@@ -38,13 +38,20 @@ describe('precedence', () => {
 });
 
 describe('PDF titles', () => {
-  test.each(['Untitled', 'untitled-1', 'ch01-final.indd', 'Microsoft Word - report', 'Document1', 'a.DOCX', '---', ' '])(
-    '%j is junk',
-    (title) => expect(read('Good Name.pdf', { title }).title).toBe('Good Name'),
-  );
+  test.each([
+    'Untitled',
+    'untitled-1',
+    'ch01-final.indd',
+    'Microsoft Word - report',
+    'Document1',
+    'a.DOCX',
+    '---',
+    ' ',
+  ])('%j is junk', (title) => expect(read('Good Name.pdf', { title }).title).toBe('Good Name'));
 
-  test.each(['1984', 'Untitled Dreams', 'Node.js', 'The Document', '星の駅', '📚'])('%j is a title', (title) =>
-    expect(read('scan.pdf', { title }).title).toBe(title),
+  test.each(['1984', 'Untitled Dreams', 'Node.js', 'The Document', '星の駅', '📚'])(
+    '%j is a title',
+    (title) => expect(read('scan.pdf', { title }).title).toBe(title),
   );
 });
 
@@ -65,7 +72,10 @@ describe('ComicInfo', () => {
   });
 
   test.each([
-    [{ series: 'B', title: ' ' }, { title: 'B', series: 'B' }],
+    [
+      { series: 'B', title: ' ' },
+      { title: 'B', series: 'B' },
+    ],
     [{ number: '0' }, { volume: 0 }],
     [{ number: '7.5' }, { volume: 7.5 }],
     [{ number: 'Annual', volume: '3' }, { volume: 3 }],
@@ -92,7 +102,19 @@ test('whatever a book says of itself, the edit form accepts it unchanged', () =>
     fc.integer({ min: -5, max: 3000 }).map(String),
     fc.constantFrom('📚'.repeat(400), 'a;b, c', 'x, x', ',', '0.001'),
   );
-  const keys = ['title', 'series', 'number', 'volume', 'writer', 'publisher', 'genre', 'tags', 'year', 'month', 'day'];
+  const keys = [
+    'title',
+    'series',
+    'number',
+    'volume',
+    'writer',
+    'publisher',
+    'genre',
+    'tags',
+    'year',
+    'month',
+    'day',
+  ];
   const comicInfo = fc.option(fc.dictionary(fc.constantFrom(...keys), text));
   fc.assert(
     fc.property(text, fc.record({ title: text, author: text, comicInfo }), (name, facts) => {

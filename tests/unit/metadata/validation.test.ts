@@ -58,10 +58,13 @@ test.each([
 ])('%s refuses %j', (field, text, problem) => expect(FIELD_READERS[field](text)).toEqual({ problem }));
 
 test('of all the check digits of an ISBN, exactly one is accepted', () => {
-  const digits = (length) => fc.string({ unit: fc.constantFrom(...'0123456789'), minLength: length, maxLength: length });
+  const digits = (length) =>
+    fc.string({ unit: fc.constantFrom(...'0123456789'), minLength: length, maxLength: length });
   fc.assert(
     fc.property(digits(9), fc.constantFrom('', '978', '979'), (body, prefix) => {
-      const accepted = [...'0123456789X'].filter((last) => 'value' in FIELD_READERS.isbn(prefix + body + last));
+      const accepted = [...'0123456789X'].filter(
+        (last) => 'value' in FIELD_READERS.isbn(prefix + body + last),
+      );
       expect(accepted).toHaveLength(1);
     }),
     SEEDED,
@@ -98,8 +101,12 @@ test('any text gives a problem, or a value that reads back as itself', () => {
 test('the schema puts each problem on its own field, and allows blank titles only when they differ', () => {
   const { book, mixedTitles } = createFormSchemas((problem) => `!${problem}`);
   const text = { ...formTextOf({}), isbn: '1' };
-  const problems = (schema) => schema.safeParse(text).error.issues.map(({ path, message }) => [path[0], message]);
-  expect(problems(book)).toEqual([['title', '!titleRequired'], ['isbn', '!isbnShape']]);
+  const problems = (schema) =>
+    schema.safeParse(text).error.issues.map(({ path, message }) => [path[0], message]);
+  expect(problems(book)).toEqual([
+    ['title', '!titleRequired'],
+    ['isbn', '!isbnShape'],
+  ]);
   expect(problems(mixedTitles)).toEqual([['isbn', '!isbnShape']]);
 });
 
@@ -110,5 +117,11 @@ test('a pasted list becomes several tags', () => {
 test('suggestions ignore case and accents, start with the best, and leave out chosen tags', () => {
   const known = ['space western', 'Western', 'wésterns', 'noir', 'west'];
   expect(suggestTags(known, ['WEST'], ' wes')).toEqual(['Western', 'wésterns', 'space western']);
-  expect(suggestTags(Array.from({ length: 99 }, (_, n) => `t${n}`), [], '')).toHaveLength(8);
+  expect(
+    suggestTags(
+      Array.from({ length: 99 }, (_, n) => `t${n}`),
+      [],
+      '',
+    ),
+  ).toHaveLength(8);
 });

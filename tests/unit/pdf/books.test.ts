@@ -7,7 +7,7 @@ import { WHOLE_PAGE } from '@/src/engine/protocol/values';
 import { corpus, QUIET_FERRY } from '@/tests/support/books';
 import { lines, writePdf } from '@/tests/support/pdfWriter';
 
-import { inkRect, loadAsset, loadedAssets, open, rgbaAt } from './support';
+import { inkRect, loadAsset, loadedAssets, open, rgbaAt, searchOf } from './support';
 
 const pdfs = corpus().filter(({ expected }) => expected.format === 'pdf');
 const SMALL = { width: 60, height: 80 };
@@ -30,7 +30,7 @@ test.each(pdfs.filter(({ expected }) => expected.opens))('$name', async ({ path,
     );
   }
   for (const { query, pages, count } of expected.search ?? []) {
-    const { hits } = await book.search(query, 1, book.pageCount);
+    const { hits } = await searchOf(book)(query, 1, book.pageCount);
     expect({ query, pages: [...new Set(hits.map(({ page }) => page))], count: hits.length }).toEqual({
       query,
       pages,
@@ -98,7 +98,7 @@ test('a missing page fails alone, and a search passes over it', async () => {
   const whole = writePdf([1, 2, 3].map(() => ({ content: lines('ferry') }))).toString('latin1');
   const { book } = await open(Buffer.from(whole.replace('4 0 R 7 0 R', '4 0 R 0 0 R'), 'latin1'));
   await expect(book.render(2, WHOLE_PAGE, SMALL)).rejects.toMatchObject({ code: 'bad-page' });
-  expect((await book.search('ferry', 1, 3)).hits.map(({ page }) => page)).toEqual([1, 3]);
+  expect((await searchOf(book)('ferry', 1, 3)).hits.map(({ page }) => page)).toEqual([1, 3]);
 });
 
 test('a failed read keeps its cause, and spoils neither this book nor another', async () => {

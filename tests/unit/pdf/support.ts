@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { pdfAssets } from '@/scripts/engine/pdfAssets';
+import { createBookSearch } from '@/src/engine/pdf/bookSearch';
 import { openPdf } from '@/src/engine/pdf/openPdf';
 import { memorySource } from '@/tests/unit/archive/support';
 
@@ -17,6 +18,9 @@ export async function open(bytes) {
   const source = memorySource(bytes);
   return { book: await openPdf(source, loadAsset), source };
 }
+
+export const searchOf = (book) => (query, firstPage, lastPage) =>
+  createBookSearch(book.pageCount, (page) => book.plainText(page))({ query, firstPage, lastPage });
 
 /** The red, green, blue and alpha at a point given as fractions of the pixels. */
 export function rgbaAt({ data, width, height }, x, y) {

@@ -5,7 +5,7 @@ import { WHOLE_PAGE } from '@/src/engine/protocol/values';
 import { lineRects, quotedText, wordAt } from '@/src/features/annotations/domain/selection';
 import { lines, writePdf } from '@/tests/support/pdfWriter';
 
-import { inkRect, open } from './support';
+import { inkRect, open, searchOf } from './support';
 
 const found = (text, query) =>
   findHits(1, text, searchPattern(query)).map(({ start, end }) => text.slice(start, end));
@@ -70,7 +70,7 @@ test('a match comes with whole words around it, on one line', () => {
 test('a word broken across lines is found, selected and quoted whole', async () => {
   const { book } = await open(writePdf([{ content: lines('the quiet har-', 'bor at dawn') }]));
   const text = await book.text(1);
-  const [hit] = (await book.search('harbor', 1, 1)).hits;
+  const [hit] = (await searchOf(book)('harbor', 1, 1)).hits;
   const [first, second, third] = lineRects(text, hit);
   expect([second.y > first.y, second.x < first.x, third]).toEqual([true, true, undefined]);
   expect(quotedText(text, wordAt(text, second.x + 0.01, second.y + 0.01))).toBe('harbor');
@@ -96,12 +96,12 @@ test.each([
 test('text outside the CropBox is not found', async () => {
   const content = `${lines('left ferry')} BT /F 20 Tf 200 100 Td (ferry) Tj ET`;
   const { book } = await open(writePdf([{ content, entries: '/CropBox[0 0 150 400]' }]));
-  expect((await book.search('ferry', 1, 1)).hits).toHaveLength(1);
+  expect((await searchOf(book)('ferry', 1, 1)).hits).toHaveLength(1);
 });
 
 test('a book without text says so', async () => {
   const { book } = await open(writePdf([{}, { content: lines('words') }]));
-  expect([(await book.search('x', 1, 1)).hasText, (await book.search('x', 1, 2)).hasText]).toEqual([
+  expect([(await searchOf(book)('x', 1, 1)).hasText, (await searchOf(book)('x', 1, 2)).hasText]).toEqual([
     false,
     true,
   ]);

@@ -8,9 +8,9 @@ export interface SearchProgress {
   hasText: boolean;
 }
 
-/** Small enough that a page turn never waits long behind one. */
-const PAGES_PER_JOB = 12;
-const REPORT_MS = 120;
+/** Enough to keep the engine's text workers busy, and few enough that matches stream in. */
+const PAGES_PER_JOB = 32;
+const REPORT_MS = 300;
 /** More would be a single letter's worth, which nobody reads through. */
 const MAX_HITS = 20_000;
 

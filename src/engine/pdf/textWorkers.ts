@@ -1,0 +1,77 @@
+import type { AssetLoader, ByteRange, ByteSource } from '../byteSource';
+import { toBlob } from '../io';
+import { EngineError } from '../protocol/errors';
+import { createPeer, type Caller, type Message } from '../protocol/peer';
+import { TEXT_WORKER } from './assetNames';
+import { compiledPdfium } from './sharedPdfium';
+
+/** What the engine asks of a text worker, which has one book open in a PDFium of its own. */
+export interface TextWorkerCalls {
+  open(params: { pdfium: WebAssembly.Module; size: number }): void;
+  text(params: { page: number }): string;
+}
+
+export interface TextWorkerHostCalls {
+  read(params: ByteRange): Uint8Array;
+  loadAsset(params: { name: string }): Uint8Array;
+}
+
+interface TextWorker {
+  call: Promise<Caller<TextWorkerCalls>>;
+  pagesInHand: number;
+}
+
+const MOST_WORKERS = 4;
+const IDLE_MS = 2000;
+
+/** Reads pages' text on all cores, which leaves the engine's thread to the pages being turned. */
+export function createTextWorkers(source: ByteSource, loadAsset: AssetLoader) {
+  let workers: TextWorker[] = [];
+  let ending = new AbortController();
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function start(ended: AbortSignal): Promise<Caller<TextWorkerCalls>> {
+    const [script, pdfium] = await Promise.all([loadAsset(TEXT_WORKER), compiledPdfium(loadAsset)]);
+    const url = URL.createObjectURL(new Blob([toBlob(script)], { type: 'text/javascript' }));
+    const worker = new Worker(url);
+    const peer = createPeer<TextWorkerHostCalls, TextWorkerCalls>((message) => worker.postMessage(message), {
+      read: ({ offset, length }) => source.read(offset, length),
+      loadAsset: ({ name }) => loadAsset(name),
+    });
+    worker.onmessage = ({ data }: MessageEvent<Message>) => peer.receive(data);
+    worker.onerror = (event) => {
+      event.preventDefault();
+      peer.close(new EngineError('engine-stopped', event.message));
+    };
+    ended.addEventListener('abort', () => worker.terminate());
+    await peer.call('open', { pdfium, size: source.size }).finally(() => URL.revokeObjectURL(url));
+    return peer.call;
+  }
+
+  /** Only ending a worker gives its WASM memory back. */
+  function end() {
+    ending.abort();
+    ending = new AbortController();
+    workers = [];
+  }
+
+  return async function readText(page: number, gently: boolean): Promise<string> {
+    clearTimeout(idleTimer);
+    const count = gently ? 1 : Math.min(navigator.hardwareConcurrency, MOST_WORKERS);
+    while (workers.length < count) {
+      workers.push({ call: start(ending.signal), pagesInHand: 0 });
+    }
+    const worker = workers
+      .slice(0, count)
+      .reduce((best, next) => (next.pagesInHand < best.pagesInHand ? next : best));
+    worker.pagesInHand++;
+    try {
+      return await (
+        await worker.call
+      )('text', { page });
+    } finally {
+      worker.pagesInHand--;
+      if (workers.every(({ pagesInHand }) => pagesInHand === 0)) idleTimer = setTimeout(end, IDLE_MS);
+    }
+  };
+}
