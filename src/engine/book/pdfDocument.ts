@@ -1,6 +1,5 @@
-import type { ByteSource } from '../byteSource';
 import { parseImageHeader } from '../image/header';
-import type { EngineIo } from '../io';
+import type { BookSource, EngineIo } from '../io';
 import { createBookSearch } from '../pdf/bookSearch';
 import { openPdf } from '../pdf/openPdf';
 import { createTextWorkers } from '../pdf/textWorkers';
@@ -10,7 +9,7 @@ import { originalPath, type Book, type PageImage } from './Book';
 /** Its text is read in the time that workers take to start. */
 const SHORT_BOOK = 24;
 
-export async function openPdfDocument(ref: BookRef, source: ByteSource, io: EngineIo): Promise<Book> {
+export async function openPdfDocument(ref: BookRef, source: BookSource, io: EngineIo): Promise<Book> {
   const pdf = await openPdf(source, io.loadAsset);
 
   const readAside = createTextWorkers(source, io.loadAsset);
@@ -23,11 +22,16 @@ export async function openPdfDocument(ref: BookRef, source: ByteSource, io: Engi
 
   async function scanOf(page: number): Promise<PageImage | null> {
     const jpeg = await pdf.scannedJpeg(page);
-    const header = jpeg && parseImageHeader(jpeg);
+    const header = jpeg && parseImageHeader(jpeg.bytes);
     if (!header || header === 'incomplete') return null;
-    const load = async () => jpeg;
+    const load = async () => jpeg.bytes;
     const path = originalPath(ref, page);
-    return { header, path, load, store: () => io.store(path, load) };
+    return {
+      header,
+      path,
+      load,
+      store: () => (jpeg.range ? source.storeRange(jpeg.range, path) : io.store(path, load)),
+    };
   }
 
   return {

@@ -1,7 +1,14 @@
+import type { ByteRange } from '../byteSource';
 import type { OutlineEntry, PageText, Rect, Size } from '../protocol/values';
 
 export interface RgbaPixels extends Size {
   data: Uint8ClampedArray<ArrayBuffer>;
+}
+
+export interface ScannedJpeg {
+  bytes: Uint8Array;
+  /** Where the file holds exactly these bytes, if it does. */
+  range: ByteRange | null;
 }
 
 /** An open PDF. Calls may overlap, and reject only with an EngineError. */
@@ -12,7 +19,7 @@ export interface PdfBook {
   /** Draws `region` of the page into a bitmap of `size`. */
   render(page: number, region: Rect, size: Size): Promise<RgbaPixels>;
   /** The page's JPEG, when the page shows that image and nothing else. */
-  scannedJpeg(page: number): Promise<Uint8Array | null>;
+  scannedJpeg(page: number): Promise<ScannedJpeg | null>;
   outline(): Promise<OutlineEntry[]>;
   text(page: number): Promise<PageText>;
   /** Without boxes, and empty for a page that cannot be read. */

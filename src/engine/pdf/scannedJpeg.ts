@@ -1,6 +1,8 @@
+import type { ByteRange } from '../byteSource';
 import { latin1 } from './BlockCache';
 import { displayedRect, visibleBox } from './pageGeometry';
 import { IMAGE_OBJECT, imageSize, pageObjects, TEXT_OBJECT } from './pageObjects';
+import type { ScannedJpeg } from './PdfBook';
 import type { PdfDocument } from './PdfDocument';
 import type { Pdfium } from './Pdfium';
 
@@ -11,6 +13,9 @@ const PLAIN_COLOR_SPACES = [1, 2, 4, 5, 7];
 /** As a fraction of the page. */
 const TOLERANCE = 0.004;
 const MAX_DICTIONARY_BYTES = 1024;
+const COMPARED_BYTES = 32;
+const START_OF_IMAGE = 0xffd8;
+const COMMENT_MARKER = 0xfe;
 /** Entries that make an image look unlike its JPEG. Names with escapes could hide one. */
 const ALTERING_ENTRY =
   /\/(S?Mask|OC|ColorTransform)\b|\/ImageMask\s*true|\/Decode\b(?!\s*\[(\s*0(\.0*)?\s+1(\.0*)?)+\s*\])|#/;
@@ -77,20 +82,36 @@ async function hasPlainDictionary({ file, streamOffsets }: PdfDocument, length: 
   return offsets.length > 0;
 }
 
-/** A PDF ignores the EXIF rotation and the colour profile of a JPEG, while an image view obeys them. */
-function withoutMetadata(jpeg: Uint8Array): Uint8Array | null {
+/**
+ * Where its EXIF and colour profile are marked, which a PDF ignores and an image view obeys. Null if it is no
+ * JPEG.
+ */
+function metadataMarkers(jpeg: Uint8Array): number[] | null {
   const view = new DataView(jpeg.buffer);
-  if (view.getUint16(0) !== 0xffd8) return null;
+  if (view.getUint16(0) !== START_OF_IMAGE) return null;
+  const places: number[] = [];
   for (let at = 2; at + 4 <= jpeg.length && jpeg[at] === 0xff; at += 2 + view.getUint16(at + 2)) {
     const marker = jpeg[at + 1];
-    if (marker === 0xda) return jpeg;
-    if (marker === 0xe1 || marker === 0xe2) jpeg[at + 1] = 0xfe; // Now a comment.
+    if (marker === 0xda) return places;
+    if (marker === 0xe1 || marker === 0xe2) places.push(at + 1);
   }
   return null;
 }
 
+/** Null when two streams could be meant, or the file holds other bytes, as an encrypted one does. */
+async function placeInFile(
+  { file, streamOffsets }: PdfDocument,
+  jpeg: Uint8Array,
+): Promise<ByteRange | null> {
+  const [offset, another] = new Set(streamOffsets.get(jpeg.length));
+  if (offset === undefined || another !== undefined) return null;
+  const start = new Uint8Array(COMPARED_BYTES);
+  await file.fill(offset, start);
+  return start.every((byte, index) => byte === jpeg[index]) ? { offset, length: jpeg.length } : null;
+}
+
 /** The platform decodes a JPEG several times faster than PDFium draws it. */
-export async function readScannedJpeg(document: PdfDocument, page: number): Promise<Uint8Array | null> {
+export async function readScannedJpeg(document: PdfDocument, page: number): Promise<ScannedJpeg | null> {
   const { pdfium } = document;
   const { api } = pdfium;
   const image = soleImage(pdfium, page);
@@ -102,5 +123,8 @@ export async function readScannedJpeg(document: PdfDocument, page: number): Prom
   const jpeg = await pdfium.output((buffer, length) =>
     api.FPDFImageObj_GetImageDataRaw(image, buffer, length),
   );
-  return (await hasPlainDictionary(document, jpeg.length)) ? withoutMetadata(jpeg) : null;
+  const markers = (await hasPlainDictionary(document, jpeg.length)) && metadataMarkers(jpeg);
+  if (!markers) return null;
+  for (const at of markers) jpeg[at] = COMMENT_MARKER;
+  return { bytes: jpeg, range: markers.length === 0 ? await placeInFile(document, jpeg) : null };
 }

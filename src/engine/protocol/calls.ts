@@ -95,5 +95,5 @@ export interface WebViewHostCalls {
   storeRange(params: { path: string; from: string; offset: number; length: number }): void;
 }
 
-/** A multiple of three, so that only a file's last chunk is padded. */
-export const BRIDGE_CHUNK_BYTES = 768 * 1024;
+/** Small enough to hand on within a frame. A multiple of three, so that only a file's last chunk is padded. */
+export const BRIDGE_CHUNK_BYTES = 192 * 1024;

@@ -17,7 +17,7 @@ const imageOf = (data, { more = '', scale = 1, colors = 'DeviceRGB' } = {}) => (
 async function scanOf(data, { content = FILL_PAGE, entries, objects, ...image } = {}) {
   const { book } = await open(writePdf([{ content, entries, image: imageOf(data, image) }], { objects }));
   const jpeg = await book.scannedJpeg(1);
-  return jpeg && Buffer.from(jpeg);
+  return jpeg && Buffer.from(jpeg.bytes);
 }
 
 let jpeg;
@@ -61,6 +61,19 @@ test("a scan's EXIF rotation, which a PDF ignores, is taken out", async () => {
   expect({ orientation, width }).toEqual({ orientation: undefined, width: 90 });
 });
 
+test('a scan is placed in its file, unless its bytes were changed or another stream is as long', async () => {
+  const rangeOf = async (...images) => {
+    const bytes = writePdf(images.map((data) => ({ content: FILL_PAGE, image: imageOf(data) })));
+    const { book } = await open(bytes);
+    let range;
+    for (let page = 1; page <= images.length; page++) ({ range } = await book.scannedJpeg(page));
+    return range && Buffer.from(bytes.subarray(range.offset, range.offset + range.length));
+  };
+  expect(await rangeOf(jpeg)).toEqual(jpeg);
+  expect(await rangeOf(await picture().withMetadata({ orientation: 6 }).jpeg().toBuffer())).toBeNull();
+  expect(await rangeOf(jpeg, jpeg)).toBeNull();
+});
+
 describe('a long scan', () => {
   const PAGES = 400;
   let bytes;
@@ -80,7 +93,7 @@ describe('a long scan', () => {
   test('a deep page takes a few reads', async () => {
     const { book, source } = await open(bytes);
     await book.pageSize(390);
-    expect(await book.scannedJpeg(390)).toHaveLength(pageBytes);
+    expect((await book.scannedJpeg(390)).bytes).toHaveLength(pageBytes);
     expect((await book.text(390)).text).toBe('page 390');
     expect(source.reads).toBeLessThan(15);
     expect(source.bytesRead).toBeLessThan(2 * pageBytes);

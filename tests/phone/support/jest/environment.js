@@ -24,6 +24,12 @@ function confineTimers(sandbox) {
   };
 }
 
+async function reachChromium() {
+  const { launchOptions } = await import('../../../../scripts/chromium.mjs');
+  const shared = process.env.CHROMIUM_ENDPOINT;
+  return shared ? chromium.connect(shared) : chromium.launch(launchOptions());
+}
+
 /** Lends the tests what cannot be loaded inside Jest's sandbox: Chromium, Yoga and a precise clock. */
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
@@ -35,7 +41,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       killedMessage: KILLED,
       performance,
       yoga: await loadYoga(),
-      browser: () => (this.browser ??= chromium.connect(process.env.CHROMIUM_ENDPOINT)),
+      browser: () => (this.browser ??= reachChromium()),
     };
   }
 
