@@ -1,6 +1,7 @@
 import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { WINDOWS } from '@/tests/support/windows';
 
+import { PICTURES } from './support/app';
 import { expect, test } from './support/test';
 import { drag, dragAndHold, expectLook, frame, pressTimes } from './viewerHands';
 
@@ -82,7 +83,7 @@ test('only the page on screen is marked, and quick taps and keys lose no turn', 
   await app.expectPages(33);
   await app.expectPixels(SKY_HARBOR, 33);
   await expect(page.getByTestId(/^page-\d+$/)).toHaveCount(1);
-  expect(await app.reader.locator('img').count()).toBeLessThanOrEqual(4);
+  expect(await app.reader.locator(PICTURES).count()).toBeLessThanOrEqual(4);
 });
 
 test('right to left, taps, swipes and arrows advance leftwards, and Space advances too', async ({
@@ -156,7 +157,7 @@ test('one bad page fails alone, with its cause and Retry', async ({ app, page })
 test('nothing that the browser scrolls into view can shift the page', async ({ app, page }) => {
   await app.import([VELVET_SIGNAL]);
   await app.open();
-  const pictures = app.reader.locator('img');
+  const pictures = app.reader.locator(PICTURES);
   await expect.poll(() => pictures.count()).toBeGreaterThan(1);
   await pictures.first().evaluate((neighbour) => neighbour.scrollIntoView());
   expect((await page.getByTestId('page-1').boundingBox()).x).toBe(0);

@@ -1,6 +1,7 @@
 import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { WINDOWS } from '@/tests/support/windows';
 
+import { PICTURES } from './support/app';
 import { expect, test } from './support/test';
 import { drag, dragAndHold, expectLook, frame, lookOf, pinch, pointUnder, pressTimes } from './viewerHands';
 
@@ -66,9 +67,9 @@ test('control and the wheel zoom at the pointer, and a zoomed PDF is drawn again
   });
   const pixelsPerPoint = () =>
     frame(page, 1)
-      .locator('img')
+      .locator(PICTURES)
       .last()
-      .evaluate((image: HTMLImageElement) => image.naturalWidth / image.getBoundingClientRect().width);
+      .evaluate((image) => (image.naturalWidth ?? image.width) / image.getBoundingClientRect().width);
   await expect.poll(pixelsPerPoint).toBeGreaterThan(0.99);
 });
 
@@ -147,7 +148,7 @@ for (const style of ['scroll', 'continuous']) {
     await page.mouse.wheel(0, 0.6 * stripHeight);
     await expect.poll(gone).toBeCloseTo(0.6, 2);
     await app.settle();
-    expect(await frame(page, 2).locator('img').count()).toBeLessThan(6);
+    expect(await frame(page, 2).locator(PICTURES).count()).toBeLessThan(6);
 
     await app.resize(WINDOWS.phoneOnItsSide);
     await expectLook(page, 2, { width: 844 });
