@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import { setImmediate } from 'node:timers/promises';
 
+import { DeviceEventEmitter } from 'react-native';
+
 import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { WINDOWS } from '@/tests/support/windows';
 
@@ -153,4 +155,32 @@ describe('react-native-pdf', () => {
     await phone.expectPixels(QUIET_FERRY, 1);
     expect(require('@/src/infrastructure/nativePdf/crashMarker').trustsNativePdf()).toBe(false);
   });
+});
+
+test("Android's mouse wheel turns a page a notch and zooms with Control, but not under a dialog", async () => {
+  await read(SKY_HARBOR);
+  let time = 0;
+  const roll = (notchesUp: number, control = false) =>
+    DeviceEventEmitter.emit('mouseWheel', {
+      ...MIDDLE,
+      notchesUp,
+      notchesRight: 0,
+      control,
+      time: (time += 50),
+    });
+  roll(-1);
+  roll(-1);
+  await phone.expectPages(3);
+
+  await phone.key('KeyB');
+  await phone.press('Add note');
+  await phone.find('annotation-editor');
+  roll(-1);
+  await phone.key('Escape');
+  await phone.gone('annotation-editor');
+  roll(1);
+  await phone.expectPages(2);
+
+  roll(1.4, true);
+  await expectLook(2, { width: near(2 * width) });
 });

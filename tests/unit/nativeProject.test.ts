@@ -120,6 +120,13 @@ describe('the generated Android project', () => {
     expect(source).toMatch(/fun onCreate[^]*LAUNCHED_FROM_HISTORY[^]*super\.onCreate/);
   });
 
+  it('reports the mouse wheel from inside the activity', () => {
+    const source = read('android/app/src/main/java/app/pdfcomicreader/MainActivity.kt');
+    expect(source).toMatch(
+      /\n {2}}\n\n.*\n {2}override fun onGenericMotionEvent[^}]*"mouseWheel"[^}]*}\n}\n$/,
+    );
+  });
+
   it.each(['VIEW', 'SEND'])('offers itself for books on %s', (action) => {
     expect(filterFor(action).data.map(({ mimeType }) => mimeType)).toEqual(
       expect.arrayContaining(

@@ -1,3 +1,6 @@
+/** A mouse's notches are this many points and all alike. A trackpad's glide fades instead. */
+export const WHEEL_NOTCH = 100;
+
 export interface WheelTick {
   /** In points, positive to the right and down. */
   byX: number;

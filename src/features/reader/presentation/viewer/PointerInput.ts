@@ -1,4 +1,4 @@
-import type { WheelTick } from '@/src/infrastructure/wheel/contract';
+import { WHEEL_NOTCH, type WheelTick } from '@/src/infrastructure/wheel/contract';
 
 import { canPan, isZoomed, panned, zoomed } from '../../domain/camera';
 import { boxOf, fractionOf, type Point } from '../../domain/geometry';
@@ -22,8 +22,6 @@ const DOUBLE_TAP_ZOOM = 2.5;
 /** A wheel that has been quiet this long starts a new gesture. */
 const WHEEL_PAUSE_MS = 160;
 const WHEEL_TURN_DISTANCE = 30;
-/** A mouse's notches are this large and all alike. A trackpad's glide fades instead. */
-const WHEEL_NOTCH = 100;
 const WHEEL_POINTS_PER_DOUBLING = 140;
 
 /** What taps, long presses and the wheel do. */
