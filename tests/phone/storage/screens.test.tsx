@@ -1,7 +1,7 @@
 import { VELVET_SIGNAL } from '@/tests/support/books';
 import { bookCalled } from '@/tests/support/shelf';
 
-import { device, eventually, phone } from '../support/phone';
+import { device, eventually, isAndroid, phone } from '../support/phone';
 
 test('a failed and then a slow read write nothing, and the library opens whole', async () => {
   const book = bookCalled('Alder');
@@ -58,4 +58,46 @@ test('a download can be cancelled and retried, and opens the book that it merges
   await phone.expectPixels(VELVET_SIGNAL, 1);
   await phone.closeBook();
   await eventually(() => expect(phone.covers()).toHaveLength(1));
+});
+
+test('a download is made and removed from the menu, and a lapsed folder is reconnected', async () => {
+  await phone.launch();
+  const folder = phone.offerFolder([VELVET_SIGNAL]);
+  await phone.press('Use cloud folder');
+  const choose = async (item: string) => {
+    await phone.longPress(phone.cover());
+    await phone.press(item);
+  };
+  const state = () => Object.values(phone.store.getState().books).flatMap(Object.values)[0].storageState;
+  await choose('Download');
+  await eventually(() => expect(state()).toBe('local'));
+  await choose('Remove download');
+  await phone.expectToast('Download removed');
+  await phone.cover('In the cloud');
+
+  // iOS ends the grant at every quit.
+  await phone.restart();
+  await phone.press('Settings');
+  device.nextFolder = { path: folder, opaqueIds: false };
+  await phone.press(isAndroid ? /^Change folder/ : /^Reconnect folder/);
+  await phone.control(/^Look for new books/);
+  await phone.press('Library');
+  await phone.open();
+  await phone.expectPixels(VELVET_SIGNAL, 1);
+  expect(Object.values(phone.store.getState().books).flatMap(Object.values)).toHaveLength(1);
+});
+
+test('a merge that a kill cut in two leaves the older record alone with the file', async () => {
+  await phone.launch();
+  await phone.import([VELVET_SIGNAL]);
+  const { booksAdded, selectAllBooks } = require('@/src/features/library/data/booksSlice');
+  const [book] = selectAllBooks(phone.store.getState());
+  phone.store.dispatch(
+    booksAdded([{ ...book, id: 'older', title: 'Older', addedAt: '2020-01-01T00:00:00.000Z' }]),
+  );
+  await phone.restart();
+  await phone.cover('Older');
+  await eventually(() => expect(phone.covers()).toHaveLength(1));
+  await phone.open();
+  await phone.expectPixels(VELVET_SIGNAL, 1);
 });

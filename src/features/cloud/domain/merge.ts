@@ -16,3 +16,15 @@ export function mergeRecords(one: Book, other: Book): { kept: Book; dropped: Boo
   };
   return { kept, dropped: newer };
 }
+
+/** The records that a merge was about to drop when the app was killed. Each shares its file with the one kept. */
+export function mergeLeftovers(books: readonly Book[]): Book[] {
+  const owners = new Map<string, Book>();
+  return books.flatMap((book) => {
+    if (book.localPath === null) return [];
+    const owner = owners.get(book.localPath);
+    const merged = owner && mergeRecords(owner, book);
+    owners.set(book.localPath, merged?.kept ?? book);
+    return merged?.dropped ?? [];
+  });
+}

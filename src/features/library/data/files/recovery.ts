@@ -1,4 +1,5 @@
 import { resumeDownload } from '@/src/features/cloud/data/keepDownload';
+import { mergeLeftovers } from '@/src/features/cloud/domain/merge';
 import { adoptFile } from '@/src/features/importing/data/adopt';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
@@ -6,7 +7,7 @@ import { FOLDERS, temporaryPrefix } from '@/src/infrastructure/files/paths';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
 
-import { booksChanged, selectAllBooks, selectBook } from '../booksSlice';
+import { booksChanged, booksRemoved, selectAllBooks, selectBook } from '../booksSlice';
 import { fileLost } from './missing';
 import { finishRemovals } from './removal';
 
@@ -47,10 +48,14 @@ const matchFilesToRecords = (): AppThunk<Promise<void>> => async (dispatch, getS
     await Promise.allSettled(strays.slice(start, start + ADOPTED_AT_ONCE).map(adopt));
 };
 
-/** Ends the downloads and removals that the last launch left half done. */
+/** Ends the downloads, merges and removals that the last launch left half done. */
 export const recoverRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const interrupted = selectAllBooks(getState()).filter(({ storageState }) => storageState === 'downloading');
   dispatch(booksChanged(interrupted.map(({ id }) => ({ id, changes: { storageState: 'cloudOnly' } }))));
+
+  // iOS does not write a batch atomically. Their notes had already been moved.
+  const leftovers = mergeLeftovers(selectAllBooks(getState()));
+  if (leftovers.length > 0) dispatch(booksRemoved(leftovers.map(({ id }) => id)));
 
   const removals = allRows(getState().removals);
   if (removals.length > 0) await dispatch(finishRemovals(removals));
