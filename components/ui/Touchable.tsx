@@ -1,6 +1,8 @@
 import type { Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
+import { HOVERED_OPACITY } from '@/src/infrastructure/theme/scales';
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
@@ -15,7 +17,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
       {...props}
       style={({ pressed, hovered }) => [
         style,
-        { opacity: disabled ? 0.45 : pressed ? 0.6 : hovered ? 0.9 : 1 },
+        { opacity: disabled ? 0.45 : pressed ? 0.6 : hovered ? HOVERED_OPACITY : 1 },
       ]}
     />
   );

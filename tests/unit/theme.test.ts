@@ -1,4 +1,5 @@
 import { darkPalette, lightPalette } from '@/src/infrastructure/theme/palettes';
+import { HOVERED_OPACITY } from '@/src/infrastructure/theme/scales';
 
 const channels = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);
 
@@ -26,10 +27,12 @@ const PAIRS = [
 it.each([
   ['light', lightPalette],
   ['dark', darkPalette],
-])('gives all text a contrast of 4.5 in %s', (_name, palette) => {
+])('gives all text a contrast of 4.5 in %s, under the pointer too', (_name, palette) => {
+  const hovered = (rgb) =>
+    rgb.map((value, at) => value * HOVERED_OPACITY + channels(palette.surface)[at] * (1 - HOVERED_OPACITY));
   const faint = PAIRS.filter((pair) => {
     const [darker, lighter] = pair
-      .map((name) => luminance(over(palette[name], palette.surface)))
+      .map((name) => luminance(hovered(over(palette[name], palette.surface))))
       .sort((a, b) => a - b);
     return (lighter + 0.05) / (darker + 0.05) < 4.5;
   });

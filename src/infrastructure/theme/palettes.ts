@@ -8,7 +8,7 @@ export const lightPalette = {
   primaryTint: `${NAVY}15`,
   /** For bars and marks. It is too pale for text on light ground: use `link`. */
   accent: SKY,
-  link: '#1467B3',
+  link: '#0F5CA3',
   background: '#F8F9FA',
   surface: '#FFFFFF',
   input: '#F0F0F0',
@@ -18,10 +18,10 @@ export const lightPalette = {
   track: '#C4C8D0',
   text: '#333333',
   muted: '#5C5C5C',
-  danger: '#C9251B',
+  danger: '#B31D14',
   dangerTint: '#FF3B3015',
-  success: '#1B7A36',
-  warning: '#9A5800',
+  success: '#166A2E',
+  warning: '#874D00',
   scrim: '#00000080',
   toast: NAVY,
 };

@@ -40,3 +40,5 @@ export const typeScale = {
   },
   caption: { fontFamily: font.medium, fontSize: 12, lineHeight: 16 },
 } as const;
+
+export const HOVERED_OPACITY = 0.9;
