@@ -72,6 +72,11 @@ export function ScreenHeader({
   );
 }
 
+/** The room for a screen's list, centred in a wide window. */
+export function ScreenColumn({ children }: PropsWithChildren) {
+  return <View style={useStyles().list}>{children}</View>;
+}
+
 /** A screen's scrolling body, which keeps the focused field above the keyboard. */
 export function ScreenScroll({
   maxWidth = READABLE_WIDTH,
@@ -92,6 +97,7 @@ export function ScreenScroll({
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
+  list: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
   header: { paddingTop: space.sm, paddingBottom: space.md, gap: space.md },
   shortHeader: { paddingTop: space.xs, paddingBottom: space.xs, gap: space.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET },

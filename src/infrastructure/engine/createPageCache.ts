@@ -7,7 +7,7 @@ import { BookCache } from './BookCache';
 import { planEviction } from './eviction';
 
 /** Raise it when cached pictures, listings or records change in meaning. Older folders then age out. */
-const VERSION = 2;
+const VERSION = 1;
 const LEDGER = `${CACHE_ROOT}/books.json`;
 const RECORD = 'book.json';
 const BOOKS_IN_MEMORY = 8;

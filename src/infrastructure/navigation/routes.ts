@@ -1,5 +1,7 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Rect } from '@/src/engine/protocol/values';
+
 export type TabRoutes = {
   Library: undefined;
   History: undefined;
@@ -9,8 +11,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without a page, the book opens where it was left. */
-  Reader: { bookId: string; page?: number };
+  /** Without a page, the book opens where it was left. A spot of that page is brought into view. */
+  Reader: { bookId: string; page?: number; spot?: Rect };
   BookDetail: { bookId: string };
   BatchEdit: { bookIds: string[] };
   Rules: undefined;

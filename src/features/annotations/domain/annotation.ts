@@ -37,6 +37,10 @@ export const isHighlight = (annotation: Bookmark | Highlight): annotation is Hig
 
 export const rectOf = ([x = 0, y = 0, w = 0, h = 0]: number[]): Rect => ({ x, y, w, h });
 
+/** Where on its page a jump to it should land. */
+export const spotOf = (annotation: Bookmark | Highlight): Rect | undefined =>
+  isHighlight(annotation) ? annotation.rects.map(rectOf)[0] : undefined;
+
 export function highlightAt(
   highlights: readonly Highlight[],
   page: number,

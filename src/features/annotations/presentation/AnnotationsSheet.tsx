@@ -4,7 +4,7 @@ import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 
 import { bookmarks, highlights } from '../data/annotationSlices';
-import { isHighlight, rectOf } from '../domain/annotation';
+import { spotOf } from '../domain/annotation';
 import { AnnotationList, KindSwitch } from './AnnotationList';
 import { useKind } from './useKind';
 
@@ -25,11 +25,7 @@ export function AnnotationsSheet({ bookId, onJump, onClose }: AnnotationsSheetPr
       <SheetHead>
         <KindSwitch kind={kind} onChange={setKind} />
       </SheetHead>
-      <AnnotationList
-        kind={kind}
-        rows={rows[kind]}
-        onJump={(row) => onJump(row.page, isHighlight(row) ? row.rects.map(rectOf)[0] : undefined)}
-      />
+      <AnnotationList kind={kind} rows={rows[kind]} onJump={(row) => onJump(row.page, spotOf(row))} />
     </Sheet>
   );
 }

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Screen, ScreenColumn, ScreenHeader } from '@/components/ui/Screen';
 import { useBottomClearance } from '@/components/ui/useBottomClearance';
 import { useWhileFocused } from '@/src/features/library/presentation/useWhileFocused';
 import { t } from '@/src/infrastructure/localization';
-import { READABLE_WIDTH } from '@/src/infrastructure/theme/scales';
 import { compareKeys } from '@/src/shared/text';
 
 import { bookmarks, highlights } from '../data/annotationSlices';
+import { spotOf } from '../domain/annotation';
 import { AnnotationList, KindSwitch } from './AnnotationList';
 import { useKind } from './useKind';
 
@@ -26,18 +25,16 @@ export function NotesScreen() {
       <ScreenHeader title={t('tabs.Notes')}>
         <KindSwitch kind={kind} onChange={setKind} />
       </ScreenHeader>
-      <View style={styles.column}>
+      <ScreenColumn>
         <AnnotationList
           allBooks
           {...{ kind, clearance }}
           rows={newestFirst}
-          onJump={({ bookId, page }) => navigation.navigate('Reader', { bookId, page })}
+          onJump={(row) =>
+            navigation.navigate('Reader', { bookId: row.bookId, page: row.page, spot: spotOf(row) })
+          }
         />
-      </View>
+      </ScreenColumn>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
-});

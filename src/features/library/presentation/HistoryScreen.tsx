@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Screen, ScreenHeader } from '@/components/ui/Screen';
+import { Screen, ScreenColumn, ScreenHeader } from '@/components/ui/Screen';
 import { useBottomClearance } from '@/components/ui/useBottomClearance';
 import { t } from '@/src/infrastructure/localization';
-import { READABLE_WIDTH } from '@/src/infrastructure/theme/scales';
 
 import { HistoryList, HistorySwitch } from './history/HistoryList';
 import { useHistory } from './history/useHistory';
@@ -18,14 +15,10 @@ export function HistoryScreen() {
       <ScreenHeader title={t('tabs.History')}>
         <HistorySwitch kind={kind} onChange={setKind} />
       </ScreenHeader>
-      <View style={styles.column}>
+      <ScreenColumn>
         <HistoryList kind={kind} entries={entries} clearance={clearance} handlers={handlers} />
-      </View>
+      </ScreenColumn>
       {menu}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
-});

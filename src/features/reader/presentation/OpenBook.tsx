@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { PANEL_WIDTH } from '@/components/ui/Sheet';
@@ -24,7 +24,14 @@ import { useReading } from './useReading';
 import type { ViewerHandle } from './viewer/contract';
 import { Viewer } from './viewer/Viewer';
 
-export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile; startPage?: number }) {
+interface OpenBookProps {
+  book: Book;
+  file: BookFile;
+  startPage?: number;
+  startSpot?: Rect;
+}
+
+export function OpenBook({ book, file, startPage, startSpot }: OpenBookProps) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const colors = usePalette();
@@ -35,6 +42,10 @@ export function OpenBook({ book, file, startPage }: { book: Book; file: BookFile
   const [chromeShown, setChromeShown] = useState(false);
   const [panel, setPanel] = useState<Panel | null>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  useLayoutEffect(() => {
+    if (startPage && startSpot) viewer.current?.goTo(startPage, startSpot);
+  }, [startPage, startSpot]);
 
   const viewport = { width: roomForPanel && panel ? width - PANEL_WIDTH : width, height };
   const rtl = settings.direction === 'rtl';

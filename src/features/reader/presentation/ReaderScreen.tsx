@@ -11,12 +11,15 @@ import { selectBook } from '@/src/features/library/data/booksSlice';
 import type { Book } from '@/src/features/library/domain/book';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
+import type { StackRoutes } from '@/src/infrastructure/navigation/routes';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 
 import { OpenBook } from './OpenBook';
 import { useBookFile } from './useBookFile';
 
-export function ReaderScreen({ bookId, page }: { bookId: string; page?: number }) {
+type Destination = Omit<StackRoutes['Reader'], 'bookId'>;
+
+export function ReaderScreen({ bookId, page, spot }: StackRoutes['Reader']) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const book = useAppSelector((state) => selectBook(state, bookId));
@@ -30,12 +33,12 @@ export function ReaderScreen({ bookId, page }: { bookId: string; page?: number }
 
   return (
     book && (
-      <BookByState key={`${bookId} ${book.localPath} ${book.fileHash} ${page}`} book={book} page={page} />
+      <BookByState key={`${bookId} ${book.localPath} ${book.fileHash} ${page}`} {...{ book, page, spot }} />
     )
   );
 }
 
-function BookByState({ book, page }: { book: Book; page?: number }) {
+function BookByState({ book, page, spot }: Destination & { book: Book }) {
   const navigation = useNavigation();
   const relink = useRelink();
   const { file, failure, retry } = useBookFile(book);
@@ -81,7 +84,7 @@ function BookByState({ book, page }: { book: Book; page?: number }) {
       </Notice>
     );
   }
-  return <OpenBook book={book} file={file} startPage={page} />;
+  return <OpenBook book={book} file={file} startPage={page} startSpot={spot} />;
 }
 
 function Notice({ book, children }: PropsWithChildren<{ book: Book }>) {

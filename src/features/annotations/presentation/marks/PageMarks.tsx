@@ -12,7 +12,7 @@ import type { Selecting } from './useSelection';
 
 // Pages are paper whatever the app's theme, so these are fixed.
 const HIGHLIGHT_ALPHA = '61';
-const SELECTED = '#1467b34d';
+const SELECTED = '#0F5CA34d';
 const MATCH = '#4dabf74d';
 const CURRENT_MATCH = '#ff7a0066';
 

@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: KNOB / 2,
     borderWidth: 1.5,
     borderColor: '#ffffff',
-    backgroundColor: '#1467b3',
+    backgroundColor: '#0F5CA3',
   },
 });
