@@ -20,7 +20,7 @@ const unit = {
 // The quick run takes these on the other platform alone.
 const LEFT_TO_FULL_RUN = {
   ios: ['covers', 'editing', 'library', 'privacy', 'reader', 'viewer'],
-  android: ['annotations', 'importing', 'storage/cloud', 'storage/screens'],
+  android: ['annotations', 'fit', 'importing', 'storage/cloud', 'storage/screens'],
 };
 
 function phone(platform) {

@@ -8,6 +8,7 @@ import { createPeer, type Caller, type Handlers } from '../../src/engine/protoco
 import { NEUTRAL_FILTERS, WHOLE_PAGE } from '../../src/engine/protocol/values';
 import { fixture, QUIET_FERRY, type TestBook } from '../../tests/support/books';
 import { pagesInPicture, readPicture } from '../../tests/support/colors';
+import { longPdf } from '../../tests/support/pdfWriter';
 import { withWebKitPage, type WebKitSession } from './webKitSession';
 
 const KINDS = [
@@ -52,6 +53,29 @@ async function checkBook(call: Caller<EngineCalls>, testBook: TestBook) {
   console.log(`ok  ${testBook.name}: ${pageCount} pages`);
 }
 
+/** The engine would fall back on its own thread, so the workers' answers are counted too. */
+async function checkSearch(call: Caller<EngineCalls>, run: WebKitSession['run']) {
+  await run(`window.texts = 0;
+    window.Worker = class extends Worker {
+      constructor(url) {
+        super(url);
+        this.addEventListener('message', ({ data }) => (texts += typeof data.body === 'string'));
+      }
+    }`);
+  const bytes = longPdf(30);
+  cache.set('long.pdf', bytes);
+  const book = { path: 'long.pdf', size: bytes.length, folder: 'long' };
+  const { hits } = await call('search', {
+    book,
+    query: 'lighthouse',
+    firstPage: 1,
+    lastPage: 30,
+    gently: false,
+  });
+  assert.deepEqual([hits.map(({ page }) => page), await run('return texts')], [[10, 20, 30], 30]);
+  console.log('ok  a search in workers');
+}
+
 /** WebDriver cannot be called from a page, so frames are exchanged by polling. */
 async function checkEngine({ run, version }: WebKitSession) {
   console.log(`WebKitGTK ${version}`);
@@ -72,6 +96,7 @@ async function checkEngine({ run, version }: WebKitSession) {
   async function checkBooks() {
     await engine.call('warmUp', { pdf: true });
     for (const book of BOOKS) await checkBook(engine.call, book);
+    await checkSearch(engine.call, run);
   }
   await Promise.all([carryFrames(), checkBooks().finally(() => (checking = false))]);
 }

@@ -1,18 +1,15 @@
-import { writeFileSync } from 'node:fs';
-
 import { QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
 import { lines, writePdf } from '@/tests/support/pdfWriter';
 import { WINDOWS } from '@/tests/support/windows';
 
 import { expect, test } from './support/test';
+import { writtenBook } from './support/writtenBook';
 import { frame, pinch } from './viewerHands';
 
 /** Red words on white pages, so that their ink can be told from any mark. */
 function redBook(pages) {
-  const path = test.info().outputPath('Red words.pdf');
   const inRed = pages.map(({ words, entries }) => ({ content: `1 0 0 rg ${lines(...words)}`, entries }));
-  writeFileSync(path, writePdf(inRed));
-  return { name: 'Red words.pdf', path };
+  return writtenBook('Red words.pdf', writePdf(inRed));
 }
 
 /** The window's rectangle around the pixels that pass a test. */
@@ -213,4 +210,40 @@ test('books without text say so', async ({ app, page }) => {
   await app.open('Velvet Signal');
   await page.keyboard.press('f');
   await expect(page.getByText('Not available for image books')).toBeVisible();
+});
+
+test("a bookmark's title holds 100 characters and its note 2,000", async ({ app, page }) => {
+  const editor = page.getByTestId('annotation-editor');
+  const write = async (extra: number) => {
+    await editor.getByLabel('Title').fill('t'.repeat(100 + extra));
+    await editor.getByLabel('Note').fill('n'.repeat(2000 + extra));
+    await app.press('Save');
+  };
+  await app.import([QUIET_FERRY]);
+  await app.open();
+  await page.keyboard.press('b');
+  await app.press('Add note');
+  await write(1);
+  await expect(editor).toContainText(/Keep it to 100 characters.*Keep it to 2,000 characters/);
+  await write(0);
+  await expect(editor).toHaveCount(0);
+});
+
+test('the Notes tab opens a book at the highlight itself, on a page larger than the window', async ({
+  app,
+  page,
+}) => {
+  await app.import([redBook([{ words: [...Array(11).fill(''), 'Deep'] }])]);
+  await app.open();
+  const ink = await areaOf(app, isRed);
+  await (await pointerOf(page, 'mouse')).select((ink.left + ink.right) / 2, (ink.top + ink.bottom) / 2);
+  await app.press('Highlight');
+  await app.press('Save');
+  await app.setReader('sizing-fitWidth');
+  await app.closeBook();
+
+  await app.resize(WINDOWS.phoneOnItsSide);
+  await app.press('Notes');
+  await page.getByTestId('annotation-row').click();
+  await expect(page.getByTestId('highlight-mark')).toBeInViewport({ ratio: 1 });
 });

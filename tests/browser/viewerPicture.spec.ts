@@ -1,6 +1,3 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { zipSync } from 'fflate';
 import sharp from 'sharp';
 
@@ -10,6 +7,7 @@ import { WINDOWS } from '@/tests/support/windows';
 
 import { PICTURES } from './support/app';
 import { expect, test } from './support/test';
+import { writtenBook } from './support/writtenBook';
 import { expectLook, frame, lookOf } from './viewerHands';
 
 /** A book of PNG pages, each drawn from the shapes of an SVG. */
@@ -19,10 +17,7 @@ async function drawnBook(pages: [width: number, height: number, shapes: string][
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`;
     entries[`${index + 1}.png`] = await sharp(Buffer.from(svg)).png().toBuffer();
   }
-  const file = test.info().outputPath('Drawn.cbz');
-  mkdirSync(path.dirname(file), { recursive: true });
-  writeFileSync(file, zipSync(entries, { level: 0 }));
-  return { name: 'Drawn.cbz', path: file };
+  return writtenBook('Drawn.cbz', zipSync(entries, { level: 0 }));
 }
 
 const filled = (color: string, width = '100%') => `<rect width="${width}" height="100%" fill="${color}"/>`;
@@ -81,6 +76,12 @@ test('each background fills the room around the page, and Dynamic follows its ed
   }
   await page.keyboard.press('ArrowRight');
   await expectColor(app, margin, '#c02020');
+
+  await page.getByTestId('reader-settings').click();
+  await page.getByTestId('background-custom').click();
+  await page.getByTestId('customColor').fill('2F8038');
+  await page.keyboard.press('Escape');
+  await expectColor(app, margin, '#2f8038');
 });
 
 for (const kind of ['trim-white', 'trim-paper-jpeg']) {

@@ -1,8 +1,13 @@
+import { zipSync } from 'fflate';
+import sharp from 'sharp';
+
 import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
+import { colorDistance } from '@/tests/support/colors';
 import { WINDOWS } from '@/tests/support/windows';
 
 import { PICTURES } from './support/app';
 import { expect, test } from './support/test';
+import { writtenBook } from './support/writtenBook';
 import { drag, dragAndHold, expectLook, frame, lookOf, pinch, pointUnder, pressTimes } from './viewerHands';
 
 const STYLES = ['scroll', 'continuous', 'stack', 'crossfade', 'zoomFade', 'instant'];
@@ -158,3 +163,47 @@ for (const style of ['scroll', 'continuous']) {
     await expect.poll(gone).toBeCloseTo(0.6, 2);
   });
 }
+
+test('a large JPEG is decoded no smaller than it is shown, and in full under zoom', async ({ app, page }) => {
+  const create = { width: 2000, height: 3000, channels: 3, background: '#3060c0' } as const;
+  await app.import([
+    writtenBook('Large.cbz', zipSync({ '1.jpg': await sharp({ create }).jpeg().toBuffer() })),
+  ]);
+  await app.open();
+  const decodedWidth = () =>
+    frame(page, 1)
+      .locator(PICTURES)
+      .last()
+      .evaluate((canvas) => canvas.width);
+  expect(await decodedWidth()).toBe(500);
+  await app.resize({ width: 900, height: 1350 });
+  await expect.poll(decodedWidth).toBe(1000);
+  await page.mouse.dblclick(450, 675);
+  await expect.poll(decodedWidth).toBe(2000);
+  expect(colorDistance((await app.picture()).colorAt(0.5, 0.5), create.background)).toBeLessThan(6);
+});
+
+test('while a window is dragged a PDF page scales, and is drawn again once at the end', async ({
+  app,
+  page,
+}) => {
+  await app.import([QUIET_FERRY]);
+  await app.open();
+  const widths = await frame(page, 1)
+    .locator(PICTURES)
+    .evaluateHandle((canvas) => {
+      const seen = new Set();
+      new MutationObserver(() => seen.add(canvas.width)).observe(canvas, { attributeFilter: ['width'] });
+      return seen;
+    });
+  // The page's timers stand still meanwhile, so a slow machine makes no pause in the drag.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let width = 410; width <= 510; width += 20) {
+    await page.setViewportSize({ width, height: 844 });
+    await expect.poll(async () => (await frame(page, 1).boundingBox()).width).toBe(width);
+    await page.clock.runFor(50);
+  }
+  await page.clock.resume();
+  await expect.poll(() => widths.evaluate((seen) => [...seen])).toEqual([510]);
+});

@@ -173,3 +173,13 @@ test('a Ghost of a cloud book that was never downloaded comes back when its file
   await phone.open('Renamed');
   await phone.expectPixels(VELVET_SIGNAL, 1);
 });
+
+test('the screen is kept awake only while a book is open', async () => {
+  await phone.launch();
+  await phone.import([SKY_HARBOR]);
+  expect(device.process.keptAwakeBy.size).toBe(0);
+  await phone.open();
+  expect(device.process.keptAwakeBy.size).toBe(1);
+  await phone.closeBook();
+  await eventually(() => expect(device.process.keptAwakeBy.size).toBe(0));
+});

@@ -20,6 +20,14 @@ const HELVETICA = '/Subtype/Type1/BaseFont/Helvetica/Encoding/WinAnsiEncoding';
 export const lines = (...texts: string[]) =>
   `BT /F 20 Tf 26 TL 40 340 Td ${texts.map((text) => `(${text}) Tj`).join(' T* ')} ET`;
 
+/** A PDF long enough for its text to be read by workers. Every tenth page says "lighthouse". */
+export const longPdf = (pageCount = 90) =>
+  writePdf(
+    Array.from({ length: pageCount }, (_, index) => ({
+      content: lines(`Page ${index + 1}`, (index + 1) % 10 ? 'open water' : 'the lighthouse'),
+    })),
+  );
+
 /** A PDF laid out as scanners write them: a flat page tree, and each page beside its own picture. */
 export function writePdf(pages: PageSpec[], { catalog = '', objects = [], font = HELVETICA }: PdfSpec = {}) {
   const latin1 = (text: string) => Buffer.from(text, 'latin1');

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { NEUTRAL_FILTERS } from '@/src/engine/protocol/values';
 import { fixture, QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
 import { colorDistance, pagesInPicture, readPicture } from '@/tests/support/colors';
+import { longPdf } from '@/tests/support/pdfWriter';
 import { writeSparseZip } from '@/tests/support/sparseZip';
 
 import { device, eventually, phone } from '../support/phone';
@@ -201,4 +202,13 @@ test('a large scan is trimmed to within four pixels, and never into its content'
   const spare = [201 - x * 2403, 333 - y * 3401, (x + w) * 2403 - 2004, (y + h) * 3401 - 2834];
   expect(Math.min(...spare)).toBeGreaterThanOrEqual(0);
   expect(Math.max(...spare)).toBeLessThan(4);
+});
+
+test("a long PDF's text is read by workers, which the page's policy allows", async () => {
+  const path = scratchFile();
+  fs.writeFileSync(path, longPdf());
+  const engine = await launchEngine();
+  const { hits } = await engine.search(shelve({ path }), 'LIGHTHOUSE', 1, 90, JOB);
+  expect(hits.map(({ page }) => page)).toEqual([10, 20, 30, 40, 50, 60, 70, 80, 90]);
+  expect(device.bridge.workersStarted).toBeGreaterThan(0);
 });

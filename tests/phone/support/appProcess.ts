@@ -22,6 +22,7 @@ export class AppProcess {
   readonly grants = new Set<string>();
   initialUrl: string | null = null;
   hearsKeys = false;
+  readonly keptAwakeBy = new Set<string>();
 
   constructor(private readonly onAccess: AccessHook) {}
 

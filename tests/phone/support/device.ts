@@ -44,8 +44,8 @@ export class Device {
   /** Answers ML Kit's calls. Set it to null before the launch for a device without text recognition. */
   recognizeText: ((file: string, script: string) => string | Promise<string>) | null = () => '';
 
-  /** Characters and messages that have crossed the WebView's bridge. */
-  readonly bridge = { toEngine: 0, fromEngine: 0, messages: 0 };
+  /** Characters and messages that have crossed the WebView's bridge, and the workers that its page began. */
+  readonly bridge = { toEngine: 0, fromEngine: 0, messages: 0, workersStarted: 0 };
   /** Whatever the app did that a phone would not forgive. Anything left here fails the test. */
   readonly violations: string[] = [];
 

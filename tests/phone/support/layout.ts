@@ -67,11 +67,13 @@ const textOf = (host: Host): string => host.text ?? host.children.map(textOf).jo
 
 function measureText(host: Host, available: number) {
   const { fontSize = 14, lineHeight = fontSize * 1.25 } = styleOf(host);
-  const width = textOf(host).length * fontSize * CHARACTER_WIDTH;
+  const { allowFontScaling = true, maxFontSizeMultiplier } = host.props;
+  const scale = allowFontScaling ? Math.min(device.window.fontScale, maxFontSizeMultiplier || Infinity) : 1;
+  const width = textOf(host).length * fontSize * scale * CHARACTER_WIDTH;
   const lines = available > 0 ? Math.max(1, Math.ceil(width / available)) : 1;
   return {
     width: lines > 1 ? available : width,
-    height: Math.min(lines, host.props.numberOfLines || Infinity) * lineHeight,
+    height: Math.min(lines, host.props.numberOfLines || Infinity) * lineHeight * scale,
   };
 }
 

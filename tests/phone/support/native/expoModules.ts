@@ -134,6 +134,10 @@ export const expoModules = {
   ExpoClipboard: {
     setStringAsync: async (text: string) => Boolean((device.clipboard = text)),
   },
+  ExpoKeepAwake: {
+    activate: async (tag: string) => void owner.keptAwakeBy.add(tag),
+    deactivate: async (tag: string) => void owner.keptAwakeBy.delete(tag),
+  },
   ExpoFontLoader: {
     getLoadedFonts: () => loadedFonts,
     loadAsync: async (name: string) => void loadedFonts.push(name),

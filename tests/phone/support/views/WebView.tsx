@@ -55,6 +55,7 @@ export class WebView extends Component {
     const { violations, bridge } = device;
     const page = await (await globalThis.testHost.browser()).newPage({ offline: true });
     page.on('pageerror', (error) => violations.push(`In the WebView: ${error.stack}`));
+    page.on('worker', () => (bridge.workersStarted += 1));
     page.on('request', (request) => {
       if (!/^(file|blob|data):/.test(request.url()))
         violations.push(`The WebView asked for ${request.url()}`);
