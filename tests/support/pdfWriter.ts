@@ -48,8 +48,9 @@ export function writePdf(pages: PageSpec[], { catalog = '', objects = [], font =
     ]),
   ];
 
-  const parts = [latin1('%PDF-1.4\n')];
-  let offset = parts[0].length;
+  const header = latin1('%PDF-1.4\n');
+  const parts = [header];
+  let offset = header.length;
   let xref = `xref\n0 ${bodies.length + 1}\n0000000000 65535 f \n`;
   bodies.forEach((body, index) => {
     xref += `${String(offset).padStart(10, '0')} 00000 n \n`;
