@@ -1,5 +1,6 @@
 import type { Book } from '@/src/features/library/domain/book';
 import { withRows } from '@/src/infrastructure/store/table';
+import { storeValues } from '@/tests/support/storeValues';
 
 import type { App } from './support/app';
 
@@ -17,18 +18,6 @@ export async function launchWith(app: App, books: Book[], slices: Record<string,
     route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
   );
   await app.page.goto('/blank');
-  await app.page.evaluate(
-    (pairs) =>
-      new Promise((resolve) => {
-        const request = indexedDB.open('library');
-        request.onupgradeneeded = () => request.result.createObjectStore('values');
-        request.onsuccess = () => {
-          const transaction = request.result.transaction('values', 'readwrite');
-          for (const [key, text] of pairs) transaction.objectStore('values').put(text, key);
-          transaction.oncomplete = resolve;
-        };
-      }),
-    values,
-  );
+  await app.page.evaluate(storeValues, values);
   await app.launch();
 }

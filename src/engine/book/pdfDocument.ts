@@ -12,7 +12,7 @@ const SHORT_BOOK = 24;
 export async function openPdfDocument(ref: BookRef, source: BookSource, io: EngineIo): Promise<Book> {
   const pdf = await openPdf(source, io.loadAsset);
 
-  const readAside = createTextWorkers(source, io.loadAsset);
+  const readAside = createTextWorkers(source, pdf.pageCount, io.loadAsset);
   const readHere = (page: number) => pdf.plainText(page);
   // A worker that the system refuses or ends costs only time.
   const readText =

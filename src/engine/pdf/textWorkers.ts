@@ -22,10 +22,13 @@ interface TextWorker {
 }
 
 const MOST_WORKERS = 4;
+const PICTURE_PAGE_BYTES = 500_000;
 const IDLE_MS = 2000;
 
 /** Reads pages' text on all cores, which leaves the engine's thread to the pages being turned. */
-export function createTextWorkers(source: ByteSource, loadAsset: AssetLoader) {
+export function createTextWorkers(source: ByteSource, pageCount: number, loadAsset: AssetLoader) {
+  // A scan's pages wait on reading, not on a core, and each worker would hold its pictures.
+  const most = source.size / pageCount > PICTURE_PAGE_BYTES ? 1 : MOST_WORKERS;
   let workers: TextWorker[] = [];
   let ending = new AbortController();
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -57,7 +60,7 @@ export function createTextWorkers(source: ByteSource, loadAsset: AssetLoader) {
 
   return async function readText(page: number, gently: boolean): Promise<string> {
     clearTimeout(idleTimer);
-    const count = gently ? 1 : Math.min(navigator.hardwareConcurrency, MOST_WORKERS);
+    const count = gently ? 1 : Math.min(navigator.hardwareConcurrency, most);
     while (workers.length < count) {
       workers.push({ call: start(ending.signal), pagesInHand: 0 });
     }
@@ -66,9 +69,8 @@ export function createTextWorkers(source: ByteSource, loadAsset: AssetLoader) {
       .reduce((best, next) => (next.pagesInHand < best.pagesInHand ? next : best));
     worker.pagesInHand++;
     try {
-      return await (
-        await worker.call
-      )('text', { page });
+      const call = await worker.call;
+      return await call('text', { page });
     } finally {
       worker.pagesInHand--;
       if (workers.every(({ pagesInHand }) => pagesInHand === 0)) idleTimer = setTimeout(end, IDLE_MS);

@@ -1,7 +1,7 @@
 import { showToast } from '@/components/ui/Toast';
 import type { OutsideFile } from '@/src/infrastructure/files/contract';
 import { t } from '@/src/infrastructure/localization';
-import { pickFiles } from '@/src/infrastructure/pickers/pickers';
+import { pickFiles } from '@/src/infrastructure/pickers/pickFiles';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import { importFiles } from '../data/importQueue';

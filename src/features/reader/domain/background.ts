@@ -1,6 +1,6 @@
 import type { ReaderSettings } from './settings';
 
-export const BACKGROUND_COLORS = { white: '#ffffff', black: '#000000', sepia: '#f4ecd8' } as const;
+const BACKGROUND_COLORS = { white: '#ffffff', black: '#000000', sepia: '#f4ecd8' } as const;
 
 /** Lies under every picture, as some have transparent parts. It is also the adjuster's blank. */
 export const PAPER = '#ffffff';

@@ -48,7 +48,7 @@ function sharedCrops(contents: Rect[]): Rect[] {
 }
 
 /** A strip that is scrolled through has no use for showing all of its length. */
-export function sizingFor(settings: ReaderSettings, strip: boolean): Sizing {
+function sizingFor(settings: ReaderSettings, strip: boolean): Sizing {
   const scrollsDown = settings.style === 'continuous' && settings.axis === 'vertical';
   return strip && scrollsDown && settings.sizing === 'showAll' ? 'fitWidth' : settings.sizing;
 }

@@ -9,7 +9,7 @@ import { fileOf, type Book } from '@/src/features/library/domain/book';
 import { BookCover } from '@/src/features/library/presentation/cover/BookCover';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { t } from '@/src/infrastructure/localization';
-import { pickImage } from '@/src/infrastructure/pickers/pickers';
+import { pickImage } from '@/src/infrastructure/pickers/pickImage';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
