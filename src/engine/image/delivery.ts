@@ -16,15 +16,16 @@ export async function deliverUntouched(
   box: Size,
 ): Promise<StoredTile> {
   const { header, path, load } = image;
-  const jpeg = isUprightJpeg(header) ? header.size : null;
-  if (jpeg && io.show) {
-    const eighths = eighthsFor(
-      Math.min(box.width / region.w / jpeg.width, box.height / region.h / jpeg.height),
-    );
-    const bitmap = await decodeReduced(load, jpeg, eighths);
-    if (bitmap) io.show({ path, eighths, bitmap });
-  }
-  await image.store();
+  const { size } = header;
+  const jpeg = isUprightJpeg(header) ? size : null;
+  const eighths = eighthsFor(
+    Math.min(box.width / region.w / size.width, box.height / region.h / size.height),
+  );
+  const [bitmap] = await Promise.all([
+    jpeg && io.show ? decodeReduced(load, jpeg, eighths) : null,
+    image.store(),
+  ]);
+  if (bitmap) io.show?.({ path, eighths, bitmap });
   return { path, rect: WHOLE_PAGE, jpeg };
 }
 
