@@ -87,6 +87,8 @@ export const phone = {
       });
     };
     owner.subscribe('resized', scheduleLayout);
+    // For the benchmark, whose production React has no Profiler.
+    globalThis.onReactCommit = scheduleLayout;
     ({ unmount } = render(
       <Profiler id="app" onRender={scheduleLayout}>
         <View style={{ flex: 1 }}>
