@@ -179,7 +179,7 @@ test('the screen is kept awake only while a book is open', async () => {
   await phone.import([SKY_HARBOR]);
   expect(device.process.keptAwakeBy.size).toBe(0);
   await phone.open();
-  expect(device.process.keptAwakeBy.size).toBe(1);
+  await eventually(() => expect(device.process.keptAwakeBy.size).toBe(1));
   await phone.closeBook();
   await eventually(() => expect(device.process.keptAwakeBy.size).toBe(0));
 });

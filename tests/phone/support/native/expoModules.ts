@@ -135,8 +135,8 @@ export const expoModules = {
     setStringAsync: async (text: string) => Boolean((device.clipboard = text)),
   },
   ExpoKeepAwake: {
-    activate: async (tag: string) => void owner.keptAwakeBy.add(tag),
-    deactivate: async (tag: string) => void owner.keptAwakeBy.delete(tag),
+    activate: async (tag: string) => void device.process.keptAwakeBy.add(tag),
+    deactivate: async (tag: string) => void device.process.keptAwakeBy.delete(tag),
   },
   ExpoFontLoader: {
     getLoadedFonts: () => loadedFonts,
