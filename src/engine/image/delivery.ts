@@ -32,7 +32,12 @@ export async function deliverUntouched(
 export async function deliverDrawn(io: EngineIo, path: string, pixels: RgbaPixels): Promise<void> {
   const store = () => io.storeJpeg(path, pixels).finally(() => recycle(pixels.data));
   if (!io.show) return store();
-  io.show({ path, eighths: null, bitmap: await createImageBitmap(imageData(pixels)) });
+  // The page is opaque, and converting it would double the time of this copy.
+  const bitmap = await createImageBitmap(imageData(pixels), {
+    premultiplyAlpha: 'none',
+    colorSpaceConversion: 'none',
+  });
+  io.show({ path, eighths: null, bitmap });
   // After the job's answer has gone. A file that is never written is only missing from the cache.
   setTimeout(() => Promise.allSettled([store()]));
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useAppSelector } from '@/src/infrastructure/store/state';
 
@@ -42,7 +42,8 @@ export function useShelf() {
   const { all, sort } = useSortedBooks();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
-  const found = searchBooks(all, query);
+  // The compiler would search again for each change of filter.
+  const found = useMemo(() => searchBooks(all, query), [all, query]);
   const shown = filterBooks(found, filters);
   return {
     all,
