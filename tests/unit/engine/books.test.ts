@@ -35,10 +35,11 @@ function setUp(bytes, size = bytes.length) {
   const book = { path: 'book', size, folder: 'cache' };
   const call = (method, params = {}, signal = new AbortController().signal) =>
     handlers[method]({ book, ...params }, signal);
+  const box = { width: 400, height: 600 };
   const picture = (page, signal?) =>
     call(
       'picture',
-      { page, region: WHOLE_PAGE, filters: NEUTRAL_FILTERS, shownAsIs: ['jpeg', 'png'] },
+      { page, box, region: WHOLE_PAGE, filters: NEUTRAL_FILTERS, shownAsIs: ['jpeg', 'png'] },
       signal,
     );
   return { cache, traffic, call, picture };
