@@ -6,7 +6,7 @@ export function exportWeb() {
   return run('expo', ['export', '--platform', 'web', '--output-dir', 'dist']);
 }
 
-await asCommand(import.meta.url, async () => {
+void asCommand(import.meta.url, async () => {
   await setUp();
   await exportWeb();
 });

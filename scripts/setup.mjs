@@ -15,15 +15,21 @@ function isInstalled(lock) {
   );
 }
 
-/** Installs the packages and builds the engine's assets. Whatever is already done is skipped. */
-export async function setUp() {
+export async function installPackages() {
   // An `npm pack` archive has no lock file.
   const lock = readJson('package-lock.json');
   if (!lock || !isInstalled(lock)) {
     await run('npm', [lock ? 'ci' : 'install', '--include=dev', '--no-audit', '--no-fund']);
   }
   await run('patch-package', ['--error-on-fail']);
-  await run('npm', ['run', '--silent', 'build:engine']);
 }
 
-await asCommand(import.meta.url, setUp);
+export const buildEngine = () => run('npm', ['run', '--silent', 'build:engine']);
+
+/** Whatever is already done is skipped. */
+export async function setUp() {
+  await installPackages();
+  await buildEngine();
+}
+
+void asCommand(import.meta.url, setUp);

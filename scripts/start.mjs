@@ -7,7 +7,7 @@ import { setUp } from './setup.mjs';
 // A browser keeps one library for each port, so a busy port is an error and never a reason to take another.
 const DEFAULT_PORT = 8081;
 
-await asCommand(import.meta.url, async () => {
+void asCommand(import.meta.url, async () => {
   await setUp();
   await exportWeb();
   // The server's package is there only after the set-up.

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { exportWeb } from './buildWeb.mjs';
 import { asCommand, ROOT, run } from './run.mjs';
-import { setUp } from './setup.mjs';
+import { buildEngine, installPackages } from './setup.mjs';
 
 const REPORTS = '.cache/reports';
 const suiteEnv = process.argv.includes('--full') ? { FULL_RUN: '1' } : {};
@@ -75,9 +75,11 @@ function exportPhones() {
   return run('expo', ['export', ...platforms, '--output-dir', '.cache/bundles', ...bytecode]);
 }
 
-async function checkSource() {
+async function checkSource(engineBuilt) {
+  await ensureChromium();
   await step('Lint', () => run('npm', ['run', '--silent', 'lint']));
   await step('Types', () => run('npm', ['run', '--silent', 'typecheck']));
+  await engineBuilt;
   await jestSuite('Unit tests', ['unit']);
 }
 
@@ -86,14 +88,14 @@ async function bundle() {
   await step('iOS and Android bundles', exportPhones);
 }
 
-await asCommand(import.meta.url, async () => {
-  await setUp();
-  await ensureChromium();
+void asCommand(import.meta.url, async () => {
+  await installPackages();
   rmSync(path.join(ROOT, REPORTS), { recursive: true, force: true });
   mkdirSync(path.join(ROOT, REPORTS), { recursive: true });
 
   // Each of these keeps about one core busy.
-  await Promise.all([checkSource(), bundle()]);
+  const engineBuilt = buildEngine();
+  await Promise.all([checkSource(engineBuilt), engineBuilt.then(bundle)]);
   await jestSuite('Phone suite', ['ios', 'android']);
   await browserSuite();
 

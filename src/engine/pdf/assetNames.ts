@@ -1,8 +1,8 @@
 export const PDFIUM_WASM = 'pdfium.wasm';
 
-/** Drawn in place of CJK fonts that a PDF names but does not embed. */
 export const TEXT_WORKER = 'text.worker';
 
+/** Drawn in place of CJK fonts that a PDF names but does not embed. */
 export const CJK_FONTS = {
   japanese: 'cjk-jp.otf',
   korean: 'cjk-kr.otf',

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { browserFile } from '../files/browserFile';
 import { files } from '../files/files';
 import { safeFileName, type OutgoingFile } from '../sharing/contract';
 import type { DraggableFile, DragSourceProps, DropAreaProps } from './contract';
@@ -11,15 +12,7 @@ export function DropArea({ onDrag, onDrop, children }: DropAreaProps) {
     event.preventDefault();
     const leftWindow = event.type === 'dragleave' && event.relatedTarget === null;
     onDrag(event.type === 'drop' || leftWindow ? 'none' : 'over');
-    if (event.type !== 'drop') return;
-    onDrop(
-      [...event.dataTransfer.files].map((file) => ({
-        name: file.name,
-        size: file.size,
-        source: file,
-        disposable: false,
-      })),
-    );
+    if (event.type === 'drop') onDrop([...event.dataTransfer.files].map(browserFile));
   });
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { EngineError } from '@/src/engine/protocol/errors';
-import type { OutsideFile } from '@/src/infrastructure/files/contract';
 import { stopIfCancelled, toFileError } from '@/src/infrastructure/files/failures';
+import type { IncomingFile } from '@/src/infrastructure/incoming/contract';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
@@ -10,14 +10,6 @@ import { examineBook } from './examine';
 import { joinRun, type Ticket } from './importRun';
 import { shelve, type Shelved } from './shelve';
 import { discard, stageFile, type StagedFile } from './stage';
-
-/** A file whose real name is known only once it has been copied out of another app. */
-export interface DeferredFile {
-  name: string;
-  fetch: () => Promise<OutsideFile>;
-}
-
-export type ImportSource = OutsideFile | DeferredFile;
 
 export interface Relink {
   bookId: string;
@@ -31,7 +23,7 @@ const inCopySlot = createSlots(4);
 let requests = 0;
 
 async function copy(
-  source: ImportSource,
+  source: IncomingFile,
   { signal, cancelled, copying }: Ticket,
 ): Promise<StagedFile | Shelved> {
   try {
@@ -69,7 +61,7 @@ const admit =
  * opened for its page count and metadata. A newer request goes ahead of one that is still running.
  */
 export const importFiles =
-  (sources: readonly ImportSource[], relink?: Relink): AppThunk<Promise<ImportOutcome[]>> =>
+  (sources: readonly IncomingFile[], relink?: Relink): AppThunk<Promise<ImportOutcome[]>> =>
   (dispatch) => {
     const rank = ++requests;
     let previous: Promise<unknown> = Promise.resolve();
