@@ -197,6 +197,9 @@ test('a rule is written against the preview, moved, switched off, deleted and us
   navigate('Rules');
   await phone.findText('Rule 4 matches');
   await phone.press('Add rule');
+  await phone.findText('Finish the pattern to try it on the sample');
+  await phone.type('Pattern', '[{author}]');
+  await phone.findText('This pattern does not match the sample');
   await phone.type('Pattern', '{who}');
   await phone.findText(/^\{who\} is not a token/);
   await phone.type('Pattern', '{publisher} - ');

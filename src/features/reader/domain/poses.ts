@@ -81,7 +81,7 @@ export function sheetBeingRead(scene: Scene, pose: Pose): Sheet {
 const pageFrames = (sheets: Sheet[]) =>
   sheets.flatMap((sheet) => sheet.frames).filter((frame) => frame.page !== BLANK_PAGE);
 
-export function frameOf(scene: Scene, page: number): Frame | undefined {
+function frameOf(scene: Scene, page: number): Frame | undefined {
   return pageFrames(scene.sheets).find((frame) => frame.page === page);
 }
 

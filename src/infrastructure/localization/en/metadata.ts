@@ -112,6 +112,7 @@ export const metadata = {
     defaultSample: 'Kim - Sky Harbor v03.cbz',
     ruleMatches: 'Rule %{number} matches',
     noMatch: 'No rule matches, so the file name becomes the title',
+    patternPending: 'Finish the pattern to try it on the sample',
     patternMatches: 'This pattern matches',
     patternMisses: 'This pattern does not match the sample',
     shadowed: 'Rule %{number} also matches and comes first.',

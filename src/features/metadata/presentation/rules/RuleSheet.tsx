@@ -43,6 +43,7 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
       : undefined;
   const match = matchRules(sample, [{ ...rule, pattern, enabled: true }]);
   const earlier = match && matchRules(sample, rules.slice(0, rule.order))?.rule;
+  const verdict = 'problem' in parsed ? 'patternPending' : match ? 'patternMatches' : 'patternMisses';
 
   function insert(token: string) {
     const { start, end } = caret.current;
@@ -107,7 +108,7 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
       <View style={styles.result}>
         <Preview
           matched={match !== null}
-          verdict={t(match ? 'metadata.rules.patternMatches' : 'metadata.rules.patternMisses')}
+          verdict={t(`metadata.rules.${verdict}`)}
           fields={match?.fields ?? {}}
         />
         {earlier && (
