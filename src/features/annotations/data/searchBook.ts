@@ -1,5 +1,5 @@
 import type { SearchHit } from '@/src/engine/protocol/values';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 
 export interface SearchProgress {
@@ -21,7 +21,7 @@ const MAX_PREPARED_PAGE_BYTES = 100_000;
 export function prepareSearch(file: BookFile, pageCount: number, signal: AbortSignal): void {
   if (file.size / pageCount > MAX_PREPARED_PAGE_BYTES) return;
   // The search itself will meet any failure again, and show it.
-  searchBook(file, pageCount, '', signal, () => {}).catch(() => {});
+  searchBook(file, pageCount, '', { priority: 'background', signal }, () => {}).catch(() => {});
 }
 
 /** Reports the matches so far as they come, and resolves when the search is over. */
@@ -29,14 +29,11 @@ export async function searchBook(
   file: BookFile,
   pageCount: number,
   query: string,
-  signal: AbortSignal,
+  job: JobOptions,
   report: (progress: SearchProgress) => void,
 ): Promise<void> {
   const searchAfter = (page: number) => {
-    const batch = engine.search(file, query, page + 1, Math.min(page + PAGES_PER_JOB, pageCount), {
-      priority: 'visible',
-      signal,
-    });
+    const batch = engine.search(file, query, page + 1, Math.min(page + PAGES_PER_JOB, pageCount), job);
     // The batch asked for ahead may never be awaited.
     batch.catch(() => {});
     return batch;

@@ -41,13 +41,14 @@ function Search({ search, onChoose }: SearchProps) {
   const matches = t('annotations.search.matches', { count: hits.length });
   const cutShort = !running && searchedPages < pageCount;
 
-  const unasked = query === '';
+  // Each keystroke ends a search, and the reading goes on in the gaps.
+  const needsText = query === '' || running;
   useEffect(() => {
-    if (!unasked) return;
+    if (!needsText) return;
     const job = new AbortController();
     prepareSearch(file, pageCount, job.signal);
     return () => job.abort();
-  }, [file, pageCount, unasked]);
+  }, [file, pageCount, needsText]);
 
   const renderHit = ({ item: { page, before, match, after }, index }: { item: SearchHit; index: number }) => (
     <Touchable

@@ -37,7 +37,7 @@ export function useBookSearch(file: BookFile, pageCount: number) {
       if (!job.signal.aborted) setState((before) => ({ ...before, ...change }));
     };
     const timer = setTimeout(() => {
-      searchBook(file, pageCount, query, job.signal, update).then(
+      searchBook(file, pageCount, query, { priority: 'visible', signal: job.signal }, update).then(
         () => update({ running: false }),
         (error: unknown) => update({ running: false, failure: engineErrorCode(error) }),
       );
