@@ -175,7 +175,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.track,
   },
-  title: { flex: 1, paddingVertical: space.sm },
+  title: { flex: 1, marginVertical: space.sm },
   list: { flex: 1 },
   head: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.sm },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },

@@ -14,6 +14,8 @@ export function Text({ variant = 'body', tone = 'text', style, ...props }: TextP
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // As on phones. In a browser a drag would otherwise select labels.
+      selectable={false}
       {...props}
       style={[typeScale[variant], { color: colors[tone] }, style]}
     />

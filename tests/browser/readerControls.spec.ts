@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 
-import { SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
+import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { writeSparseZip } from '@/tests/support/sparseZip';
 import { WINDOWS } from '@/tests/support/windows';
 
@@ -138,4 +138,21 @@ test('a file dropped anywhere is imported, and Share file downloads it under its
   const [download] = await Promise.all([page.waitForEvent('download'), app.press('Share file')]);
   expect(download.suggestedFilename()).toBe('[Dropped] #1.cbz');
   expect(readFileSync(await download.path()).equals(bytes)).toBe(true);
+});
+
+test('a one-page book has its page number centred, and the pointer selects no label', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.import([fixture('single-page')]);
+  await app.open();
+  await app.showChrome();
+  const indicator = page.getByTestId('page-indicator');
+  await expect(indicator).toHaveText('1 / 1');
+  const { x, width } = await indicator.boundingBox();
+  expect(x + width / 2).toBeCloseTo(512, 0);
+
+  await indicator.dblclick();
+  expect(await page.evaluate(() => String(getSelection()))).toBe('');
 });

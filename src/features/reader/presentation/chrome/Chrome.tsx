@@ -101,7 +101,10 @@ export function Chrome({
         style={[
           styles.bottom,
           oneBar
-            ? [styles.floating, { marginBottom: bottom + space.md }]
+            ? [
+                styles.floating,
+                { width: book.pageCount > 1 ? '80%' : 'auto', marginBottom: bottom + space.md },
+              ]
             : { paddingBottom: bottom + space.xs },
         ]}
       >
@@ -134,7 +137,6 @@ const useStyles = themedStyles((colors) => ({
   },
   floating: {
     alignSelf: 'center',
-    width: '80%',
     maxWidth: 640,
     paddingBottom: space.xs,
     borderRadius: radius.sheet,

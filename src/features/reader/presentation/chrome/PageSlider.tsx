@@ -43,8 +43,8 @@ export function PageSlider({ file, pages, pageCount, rtl, onPause, onJump }: Pag
 
   return (
     <View style={[styles.row, rtl && styles.rtl]}>
-      <View style={styles.slider}>
-        {pageCount > 1 && (
+      {pageCount > 1 && (
+        <View style={styles.slider}>
           <Slider
             testID="page-slider"
             label={t('reader.slider')}
@@ -60,8 +60,8 @@ export function PageSlider({ file, pages, pageCount, rtl, onPause, onJump }: Pag
               onJump(page);
             }}
           />
-        )}
-      </View>
+        </View>
+      )}
       <Text
         testID="page-indicator"
         variant="label"
@@ -86,6 +86,7 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.md,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
