@@ -164,24 +164,36 @@ for (const style of ['scroll', 'continuous']) {
   });
 }
 
-test('a large JPEG is decoded no smaller than it is shown, and in full under zoom', async ({ app, page }) => {
-  const create = { width: 2000, height: 3000, channels: 3, background: '#3060c0' } as const;
-  await app.import([
-    writtenBook('Large.cbz', zipSync({ '1.jpg': await sharp({ create }).jpeg().toBuffer() })),
-  ]);
-  await app.open();
-  const decodedWidth = () =>
-    frame(page, 1)
-      .locator(PICTURES)
-      .last()
-      .evaluate((canvas) => canvas.width);
-  expect(await decodedWidth()).toBe(500);
-  await app.resize({ width: 900, height: 1350 });
-  await expect.poll(decodedWidth).toBe(1000);
-  await page.mouse.dblclick(450, 675);
-  await expect.poll(decodedWidth).toBe(2000);
-  expect(colorDistance((await app.picture()).colorAt(0.5, 0.5), create.background)).toBeLessThan(6);
-});
+for (const [format, background, shown] of [
+  ['jpeg', '#3060c0', '#3060c0'],
+  // Half transparent, on white paper.
+  ['png', '#3060c080', '#97afdf'],
+] as const) {
+  test(`a large ${format} is decoded no smaller than it is shown, and in full under zoom`, async ({
+    app,
+    page,
+  }) => {
+    const create = { width: 2000, height: 3000, channels: 4, background } as const;
+    await app.import([
+      writtenBook(
+        'Large.cbz',
+        zipSync({ [`1.${format}`]: await sharp({ create }).toFormat(format).toBuffer() }),
+      ),
+    ]);
+    await app.open();
+    const decodedWidth = () =>
+      frame(page, 1)
+        .locator(PICTURES)
+        .last()
+        .evaluate((canvas) => canvas.width);
+    expect(await decodedWidth()).toBe(500);
+    await app.resize({ width: 900, height: 1350 });
+    await expect.poll(decodedWidth).toBe(1000);
+    await page.mouse.dblclick(450, 675);
+    await expect.poll(decodedWidth).toBe(2000);
+    expect(colorDistance((await app.picture()).colorAt(0.5, 0.5), shown)).toBeLessThan(6);
+  });
+}
 
 test('while a window is dragged a PDF page scales, and is drawn again once at the end', async ({
   app,

@@ -1,12 +1,11 @@
 /** How a finished picture reaches the app: as a file in the page cache, and first as pixels where it can. */
-import { decodeReduced, eighthsFor } from '../../shared/reducedJpeg';
+import { decodeStill, eighthsFor } from '../../shared/decoding';
 import type { PageImage } from '../book/Book';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
 import type { StoredTile } from '../protocol/calls';
 import { WHOLE_PAGE, type Rect, type Size } from '../protocol/values';
 import { imageData } from './canvas';
-import { isUprightJpeg } from './header';
 import { recycle } from './spareBuffer';
 
 export async function deliverUntouched(
@@ -16,17 +15,18 @@ export async function deliverUntouched(
   box: Size,
 ): Promise<StoredTile> {
   const { header, path, load } = image;
-  const { size } = header;
-  const jpeg = isUprightJpeg(header) ? size : null;
+  const { size, format, reoriented } = header;
+  const still = format === 'gif' || reoriented ? null : { format, ...size };
   const eighths = eighthsFor(
     Math.min(box.width / region.w / size.width, box.height / region.h / size.height),
   );
   const [bitmap] = await Promise.all([
-    jpeg && io.show ? decodeReduced(load, jpeg, eighths) : null,
+    // The view meets the same failure, and reports it.
+    still && io.show ? decodeStill(load, still, eighths).catch(() => null) : null,
     image.store(),
   ]);
   if (bitmap) io.show?.({ path, eighths, bitmap });
-  return { path, rect: WHOLE_PAGE, jpeg };
+  return { path, rect: WHOLE_PAGE, still };
 }
 
 export async function deliverDrawn(io: EngineIo, path: string, pixels: RgbaPixels): Promise<void> {

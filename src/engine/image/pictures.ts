@@ -1,4 +1,4 @@
-import { decodeReduced, eighthsFor } from '../../shared/reducedJpeg';
+import { decodeReduced, eighthsFor } from '../../shared/decoding';
 import type { Page } from '../book/Book';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
@@ -69,7 +69,11 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
           stopIfAborted(signal);
           const joins = { above: index > 0, below: index < parts.length - 1 };
           const pixels = await paintFiltered(paint, part, filters, joins);
-          const tile = { path: `${path}-${index}.jpg`, rect: part.rect, jpeg: part.size };
+          const tile = {
+            path: `${path}-${index}.jpg`,
+            rect: part.rect,
+            still: { format: 'jpeg' as const, ...part.size },
+          };
           await (parts.length === 1 ? deliverDrawn(io, tile.path, pixels) : io.storeJpeg(tile.path, pixels));
           tiles.push(tile);
         }

@@ -42,8 +42,8 @@ export interface StoredTile {
   path: string;
   /** Its place on the whole page. */
   rect: Rect;
-  /** Its pixels, if it is an upright JPEG, which can be decoded straight at a smaller size. */
-  jpeg: Size | null;
+  /** Null for what only an image view shows rightly: a GIF, or a picture that its file turns. */
+  still: (Size & { format: ImageFormat }) | null;
 }
 
 export interface StoredPicture {

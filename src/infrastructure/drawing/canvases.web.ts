@@ -7,7 +7,7 @@ function transfer(canvas: HTMLCanvasElement, bitmap: ImageBitmap | null) {
   // Sized first, or an emptied canvas is filled with as many black pixels as it held.
   canvas.width = bitmap?.width ?? 1;
   canvas.height = bitmap?.height ?? 1;
-  canvas.getContext('bitmaprenderer', { alpha: false })?.transferFromImageBitmap(bitmap);
+  canvas.getContext('bitmaprenderer')?.transferFromImageBitmap(bitmap);
 }
 
 /** Fills `frame` with the bitmap, which is used up. */

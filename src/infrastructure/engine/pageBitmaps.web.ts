@@ -2,7 +2,7 @@
 import type { Size } from '@/src/engine/protocol/values';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { RecentMap } from '@/src/shared/RecentMap';
-import { decodeReduced, eighthsFor } from '@/src/shared/reducedJpeg';
+import { decodeStill, eighthsFor, type StillImage } from '@/src/shared/decoding';
 
 import { cachedBlob } from './cachedFiles.web';
 import type { PagePicture } from './contract';
@@ -33,25 +33,19 @@ export function keepBitmap(path: StoredPath, eighths: number | null, bitmap: Dec
 /** True of a picture that the engine has just drawn, whose JPEG may be still to come. */
 export const isDrawn = (path: StoredPath): boolean => waiting.has(keyOf(path, null));
 
-async function decode(path: StoredPath, size: Size, eighths: number): Promise<ImageBitmap> {
-  const blob = await cachedBlob(path);
-  const resizeWidth = Math.ceil((size.width * eighths) / 8);
+/** A cached picture at some eighths of its size, for the caller to own. Null if it is gone or damaged. */
+export function takeBitmap(path: StoredPath, image: StillImage, eighths: number): Decoding {
+  const load = async () => new Uint8Array(await (await cachedBlob(path)).arrayBuffer());
   return (
-    (await decodeReduced(async () => new Uint8Array(await blob.arrayBuffer()), size, eighths)) ??
-    createImageBitmap(blob, eighths < 8 ? { resizeWidth, resizeQuality: 'high' } : {})
-  );
-}
-
-/** A cached JPEG at some eighths of its size, for the caller to own. Null if it is gone or damaged. */
-export function takeBitmap(path: StoredPath, size: Size, eighths: number): Decoding {
-  return (
-    take(keyOf(path, null)) ?? take(keyOf(path, eighths)) ?? decode(path, size, eighths).catch(() => null)
+    take(keyOf(path, null)) ??
+    take(keyOf(path, eighths)) ??
+    decodeStill(load, image, eighths).catch(() => null)
   );
 }
 
 /** Starts to decode a picture for the view that is about to fit it into `box`. */
 export function decodeAhead({ tiles: [tile, another] }: PagePicture, box: Size): void {
-  if (!tile?.jpeg || another || isDrawn(tile.path)) return;
-  const eighths = eighthsFor(Math.min(box.width / tile.jpeg.width, box.height / tile.jpeg.height));
-  keepBitmap(tile.path, eighths, takeBitmap(tile.path, tile.jpeg, eighths));
+  if (!tile?.still || another || isDrawn(tile.path)) return;
+  const eighths = eighthsFor(Math.min(box.width / tile.still.width, box.height / tile.still.height));
+  keepBitmap(tile.path, eighths, takeBitmap(tile.path, tile.still, eighths));
 }

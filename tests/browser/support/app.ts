@@ -11,7 +11,7 @@ import { saveScreenshots } from './screenshots';
 
 type BookFile = Pick<TestBook, 'name' | 'path'>;
 
-/** A JPEG page is shown on a canvas, and any other as an image. */
+/** A still page is shown on a canvas, and a GIF or a turned one as an image. */
 export const PICTURES = 'img, canvas';
 
 const EDGE_TAPS = { left: 0.05, middle: 0.5, right: 0.95 };

@@ -85,7 +85,10 @@ test('a stored page is a range of the book', async () => {
   const { picture, traffic } = setUp(bytesOf('zip-stored'));
   const { tiles, pageSize } = await picture(2);
   const [{ offset, length }] = traffic.ranges;
-  expect([tiles, traffic.stored]).toEqual([[{ path: 'cache/2.page', rect: WHOLE_PAGE, jpeg: pageSize }], []]);
+  expect([tiles, traffic.stored]).toEqual([
+    [{ path: 'cache/2.page', rect: WHOLE_PAGE, still: { format: 'jpeg', ...pageSize } }],
+    [],
+  ]);
   expect(await sharp(bytesOf('zip-stored').subarray(offset, offset + length)).metadata()).toMatchObject(
     pageSize,
   );

@@ -5,14 +5,13 @@ import type { Size } from '@/src/engine/protocol/values';
 import { hasPager } from '@/src/infrastructure/pager/Pager';
 
 import { pictureRequest } from '../../data/pages/pictureRequests';
-import { PAPER } from '../../domain/background';
 import type { Pose } from '../../domain/camera';
 import { pictureBox, uncropped, type Frame } from '../../domain/fitting';
 import { relativeTo, type Box } from '../../domain/geometry';
 import type { Sheet } from '../../domain/scene';
 import { PageFailure, PageWaiting } from './PageNotices';
 import type { PageSource } from './pageSource';
-import { positioned, Tiles, tilesNear } from './Tiles';
+import { Paper, positioned, Tiles, tilesNear } from './Tiles';
 import { usePicture } from './usePicture';
 import { ZoomDetail } from './ZoomDetail';
 
@@ -83,7 +82,7 @@ export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: P
         collapsable={false}
         style={[styles.frame, positioned(frame.box), !shown && styles.unshown]}
       >
-        <View style={styles.paper} />
+        <Paper />
         <View style={[styles.window, { right: -lap.width, bottom: -lap.height }]}>
           <Tiles
             key={attempt}
@@ -107,8 +106,6 @@ export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: P
 const styles = StyleSheet.create({
   // The pager lies beneath the pages, and needs the touches that land on them.
   frame: { pointerEvents: hasPager ? 'none' : 'box-only' },
-  // Kept off the edge, where it would show as a pale line around a dark page.
-  paper: { position: 'absolute', inset: 1, backgroundColor: PAPER },
   window: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
   unshown: { opacity: 0 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TileView } from '@/src/infrastructure/drawing/TileView';
 import type { PagePicture, PageTile } from '@/src/infrastructure/engine/contract';
 
+import { PAPER } from '../../domain/background';
 import { overlap, partOf, snap, type Box } from '../../domain/geometry';
 
 export function positioned({ x, y, width, height }: Box) {
@@ -13,6 +14,10 @@ export function positioned({ x, y, width, height }: Box) {
 export function tilesNear(picture: PagePicture, page: Box, near: Box): PageTile[] {
   const { tiles } = picture;
   return tiles.length === 1 ? tiles : tiles.filter(({ rect }) => overlap(partOf(page, rect), near));
+}
+
+export function Paper() {
+  return <View style={styles.paper} />;
 }
 
 interface TilesProps {
@@ -54,5 +59,7 @@ export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError 
 }
 
 const styles = StyleSheet.create({
+  // Kept off the edge, where it would show as a pale line around a dark page.
+  paper: { position: 'absolute', inset: 1, backgroundColor: PAPER },
   page: { pointerEvents: 'none', transformOrigin: '0 0' },
 });

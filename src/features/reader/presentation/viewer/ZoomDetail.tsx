@@ -1,9 +1,11 @@
+import { useState } from 'react';
+
 import { pictureRequest } from '../../data/pages/pictureRequests';
 import { visibleBox, type Pose } from '../../domain/camera';
 import { uncropped, type Frame } from '../../domain/fitting';
 import { fractionOf, grown, overlap, relativeTo } from '../../domain/geometry';
 import type { PageSource } from './pageSource';
-import { Tiles } from './Tiles';
+import { Paper, Tiles } from './Tiles';
 import { usePicture } from './usePicture';
 
 interface ZoomDetailProps {
@@ -30,15 +32,22 @@ export function ZoomDetail({ source, frame, strip, pose }: ZoomDetailProps) {
     region: fractionOf(whole, wanted),
   };
   const { picture, attempt, failure, onUnloadable } = usePicture(file, request, 'screen');
+  const [loaded, setLoaded] = useState<string>();
   if (!picture || failure) return null;
+  // The unzoomed picture would show through a half-transparent page, and darken it.
+  const seeThrough = picture.tiles.some(({ uri, still }) => uri === loaded && still?.format !== 'jpeg');
   return (
-    <Tiles
-      key={attempt}
-      tiles={picture.tiles}
-      page={relativeTo(whole, frame.box)}
-      pixelRatio={room.pixelRatio}
-      magnified={pose.scale}
-      onError={onUnloadable}
-    />
+    <>
+      {seeThrough && <Paper />}
+      <Tiles
+        key={attempt}
+        tiles={picture.tiles}
+        page={relativeTo(whole, frame.box)}
+        pixelRatio={room.pixelRatio}
+        magnified={pose.scale}
+        onLoad={setLoaded}
+        onError={onUnloadable}
+      />
+    </>
   );
 }

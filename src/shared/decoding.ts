@@ -1,7 +1,13 @@
+export interface StillImage {
+  format: string;
+  width: number;
+  height: number;
+}
+
 /** Above half size, a full decode costs little more. */
 const MAX_EIGHTHS = 4;
 
-/** The first eighth of a JPEG's size that holds `scale`, or 8 when decoding it smaller does not pay. */
+/** The first eighth of an image's size that holds `scale`, or 8 when decoding it smaller does not pay. */
 export function eighthsFor(scale: number): number {
   const eighths = Math.max(1, Math.ceil(scale * 8));
   return eighths > MAX_EIGHTHS ? 8 : eighths;
@@ -31,4 +37,16 @@ export async function decodeReduced(
   } finally {
     decoder.close();
   }
+}
+
+export async function decodeStill(
+  load: () => Promise<Uint8Array>,
+  image: StillImage,
+  eighths: number,
+): Promise<ImageBitmap> {
+  const reduced = image.format === 'jpeg' && (await decodeReduced(load, image, eighths));
+  if (reduced) return reduced;
+  const blob = new Blob([(await load()) as Uint8Array<ArrayBuffer>]);
+  const resizeWidth = Math.ceil((image.width * eighths) / 8);
+  return createImageBitmap(blob, eighths < 8 ? { resizeWidth, resizeQuality: 'medium' } : {});
 }
