@@ -85,3 +85,28 @@ test('a word on a rotated page is extended, copied, highlighted and kept', async
   await phone.expectPages(pages[0]);
   await eventually(() => expect(frameOf(screen.getByTestId('highlight-mark'))).toEqual(phrase));
 });
+
+test("a book's text is read while the query is typed, and no longer after Stop", async () => {
+  await phone.launch();
+  await phone.import([QUIET_FERRY]);
+  await phone.open();
+  const { engine } = require('@/src/infrastructure/engine/engine');
+  // As in a very long book, no job ends by itself.
+  const { mock } = jest.spyOn(engine, 'search').mockReturnValue(new Promise(() => {}));
+  const jobs = () => mock.calls.map(([, query, , , { signal }]) => [query, signal.aborted ? 'ended' : 'on']);
+
+  await phone.key('KeyF');
+  await eventually(() => expect(jobs()).toEqual([['', 'on']]));
+  for (const query of ['f', 'fe']) {
+    await phone.type('Search in Book', query);
+    await eventually(() => expect(jobs().at(-1)).toEqual([query, 'on']));
+  }
+  expect(jobs()).toEqual([
+    ['', 'on'],
+    ['f', 'ended'],
+    ['fe', 'on'],
+  ]);
+
+  await phone.press('Stop');
+  await eventually(() => expect(jobs().map(([, state]) => state)).toEqual(['ended', 'ended', 'ended']));
+});
