@@ -1,3 +1,5 @@
+import { toBlob } from './toBlob';
+
 export interface StillImage {
   format: string;
   width: number;
@@ -46,7 +48,7 @@ export async function decodeStill(
 ): Promise<ImageBitmap> {
   const reduced = image.format === 'jpeg' && (await decodeReduced(load, image, eighths));
   if (reduced) return reduced;
-  const blob = new Blob([(await load()) as Uint8Array<ArrayBuffer>]);
+  const blob = toBlob(await load());
   const resizeWidth = Math.ceil((image.width * eighths) / 8);
   return createImageBitmap(blob, eighths < 8 ? { resizeWidth, resizeQuality: 'medium' } : {});
 }

@@ -1,7 +1,8 @@
+import { toBlob } from '../../shared/toBlob';
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
 import { jpegDataUrl } from '../image/canvas';
-import { toBlob, type EngineIo } from '../io';
+import type { EngineIo } from '../io';
 import { BRIDGE_CHUNK_BYTES, type EngineCalls, type WebViewHostCalls } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
 import { fromFrame, toFrame } from '../protocol/frames';

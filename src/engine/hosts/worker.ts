@@ -1,8 +1,9 @@
 import { opfsFile, opfsFolder } from '../../shared/opfs';
+import { toBlob } from '../../shared/toBlob';
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
 import { jpegBlob } from '../image/canvas';
-import { toBlob, type EngineIo } from '../io';
+import type { EngineIo } from '../io';
 import { isCachePath, type EngineCalls, type WorkerHostCalls } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
 import { createPeer, type Message } from '../protocol/peer';

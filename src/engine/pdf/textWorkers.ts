@@ -1,5 +1,5 @@
+import { toBlob } from '../../shared/toBlob';
 import type { AssetLoader, ByteRange, ByteSource } from '../byteSource';
-import { toBlob } from '../io';
 import { EngineError } from '../protocol/errors';
 import { createPeer, type Caller, type Message } from '../protocol/peer';
 import { TEXT_WORKER } from './assetNames';
