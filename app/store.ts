@@ -1,4 +1,4 @@
-import { recoverFiles, recoverRecords } from '@/src/features/library/data/files/recovery';
+import { recoverFiles, recoverRecords } from '@/src/features/storage/data/recovery';
 import type { OpeningProblem } from '@/src/features/storage/presentation/StoreProblem';
 import { becomeSoleWriter } from '@/src/infrastructure/store/lifecycle';
 import { openStore, type AppStore } from '@/src/infrastructure/store/persistence';

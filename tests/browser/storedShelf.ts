@@ -1,4 +1,4 @@
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import { withRows } from '@/src/infrastructure/store/table';
 import { storeValues } from '@/tests/support/storeValues';
 

@@ -30,7 +30,7 @@ async function comicOf(title: string, sizes: number[][]) {
 }
 
 const bookOf = ({ name }) =>
-  require('@/src/features/library/data/booksSlice')
+  require('@/src/features/books/data/booksSlice')
     .selectAllBooks(phone.store.getState())
     .find(({ fileName }) => fileName === name);
 const coverFile = (title: string) =>
@@ -72,13 +72,13 @@ test("a wraparound's front follows the reading direction, gives way to a crop, a
   const { id } = bookOf(comic);
 
   phone.store.dispatch(
-    require('@/src/features/reader/data/readerSettingsSlice').changeReaderSettings([id], {
+    require('@/src/features/books/data/readerSettingsSlice').changeReaderSettings([id], {
       direction: 'rtl',
     }),
   );
   await expectCoverColor('Wraparound', BACK);
   phone.store.dispatch(
-    require('@/src/features/library/data/booksSlice').booksChanged([
+    require('@/src/features/books/data/booksSlice').booksChanged([
       { id, changes: { coverCrop: { x: 0.6, y: 0, w: 0.3, h: 0.5 } } },
     ]),
   );
@@ -94,10 +94,10 @@ test("a wraparound's front follows the reading direction, gives way to a crop, a
 
 test('a book that is never on screen gets its cover, and keeps it as a Ghost', async () => {
   await phone.launch();
-  phone.store.dispatch(require('@/src/features/library/data/booksSlice').booksAdded(booksFromAToZ(3)));
+  phone.store.dispatch(require('@/src/features/books/data/booksSlice').booksAdded(booksFromAToZ(3)));
   await phone.import([VELVET_SIGNAL]);
   const { books } = phone.store.getState();
-  const { selectCover } = require('@/src/features/library/data/coversSlice');
+  const { selectCover } = require('@/src/features/books/data/coversSlice');
   await eventually(() => expect(selectCover(phone.store.getState(), bookOf(VELVET_SIGNAL).id)).toBeDefined());
   expect(phone.store.getState().books).toBe(books);
 

@@ -8,7 +8,7 @@ import { WINDOWS } from '@/tests/support/windows';
 
 import { device, eventually, fireEvent, frameOf, phone, screen } from './support/phone';
 
-const slice = () => require('@/src/features/library/data/booksSlice');
+const slice = () => require('@/src/features/books/data/booksSlice');
 const books = () => slice().selectAllBooks(phone.store.getState());
 const stored = ({ id }) => slice().selectBook(phone.store.getState(), id);
 const navigate = (route, params?) =>

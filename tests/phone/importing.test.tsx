@@ -8,13 +8,13 @@ import { device, eventually, phone, screen, within } from './support/phone';
 
 const MANGA = fixture('comicinfo-manga-rtl');
 
-const books = () => require('@/src/features/library/data/booksSlice').selectAllBooks(phone.store.getState());
+const books = () => require('@/src/features/books/data/booksSlice').selectAllBooks(phone.store.getState());
 const bookNamed = ({ name }) => books().find(({ fileName }) => fileName === name);
 const directionOf = ({ id }) =>
-  require('@/src/features/reader/data/readerSettingsSlice').selectReaderSettings(phone.store.getState(), id)
+  require('@/src/features/books/data/readerSettingsSlice').selectReaderSettings(phone.store.getState(), id)
     .direction;
 const makeGhost = ({ id }) =>
-  phone.store.dispatch(require('@/src/features/library/data/files/removal').makeGhosts([id]));
+  phone.store.dispatch(require('@/src/features/books/data/removal').makeGhosts([id]));
 const filesIn = (folder) => device.disk.list(path.join(device.disk.documents, 'library', folder));
 const expectNoLeftovers = () => eventually(() => expect(filesIn('temporary')).toEqual([]));
 const expectToast = (text) => phone.expectToast(new RegExp(`^${text}$`));

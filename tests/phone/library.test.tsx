@@ -18,7 +18,7 @@ const SHELF = [
 
 async function launchWith(books, options?) {
   await phone.launch(options);
-  phone.store.dispatch(require('@/src/features/library/data/booksSlice').booksAdded(books));
+  phone.store.dispatch(require('@/src/features/books/data/booksSlice').booksAdded(books));
   await phone.cover();
 }
 

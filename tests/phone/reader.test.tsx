@@ -166,7 +166,7 @@ test('either page of a spread can be shared', async () => {
 
 test('a Ghost of a cloud book that was never downloaded comes back when its file is imported', async () => {
   await phone.launch();
-  const { booksAdded } = require('@/src/features/library/data/booksSlice');
+  const { booksAdded } = require('@/src/features/books/data/booksSlice');
   const facts = { fileName: VELVET_SIGNAL.name, fileSize: fs.statSync(VELVET_SIGNAL.path).size };
   phone.store.dispatch(booksAdded([bookCalled('Renamed', { ...facts, editedFields: ['title'] })]));
   await phone.import([VELVET_SIGNAL]);

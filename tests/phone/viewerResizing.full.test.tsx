@@ -1,4 +1,4 @@
-import { TURN_STYLES } from '@/src/features/reader/domain/settings';
+import { TURN_STYLES } from '@/src/features/settings/domain/readerSettings';
 import { SKY_HARBOR } from '@/tests/support/books';
 import { WINDOWS } from '@/tests/support/windows';
 

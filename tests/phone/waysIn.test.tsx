@@ -6,7 +6,7 @@ import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support
 import { device, eventually, isAndroid, phone, screen } from './support/phone';
 
 const storedNames = () =>
-  require('@/src/features/library/data/booksSlice')
+  require('@/src/features/books/data/booksSlice')
     .selectAllBooks(phone.store.getState())
     .map(({ fileName }) => fileName)
     .sort();

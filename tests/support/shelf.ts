@@ -1,4 +1,4 @@
-import { createBook, type Book } from '@/src/features/library/domain/book';
+import { createBook, type Book } from '@/src/features/books/domain/book';
 
 let made = 0;
 

@@ -1,4 +1,4 @@
-import { locale } from './index';
+import { locale } from './';
 
 const UNITS = ['bytes', 'KB', 'MB', 'GB', 'TB'];
 

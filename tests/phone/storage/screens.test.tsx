@@ -90,7 +90,7 @@ test('a download is made and removed from the menu, and a lapsed folder is recon
 test('a merge that a kill cut in two leaves the older record alone with the file', async () => {
   await phone.launch();
   await phone.import([VELVET_SIGNAL]);
-  const { booksAdded, selectAllBooks } = require('@/src/features/library/data/booksSlice');
+  const { booksAdded, selectAllBooks } = require('@/src/features/books/data/booksSlice');
   const [book] = selectAllBooks(phone.store.getState());
   phone.store.dispatch(
     booksAdded([{ ...book, id: 'older', title: 'Older', addedAt: '2020-01-01T00:00:00.000Z' }]),

@@ -6,7 +6,7 @@ import {
   needsCover,
   shadowDepth,
   widestMargin,
-} from '@/src/features/library/domain/cover';
+} from '@/src/features/books/domain/cover';
 import { bookCalled } from '@/tests/support/shelf';
 
 const page = (width: number, height: number, more = {}) => ({

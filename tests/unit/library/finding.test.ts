@@ -7,7 +7,7 @@ import {
   findValues,
   genreSections,
   toggleFilter,
-} from '@/src/features/library/domain/filters';
+} from '@/src/features/books/domain/filters';
 import { searchBooks } from '@/src/features/library/domain/search';
 import { bookCalled, titlesOf } from '@/tests/support/shelf';
 

@@ -1,5 +1,5 @@
-import { booksAdded, booksRemoved } from '@/src/features/library/data/booksSlice';
-import { bookOpened, historyReducer } from '@/src/features/library/data/historySlice';
+import { booksAdded, booksRemoved } from '@/src/features/books/data/booksSlice';
+import { bookOpened, historyReducer } from '@/src/features/books/data/historySlice';
 import { bookCalled } from '@/tests/support/shelf';
 
 it('keeps the last 100 books added and opened, newest first and each once, until they are deleted', () => {

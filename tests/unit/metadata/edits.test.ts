@@ -1,20 +1,20 @@
 import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 
-import { booksAdded, booksReducer, booksRemoved, selectBook } from '@/src/features/library/data/booksSlice';
-import { createBook } from '@/src/features/library/domain/book';
+import { booksAdded, booksReducer, booksRemoved, selectBook } from '@/src/features/books/data/booksSlice';
+import {
+  changeReaderSettings,
+  readerSettingsReducer,
+  selectOwnReaderSettings,
+  selectReaderSettings,
+} from '@/src/features/books/data/readerSettingsSlice';
+import { createBook } from '@/src/features/books/domain/book';
 import { batchEdit, editBooks, undoBatchEdit } from '@/src/features/metadata/data/edits';
 import { rulePlaced, ruleRemoved, rulesReducer } from '@/src/features/metadata/data/rulesSlice';
 import { sharedValues } from '@/src/features/metadata/domain/bookEdit';
 import { CORNERS, dragCrop } from '@/src/features/metadata/domain/crop';
 import { DEFAULT_RULES } from '@/src/features/metadata/domain/rules';
 import { sharedSettings } from '@/src/features/metadata/domain/sharedSettings';
-import {
-  changeReaderSettings,
-  readerSettingsReducer,
-  selectOwnReaderSettings,
-  selectReaderSettings,
-} from '@/src/features/reader/data/readerSettingsSlice';
 import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
 
 const IDS = ['a', 'b'];

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createBook } from '@/src/features/library/domain/book';
+import { createBook } from '@/src/features/books/domain/book';
 import { automaticChanges, METADATA_FIELDS } from '@/src/features/metadata/domain/fields';
 import { createFormSchemas, formTextOf } from '@/src/features/metadata/domain/formSchema';
 import { DEFAULT_RULES } from '@/src/features/metadata/domain/rules';

@@ -1,5 +1,5 @@
 import { commandForKey } from '@/src/features/reader/domain/keys';
-import { parseHexColor } from '@/src/features/reader/domain/settings';
+import { parseHexColor } from '@/src/features/settings/domain/readerSettings';
 
 it.each([
   ['ArrowRight', 'ltr', 1],

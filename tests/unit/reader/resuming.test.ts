@@ -1,10 +1,10 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { booksAdded, booksReducer, selectBook } from '@/src/features/library/data/booksSlice';
-import { readerSettingsReducer } from '@/src/features/reader/data/readerSettingsSlice';
+import { booksAdded, booksReducer, selectBook } from '@/src/features/books/data/booksSlice';
+import { readerSettingsReducer } from '@/src/features/books/data/readerSettingsSlice';
+import { sessionReducer } from '@/src/features/books/data/sessionSlice';
+import { openingPlace } from '@/src/features/books/domain/place';
 import { beginReading, moveTo, passTrial, resumeReading } from '@/src/features/reader/data/reading';
-import { sessionReducer } from '@/src/features/reader/data/sessionSlice';
-import { openingPlace } from '@/src/features/reader/domain/place';
 import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
 import { bookCalled } from '@/tests/support/shelf';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { Reading } from '@/src/features/reader/domain/Reading';
+import { pagesOf, pairsPages, standsAlone } from '@/src/features/reader/domain/spreads';
 import {
   AXES,
   DEFAULT_READER_SETTINGS,
@@ -8,8 +9,7 @@ import {
   LAYOUTS,
   SIZINGS,
   TURN_STYLES,
-} from '@/src/features/reader/domain/settings';
-import { pagesOf, pairsPages, standsAlone } from '@/src/features/reader/domain/spreads';
+} from '@/src/features/settings/domain/readerSettings';
 import { WINDOWS } from '@/tests/support/windows';
 
 export const SEEDED = { seed: 20270106, numRuns: 300 };

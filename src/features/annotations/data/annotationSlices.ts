@@ -1,6 +1,6 @@
 import { createAction, createSelector, type Reducer } from '@reduxjs/toolkit';
 
-import { booksRemoved } from '@/src/features/library/data/booksSlice';
+import { booksRemoved } from '@/src/features/books/data/booksSlice';
 import type { RootState } from '@/src/infrastructure/store/state';
 import { allRows, withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { selectBook } from '@/src/features/library/data/booksSlice';
+import { selectBook } from '@/src/features/books/data/booksSlice';
 import { t } from '@/src/infrastructure/localization';
 import { formatDate } from '@/src/infrastructure/localization/format';
 import { useAppSelector } from '@/src/infrastructure/store/state';

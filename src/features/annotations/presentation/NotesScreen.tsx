@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Screen, ScreenColumn, ScreenHeader } from '@/components/ui/Screen';
 import { useBottomClearance } from '@/components/ui/useBottomClearance';
-import { useWhileFocused } from '@/src/features/library/presentation/useWhileFocused';
 import { t } from '@/src/infrastructure/localization';
+import { useWhileFocused } from '@/src/infrastructure/navigation/useWhileFocused';
 import { compareKeys } from '@/src/shared/text';
 
 import { bookmarks, highlights } from '../data/annotationSlices';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 
 import { showToast } from '@/components/ui/Toast';
 import type { Rect } from '@/src/engine/protocol/values';
-import type { Book } from '@/src/features/library/domain/book';
-import type { PageOverlayProps } from '@/src/features/reader/presentation/viewer/contract';
+import type { Book } from '@/src/features/books/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { t } from '@/src/infrastructure/localization';
@@ -14,7 +13,7 @@ import { newAnnotation, saveAnnotation } from '../data/editAnnotations';
 import { highlightAt, type Bookmark, type Highlight } from '../domain/annotation';
 import { lineRects } from '../domain/selection';
 import { AnnotationEditor } from './AnnotationEditor';
-import { PageMarks } from './marks/PageMarks';
+import { PageMarks, type MarkedPage } from './marks/PageMarks';
 import { SelectionBar } from './marks/SelectionBar';
 import { useSelection } from './marks/useSelection';
 import { useBookSearch } from './search/useBookSearch';
@@ -68,7 +67,7 @@ export function useAnnotating({ book, file, pages, lift, goTo }: OpenPages) {
       selecting.clear();
       return selection !== null || annotation !== undefined;
     },
-    renderOverlay: (overlay: PageOverlayProps) => (
+    renderOverlay: (overlay: MarkedPage) => (
       <PageMarks
         {...overlay}
         {...{ file, selecting }}

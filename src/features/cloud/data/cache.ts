@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectAllBooks, selectBook } from '@/src/features/library/data/booksSlice';
-import { evictDownloads, selectIsEvictable } from '@/src/features/library/data/files/removal';
-import type { Book } from '@/src/features/library/domain/book';
+import { selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
+import { evictDownloads, selectIsEvictable } from '@/src/features/books/data/removal';
+import type { Book } from '@/src/features/books/domain/book';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { isOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';

@@ -1,6 +1,6 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
-import { removalsPlanned } from '@/src/features/library/data/files/removalsSlice';
+import { removalsPlanned } from '@/src/features/books/data/removalsSlice';
 import { withRows, type Table } from '@/src/infrastructure/store/table';
 
 import type { Claim } from '../domain/reconcile';

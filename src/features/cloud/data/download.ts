@@ -1,6 +1,6 @@
+import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
+import type { StorageState } from '@/src/features/books/domain/book';
 import { discard } from '@/src/features/importing/data/stage';
-import { booksChanged, selectBook } from '@/src/features/library/data/booksSlice';
-import type { StorageState } from '@/src/features/library/domain/book';
 import { FileError } from '@/src/infrastructure/files/contract';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { isOffline } from '@/src/infrastructure/network/connection';

@@ -1,23 +1,18 @@
 import { bookmarks, highlights } from '@/src/features/annotations/data/annotationSlices';
+import { booksChanged, booksRemoved, selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
+import { coverFolder } from '@/src/features/books/data/coversSlice';
+import { readerSettingsSaved, selectOwnReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import type { Book } from '@/src/features/books/domain/book';
 import { examineBook } from '@/src/features/importing/data/examine';
 import { identifyFile } from '@/src/features/importing/data/identify';
 import { discard } from '@/src/features/importing/data/stage';
-import {
-  booksChanged,
-  booksRemoved,
-  selectAllBooks,
-  selectBook,
-} from '@/src/features/library/data/booksSlice';
-import { coverFolder } from '@/src/features/library/data/coversSlice';
-import type { Book } from '@/src/features/library/domain/book';
-import { withoutExtension } from '@/src/shared/fileName';
-import { readerSettingsSaved, selectOwnReaderSettings } from '@/src/features/reader/data/readerSettingsSlice';
 import { leaveOutOfBackups } from '@/src/infrastructure/files/backup';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { downloadPath, FOLDERS, splitPath } from '@/src/infrastructure/files/paths';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { withoutExtension } from '@/src/shared/fileName';
 
 import { mergeRecords } from '../domain/merge';
 import { pathsClaimed } from './claimsSlice';

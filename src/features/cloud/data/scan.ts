@@ -1,5 +1,5 @@
-import { booksAdded, booksChanged, selectAllBooks } from '@/src/features/library/data/booksSlice';
-import { createBook, type Book } from '@/src/features/library/domain/book';
+import { booksAdded, booksChanged, selectAllBooks } from '@/src/features/books/data/booksSlice';
+import { createBook, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticMetadata } from '@/src/features/metadata/domain/sources';
 import { createPacer } from '@/src/infrastructure/files/pacer';

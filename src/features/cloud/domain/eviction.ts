@@ -1,4 +1,4 @@
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import { compareKeys } from '@/src/shared/text';
 
 import type { CloudFile } from './cloudFolder';

@@ -1,4 +1,4 @@
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 
 /** Two records of one file become the older one. It takes from the newer only what it has none of its own. */
 export function mergeRecords(one: Book, other: Book): { kept: Book; dropped: Book } {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { showToast } from '@/components/ui/Toast';
-import { selectBook } from '@/src/features/library/data/booksSlice';
+import { selectBook } from '@/src/features/books/data/booksSlice';
 import { t } from '@/src/infrastructure/localization';
 import { navigationRef } from '@/src/infrastructure/navigation/routes';
 import { useAppDispatch, type AppThunk } from '@/src/infrastructure/store/state';

@@ -5,15 +5,12 @@ import {
   selectAllBooks,
   selectBook,
   type BookChange,
-} from '@/src/features/library/data/booksSlice';
-import { fileOf, type Book } from '@/src/features/library/domain/book';
+} from '@/src/features/books/data/booksSlice';
+import { changeReaderSettings, selectOwnReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticChanges } from '@/src/features/metadata/domain/fields';
 import { automaticMetadata, readsRightToLeft } from '@/src/features/metadata/domain/sources';
-import {
-  changeReaderSettings,
-  selectOwnReaderSettings,
-} from '@/src/features/reader/data/readerSettingsSlice';
 import type { JobOptions } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { flushStorage } from '@/src/infrastructure/store/persistence';

@@ -4,8 +4,8 @@ import {
   selectAllBooks,
   selectBook,
   type BookChange,
-} from '@/src/features/library/data/booksSlice';
-import { createBook, isFileAbsent, type Book } from '@/src/features/library/domain/book';
+} from '@/src/features/books/data/booksSlice';
+import { createBook, isFileAbsent, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticMetadata } from '@/src/features/metadata/domain/sources';
 import type { StoredPath } from '@/src/infrastructure/files/contract';

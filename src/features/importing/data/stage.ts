@@ -1,11 +1,11 @@
 import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
-import type { Book } from '@/src/features/library/domain/book';
-import { formatOfName } from '@/src/shared/fileName';
+import type { Book } from '@/src/features/books/domain/book';
 import type { CopyOptions, OutsideFile, StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { temporaryPath } from '@/src/infrastructure/files/paths';
 import { t } from '@/src/infrastructure/localization';
+import { formatOfName } from '@/src/shared/fileName';
 
 import { identifyFile } from './identify';
 

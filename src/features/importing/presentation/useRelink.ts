@@ -1,7 +1,7 @@
 import { confirm } from '@/components/ui/Dialog';
 import { showToast } from '@/components/ui/Toast';
-import { selectAllBooks } from '@/src/features/library/data/booksSlice';
-import type { Book } from '@/src/features/library/domain/book';
+import { selectAllBooks } from '@/src/features/books/data/booksSlice';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useGetState } from '@/src/infrastructure/store/state';
 

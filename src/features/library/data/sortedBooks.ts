@@ -1,6 +1,6 @@
+import type { Book } from '@/src/features/books/domain/book';
 import { allRows, type Table } from '@/src/infrastructure/store/table';
 
-import type { Book } from '../domain/book';
 import { mergeBooks, sortBooks, type Sort } from '../domain/sort';
 
 /** Past this share of changed books, one sort costs less than placing each. */

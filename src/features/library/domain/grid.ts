@@ -1,8 +1,7 @@
 import type { Size } from '@/src/engine/protocol/values';
+import type { Book } from '@/src/features/books/domain/book';
+import { genreSections } from '@/src/features/books/domain/filters';
 import { clamp } from '@/src/shared/numbers';
-
-import type { Book } from './book';
-import { genreSections } from './filters';
 
 const TABLET_SHORT_SIDE = 600;
 const PHONE_COLUMNS = { min: 3, max: 10 };
@@ -17,9 +16,6 @@ export function columnsFor(chosen: { columns: number; width: number }, gridWidth
   const { min, max } = columnRange(window);
   return clamp(Math.round((chosen.columns * gridWidth) / chosen.width), min, max);
 }
-
-/** The width and height of the space for one cover are in this ratio. */
-export const COVER_ASPECT = 2 / 3;
 
 const NARROWEST_CAPTIONED_COVER = 64;
 

@@ -1,4 +1,5 @@
-import type { Book } from './book';
+import type { Book } from '@/src/features/books/domain/book';
+
 import { sortKey, type Sort } from './sort';
 
 const OTHER = '#';

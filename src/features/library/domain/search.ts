@@ -1,7 +1,6 @@
+import type { Book } from '@/src/features/books/domain/book';
+import { perBook } from '@/src/features/books/domain/perBook';
 import { foldText } from '@/src/shared/text';
-
-import type { Book } from './book';
-import { perBook } from './perBook';
 
 const ISBN_SEPARATORS = /[\s-]/g;
 const PART_OF_ISBN = /^[\d\s-]*\d[\s-]*x?$/;

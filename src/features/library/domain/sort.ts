@@ -1,7 +1,6 @@
+import type { Book } from '@/src/features/books/domain/book';
+import { perName } from '@/src/features/books/domain/perBook';
 import { compareKeys, naturalKey } from '@/src/shared/text';
-
-import type { Book } from './book';
-import { perName } from './perBook';
 
 export const TEXT_SORT_FIELDS = ['title', 'author', 'publisher', 'series', 'fileName'] as const;
 export const SORT_FIELDS = [

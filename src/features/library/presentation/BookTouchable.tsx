@@ -1,8 +1,8 @@
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { secondaryClick } from '@/src/infrastructure/pointer/secondaryClick';
 
-import type { Book } from '../domain/book';
 import { bookLabel } from './wording';
 
 export interface BookHandlers {

@@ -2,8 +2,8 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
+import { BackgroundCovers } from '@/src/features/books/presentation/cover/BackgroundCovers';
 
-import { BackgroundCovers } from './cover/BackgroundCovers';
 import { EmptyLibrary } from './EmptyLibrary';
 import { BookGrid, type BookGridHandle } from './grid/BookGrid';
 import { GridSizeSheet } from './header/GridSizeSheet';

@@ -1,11 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { selectBook } from '@/src/features/books/data/booksSlice';
+import type { Book } from '@/src/features/books/domain/book';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { useGetState } from '@/src/infrastructure/store/state';
-
-import { selectBook } from '../data/booksSlice';
-import type { Book } from '../domain/book';
 
 function toggled(ids: ReadonlySet<string> | null, id: string) {
   const next = new Set(ids);

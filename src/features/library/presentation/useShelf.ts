@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import type { Book } from '@/src/features/books/domain/book';
+import { filterBooks, toggleFilter, type Filter } from '@/src/features/books/domain/filters';
+import { useWhileFocused } from '@/src/infrastructure/navigation/useWhileFocused';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 
 import { sortedBooks } from '../data/sortedBooks';
-import type { Book } from '../domain/book';
-import { filterBooks, toggleFilter, type Filter } from '../domain/filters';
 import { searchBooks, searchText } from '../domain/search';
 import { sortKey, TEXT_SORT_FIELDS } from '../domain/sort';
-import { useWhileFocused } from './useWhileFocused';
 
 const NO_FILTERS: readonly Filter[] = [];
 const PREPARE_AFTER_MS = 300;

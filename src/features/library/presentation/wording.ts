@@ -1,8 +1,7 @@
+import { readFraction, READING_STATUSES, type Book } from '@/src/features/books/domain/book';
+import type { Filter } from '@/src/features/books/domain/filters';
+import { perBook } from '@/src/features/books/domain/perBook';
 import { t } from '@/src/infrastructure/localization';
-
-import { readFraction, READING_STATUSES, type Book } from '../domain/book';
-import type { Filter } from '../domain/filters';
-import { perBook } from '../domain/perBook';
 
 /** Where the book stands, when that is worth saying: not for an unread book on this device. */
 export function bookState(book: Book): string[] {

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 
-import { booksChanged, selectBook } from '@/src/features/library/data/booksSlice';
-import { coverFolder } from '@/src/features/library/data/coversSlice';
-import type { Book } from '@/src/features/library/domain/book';
+import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
+import { coverFolder } from '@/src/features/books/data/coversSlice';
+import type { Book } from '@/src/features/books/domain/book';
 import type { OutsideFile } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { newId } from '@/src/infrastructure/store/id';

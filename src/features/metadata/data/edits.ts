@@ -1,13 +1,13 @@
-import { booksChanged, selectBook, type BookChange } from '@/src/features/library/data/booksSlice';
-import type { Book } from '@/src/features/library/domain/book';
+import { booksChanged, selectBook, type BookChange } from '@/src/features/books/data/booksSlice';
 import {
   changeReaderSettings,
   readerSettingsCleared,
   readerSettingsSaved,
   selectOwnReaderSettings,
   type BookSettings,
-} from '@/src/features/reader/data/readerSettingsSlice';
-import type { ReaderSettingsChange } from '@/src/features/reader/domain/settings';
+} from '@/src/features/books/data/readerSettingsSlice';
+import type { Book } from '@/src/features/books/domain/book';
+import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { createCell } from '@/src/shared/cell';
 

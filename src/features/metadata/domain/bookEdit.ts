@@ -1,4 +1,4 @@
-import type { Book, BookMetadata, ReadingStatus } from '@/src/features/library/domain/book';
+import type { Book, BookMetadata, ReadingStatus } from '@/src/features/books/domain/book';
 
 import { automaticChanges, editChanges, isSameValue, METADATA_FIELDS, tagKey, uniqueTags } from './fields';
 import { matchRules, type ExtractionRule } from './rules';

@@ -1,4 +1,4 @@
-import type { BookMetadata } from '@/src/features/library/domain/book';
+import type { BookMetadata } from '@/src/features/books/domain/book';
 
 import { parseDate, type DateProblem } from './date';
 import {

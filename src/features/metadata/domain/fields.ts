@@ -1,4 +1,4 @@
-import type { Book, BookMetadata } from '@/src/features/library/domain/book';
+import type { Book, BookMetadata } from '@/src/features/books/domain/book';
 
 export type MetadataField = keyof BookMetadata;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { READING_STATUSES, type Book } from '@/src/features/library/domain/book';
+import { READING_STATUSES, type Book } from '@/src/features/books/domain/book';
 
 import { METADATA_FIELDS, type MetadataField } from './fields';
 import { FIELD_READERS, fieldText, readTypedTags, type FieldProblem, type Reading } from './fieldText';

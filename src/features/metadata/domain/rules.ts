@@ -1,8 +1,8 @@
 import type { BookFormat } from '@/src/engine/protocol/values';
-import type { BookMetadata } from '@/src/features/library/domain/book';
+import type { BookMetadata } from '@/src/features/books/domain/book';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 
 import { foundFields } from './fields';
-import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 import { matchPattern, parsePattern, tidyName, type Pattern, type PatternProblem } from './pattern';
 
 export interface ExtractionRule {

@@ -1,4 +1,4 @@
-import type { ReaderSettings, ReaderSettingsChange } from '@/src/features/reader/domain/settings';
+import type { ReaderSettings, ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
 
 function sharedFields<Row extends object>([first, ...others]: readonly Row[]): Partial<Row> {
   const fields = Object.entries(first ?? {}) as [keyof Row, unknown][];

@@ -1,9 +1,9 @@
 import type { BookFormat, EmbeddedMetadata } from '@/src/engine/protocol/values';
-import type { BookMetadata } from '@/src/features/library/domain/book';
+import type { BookMetadata } from '@/src/features/books/domain/book';
+import { withoutExtension } from '@/src/shared/fileName';
 
 import { calendarDate } from './date';
 import { foundFields, lengthOf, MAX_TAG_LENGTH, splitList, tidyText, uniqueTags } from './fields';
-import { withoutExtension } from '@/src/shared/fileName';
 import { matchRules, type ExtractionRule } from './rules';
 
 type ComicInfo = NonNullable<EmbeddedMetadata['comicInfo']>;

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Row';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import type { Book } from '@/src/features/library/domain/book';
-import type { ReaderSettingsChange } from '@/src/features/reader/domain/settings';
+import type { Book } from '@/src/features/books/domain/book';
+import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 

@@ -1,15 +1,14 @@
 import { Button } from '@/components/ui/Button';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
-import { selectBook } from '@/src/features/library/data/booksSlice';
-import type { Book } from '@/src/features/library/domain/book';
+import { selectBook } from '@/src/features/books/data/booksSlice';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 
 import { editBooks } from '../data/edits';
 import { formTextOf } from '../domain/formSchema';
 import { BookSummary } from './detail/BookSummary';
-import { FileInfo } from './detail/FileInfo';
+import { FileInfo, type FileInfoProps } from './detail/FileInfo';
 import { FillButtons } from './detail/FillButtons';
 import { Columns, COLUMNS_WIDTH, useTwoColumns } from './form/Columns';
 import { Gone } from './form/Gone';
@@ -20,12 +19,12 @@ import { TagEditor } from './form/TagEditor';
 import { useEditForm } from './form/useEditForm';
 import { useLeaving } from './form/useLeaving';
 
-export function BookDetailScreen({ bookId }: { bookId: string }) {
+export function BookDetailScreen({ bookId, onRelink }: { bookId: string } & Pick<FileInfoProps, 'onRelink'>) {
   const book = useAppSelector((state) => selectBook(state, bookId));
-  return book ? <BookEditor key={bookId} book={book} /> : <Gone />;
+  return book ? <BookEditor key={bookId} book={book} onRelink={onRelink} /> : <Gone />;
 }
 
-function BookEditor({ book }: { book: Book }) {
+function BookEditor({ book, onRelink }: FileInfoProps) {
   const dispatch = useAppDispatch();
   const twoColumns = useTwoColumns();
   const form = useEditForm(formTextOf(book));
@@ -50,7 +49,7 @@ function BookEditor({ book }: { book: Book }) {
         first={
           <>
             <BookSummary book={book} large={twoColumns} />
-            {twoColumns && <FileInfo book={book} />}
+            {twoColumns && <FileInfo book={book} onRelink={onRelink} />}
           </>
         }
         second={
@@ -63,7 +62,7 @@ function BookEditor({ book }: { book: Book }) {
               <TagEditor control={form.control} label={t('metadata.field.tags')} />
               <StatusField control={form.control} />
             </Section>
-            {!twoColumns && <FileInfo book={book} />}
+            {!twoColumns && <FileInfo book={book} onRelink={onRelink} />}
           </>
         }
       />

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { selectBook } from '@/src/features/library/data/booksSlice';
+import { selectBook } from '@/src/features/books/data/booksSlice';
 import { t } from '@/src/infrastructure/localization';
 import { newId } from '@/src/infrastructure/store/id';
 import { useAppDispatch, useAppSelector, type RootState } from '@/src/infrastructure/store/state';

@@ -1,6 +1,6 @@
 import { engineErrorCode } from '@/src/engine/protocol/errors';
+import { markMissing } from '@/src/features/books/data/missing';
 import { examineIfNew } from '@/src/features/importing/data/examine';
-import { markMissing } from '@/src/features/library/data/files/missing';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import type { AppThunk } from '@/src/infrastructure/store/state';

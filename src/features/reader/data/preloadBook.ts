@@ -1,11 +1,11 @@
 import type { Size } from '@/src/engine/protocol/values';
-import { selectBook } from '@/src/features/library/data/booksSlice';
-import { fileOf } from '@/src/features/library/domain/book';
+import { selectBook } from '@/src/features/books/data/booksSlice';
+import { selectReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import { fileOf } from '@/src/features/books/domain/book';
+import { openingPlace } from '@/src/features/books/domain/place';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
-import { openingPlace } from '../domain/place';
 import { preloadPage } from './pages/preloadPage';
-import { selectReaderSettings } from './readerSettingsSlice';
 
 /** Starts on the page that a book will open at, while the finger is still on its cover. */
 export const preloadBook =

@@ -1,10 +1,9 @@
-import { booksChanged, selectBook } from '@/src/features/library/data/booksSlice';
-import { bookOpened } from '@/src/features/library/data/historySlice';
+import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
+import { bookOpened } from '@/src/features/books/data/historySlice';
+import { changeReaderSettings, selectOwnReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import { sessionSet } from '@/src/features/books/data/sessionSlice';
+import type { Place } from '@/src/features/books/domain/place';
 import type { AppThunk } from '@/src/infrastructure/store/state';
-
-import type { Place } from '../domain/place';
-import { changeReaderSettings, selectOwnReaderSettings } from './readerSettingsSlice';
-import { sessionSet } from './sessionSlice';
 
 export const beginReading =
   (bookId: string, place: Place): AppThunk =>

@@ -1,9 +1,9 @@
 import type { Rect } from '@/src/engine/protocol/values';
+import type { Place } from '@/src/features/books/domain/place';
 import { clamp } from '@/src/shared/numbers';
 
 import { clampPose, isZoomed, START_POSE, type Pose } from './camera';
 import type { PageFacts, Room } from './fitting';
-import type { Place } from './place';
 import {
   fitsOnScreen,
   offsetIn,

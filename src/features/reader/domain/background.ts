@@ -1,4 +1,4 @@
-import type { ReaderSettings } from './settings';
+import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 
 const BACKGROUND_COLORS = { white: '#ffffff', black: '#000000', sepia: '#f4ecd8' } as const;
 

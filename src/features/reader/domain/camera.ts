@@ -1,8 +1,8 @@
 import type { Size } from '@/src/engine/protocol/values';
+import type { Axis } from '@/src/features/settings/domain/readerSettings';
 import { clamp } from '@/src/shared/numbers';
 
 import type { Box, Point } from './geometry';
-import type { Axis } from './settings';
 
 /** A point `p` of the laid-out pages is drawn at `p * scale + (x, y)`. */
 export interface Pose extends Point {

@@ -1,7 +1,7 @@
 import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
+import type { ReaderSettings, Sizing } from '@/src/features/settings/domain/readerSettings';
 
 import { snap, type Box } from './geometry';
-import type { ReaderSettings, Sizing } from './settings';
 import { isStrip, pagesOf, type Spread } from './spreads';
 
 /** A page whose size is not known yet counts as portrait. */

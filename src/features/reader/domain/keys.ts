@@ -1,4 +1,4 @@
-import type { Direction } from './settings';
+import type { Direction } from '@/src/features/settings/domain/readerSettings';
 
 export type KeyCommand =
   { kind: 'turn' | 'step'; by: 1 | -1 } | { kind: 'first' | 'last' | 'bookmark' | 'search' | 'chrome' };

@@ -1,11 +1,11 @@
 /** Between the camera's pose and the reader's place, which is what outlives a change of layout. */
 import type { Rect } from '@/src/engine/protocol/values';
+import type { Axis } from '@/src/features/settings/domain/readerSettings';
 
 import { centredOn, clampPose, isZoomed, pointUnder, samePose, visibleBox, type Pose } from './camera';
 import { BLANK_PAGE, uncropped, type Frame } from './fitting';
 import { boxOf, centreOf, contains, fractionOf, partOf, type Box, type Point } from './geometry';
 import { isContinuous, type Scene, type Sheet } from './scene';
-import type { Axis } from './settings';
 import { readingSign } from './turnStyles';
 
 /** A point as fractions of a page. */

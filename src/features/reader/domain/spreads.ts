@@ -1,6 +1,5 @@
 import type { Size } from '@/src/engine/protocol/values';
-
-import type { ReaderSettings } from './settings';
+import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 
 /** What is shown at once: one page, or two that face each other. */
 export interface Spread {

@@ -1,5 +1,6 @@
+import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
+
 import type { Point } from './geometry';
-import type { ReaderSettings } from './settings';
 
 /** A turn goes a whole page; a step goes a screenful, and turns only at the page's end. */
 export type TapAction = { kind: 'menu' } | { kind: 'turn' | 'step'; direction: 1 | -1 };

@@ -1,4 +1,4 @@
-import type { ReaderSettings, TurnStyle } from './settings';
+import type { ReaderSettings, TurnStyle } from '@/src/features/settings/domain/readerSettings';
 
 export interface TurnLook {
   /** In screens, along the reading direction. */

@@ -8,7 +8,8 @@ import { PANEL_WIDTH } from '@/components/ui/Sheet';
 import type { Rect } from '@/src/engine/protocol/values';
 import { MatchBar } from '@/src/features/annotations/presentation/search/MatchBar';
 import { useAnnotating } from '@/src/features/annotations/presentation/useAnnotating';
-import type { Book } from '@/src/features/library/domain/book';
+import { selectReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import type { Book } from '@/src/features/books/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { useKeys } from '@/src/infrastructure/keys/useKeys';
 import { useAppSelector } from '@/src/infrastructure/store/state';
@@ -16,7 +17,6 @@ import { usePalette } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { preloadPage } from '../data/pages/preloadPage';
-import { selectReaderSettings } from '../data/readerSettingsSlice';
 import { commandForKey } from '../domain/keys';
 import { Chrome, CHROME_REACH } from './chrome/Chrome';
 import { ReaderPanel, type Panel } from './ReaderPanel';

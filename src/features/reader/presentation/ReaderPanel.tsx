@@ -3,7 +3,7 @@ import { AnnotationsSheet } from '@/src/features/annotations/presentation/Annota
 import { BookSearchSheet } from '@/src/features/annotations/presentation/search/BookSearchSheet';
 import { TocSheet } from '@/src/features/annotations/presentation/TocSheet';
 import type { Annotating } from '@/src/features/annotations/presentation/useAnnotating';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';

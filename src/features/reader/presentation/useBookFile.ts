@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
-import { fileOf, type Book } from '@/src/features/library/domain/book';
+import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import { checkBookOpens } from '../data/checkBookOpens';

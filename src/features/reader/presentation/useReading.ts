@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
+import { openingPlace, type Place } from '@/src/features/books/domain/place';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import { beginReading, endReading, finishBook, moveTo, passTrial } from '../data/reading';
-import { openingPlace, type Place } from '../domain/place';
 
 const TRIAL_MS = 3000;
 

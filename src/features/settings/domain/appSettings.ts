@@ -1,4 +1,4 @@
-import { DEFAULT_READER_SETTINGS, type ReaderSettings } from '@/src/features/reader/domain/settings';
+import { DEFAULT_READER_SETTINGS, type ReaderSettings } from './readerSettings';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 

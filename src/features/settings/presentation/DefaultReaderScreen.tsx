@@ -4,18 +4,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen, ScreenHeader, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import {
-  changeSettings,
-  DEFAULT_READER_SETTINGS,
-  type ReaderSettingsChange,
-} from '@/src/features/reader/domain/settings';
-import { ReaderSettingsForm } from '@/src/features/reader/presentation/settings/ReaderSettingsForm';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
 import { appSettingsChanged } from '../data/appSettingsSlice';
+import { changeSettings, DEFAULT_READER_SETTINGS, type ReaderSettingsChange } from '../domain/readerSettings';
+import { ReaderSettingsForm } from './readerForm/ReaderSettingsForm';
 
 export function DefaultReaderScreen() {
   const navigation = useNavigation();

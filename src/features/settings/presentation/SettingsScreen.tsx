@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Screen, ScreenHeader, ScreenScroll } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
-import { CloudSettings } from '@/src/features/cloud/presentation/CloudSettings';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
@@ -19,7 +19,8 @@ const LIBRARY_SWITCHES = [
   { name: 'coverAccessories', icon: 'badge' },
 ] as const;
 
-export function SettingsScreen() {
+/** Its children are the sections that other features add. */
+export function SettingsScreen({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => state.appSettings);
@@ -68,7 +69,7 @@ export function SettingsScreen() {
             />
           </View>
         </RowGroup>
-        <CloudSettings />
+        {children}
       </ScreenScroll>
     </Screen>
   );

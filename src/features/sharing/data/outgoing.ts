@@ -1,5 +1,5 @@
 import type { BookFormat } from '@/src/engine/protocol/values';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { FileError, type StoredPath } from '@/src/infrastructure/files/contract';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import type { DraggableFile } from '@/src/infrastructure/dragDrop/contract';
 import { DragSource, prepareDrag } from '@/src/infrastructure/dragDrop/dragDrop';
 import { t } from '@/src/infrastructure/localization';

@@ -1,6 +1,6 @@
 import { showToast } from '@/components/ui/Toast';
 import { EngineError } from '@/src/engine/protocol/errors';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { t } from '@/src/infrastructure/localization';

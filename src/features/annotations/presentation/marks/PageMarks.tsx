@@ -16,11 +16,15 @@ const SELECTED = '#0F5CA34d';
 const MATCH = '#4dabf74d';
 const CURRENT_MATCH = '#ff7a0066';
 
-interface PageMarksProps {
-  file: BookFile;
+export interface MarkedPage {
   page: number;
+  /** In points, before any zoom. */
   size: Size;
   zoom: number;
+}
+
+interface PageMarksProps extends MarkedPage {
+  file: BookFile;
   highlights: readonly Highlight[];
   hits: readonly SearchHit[];
   currentHit: SearchHit | undefined;

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/components/ui/icons';
 import { Text } from '@/components/ui/Text';
+import { isFileAbsent, readFraction, type Book, type StorageState } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { darkPalette, lightPalette } from '@/src/infrastructure/theme/palettes';
 import { clamp } from '@/src/shared/numbers';
-
-import { isFileAbsent, readFraction, type Book, type StorageState } from '../../domain/book';
 
 const STORAGE_ICONS: Record<Exclude<StorageState, 'local'>, IconName> = {
   cloudOnly: 'cloud',

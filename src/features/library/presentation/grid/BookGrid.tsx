@@ -4,11 +4,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useBottomClearance } from '@/components/ui/useBottomClearance';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import type { Book } from '../../domain/book';
 import { booksAround, gridRows, type GridRow } from '../../domain/grid';
 import { indexLabels, labelTargets } from '../../domain/indexLabels';
 import { isTextField, type Sort } from '../../domain/sort';

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { font, radius } from '@/src/infrastructure/theme/scales';
+import type { Book } from '@/src/features/books/domain/book';
+import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { darkPalette, lightPalette } from '@/src/infrastructure/theme/palettes';
+import { font, radius } from '@/src/infrastructure/theme/scales';
 import { clamp } from '@/src/shared/numbers';
 
-import type { Book } from '../../domain/book';
 import { BookTouchable, type BookHandlers } from '../BookTouchable';
 import { Accessories } from '../cover/Accessories';
-import { BookCover } from '../cover/BookCover';
 import { byline } from '../wording';
 import { SHADOW_ROOM } from './useGridLayout';
 

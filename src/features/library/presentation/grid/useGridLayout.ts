@@ -1,11 +1,12 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+import { COVER_ASPECT } from '@/src/features/books/domain/cover';
 import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space, typeScale } from '@/src/infrastructure/theme/scales';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
-import { cellGeometry, columnRange, columnsFor, COVER_ASPECT } from '../../domain/grid';
+import { cellGeometry, columnRange, columnsFor } from '../../domain/grid';
 
 export const SIDE_MENU_WIDTH = 300;
 export const INDEX_WIDTH = 28;

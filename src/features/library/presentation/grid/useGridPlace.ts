@@ -2,7 +2,8 @@ import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import type { Book } from '../../domain/book';
+import type { Book } from '@/src/features/books/domain/book';
+
 import { rowOfBook, type GridRow } from '../../domain/grid';
 
 interface GridState {

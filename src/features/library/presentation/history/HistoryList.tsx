@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
+import type { HistoryEntry } from '@/src/features/books/data/historySlice';
 import { t } from '@/src/infrastructure/localization';
 import { formatDate } from '@/src/infrastructure/localization/format';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import type { HistoryEntry } from '../../data/historySlice';
 import { dayOf } from '../../domain/navigator';
 import type { BookHandlers } from '../BookTouchable';
 import { HistoryRow } from './HistoryRow';

@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { selectBook } from '@/src/features/books/data/booksSlice';
+import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { selectBook } from '../../data/booksSlice';
 import { BookTouchable, type BookHandlers } from '../BookTouchable';
-import { BookCover } from '../cover/BookCover';
 import { bookState, byline } from '../wording';
 
 interface HistoryRowProps {

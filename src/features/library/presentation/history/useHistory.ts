@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { HistoryEntry } from '../../data/historySlice';
-import { useWhileFocused } from '../useWhileFocused';
+import type { HistoryEntry } from '@/src/features/books/data/historySlice';
+import { useWhileFocused } from '@/src/infrastructure/navigation/useWhileFocused';
 
 /** One of the two histories: the opened books, or the added ones until a book has been opened. */
 export function useHistory() {

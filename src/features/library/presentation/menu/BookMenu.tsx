@@ -6,6 +6,10 @@ import { Row } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
+import { isFileAbsent, READING_STATUSES, type Book } from '@/src/features/books/domain/book';
+import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
+import { useBookActions } from '@/src/features/books/presentation/useBookActions';
 import { isDownload } from '@/src/features/cloud/domain/eviction';
 import { useCloudActions } from '@/src/features/cloud/presentation/useCloudActions';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
@@ -15,10 +19,6 @@ import { formatBytes } from '@/src/infrastructure/localization/format';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { booksChanged, selectBook } from '../../data/booksSlice';
-import { isFileAbsent, READING_STATUSES, type Book } from '../../domain/book';
-import { BookCover } from '../cover/BookCover';
-import { useBookActions } from '../useBookActions';
 import { bookState, byline } from '../wording';
 
 interface BookMenuProps {

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Keyboard, useWindowDimensions } from 'react-native';
 
+import type { Book } from '@/src/features/books/domain/book';
 import { preloadBook } from '@/src/features/reader/data/preloadBook';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 
-import type { Book } from '../../domain/book';
 import type { BookHandlers } from '../BookTouchable';
 import { useOpenSheet } from '../useOpenSheet';
 import { BookMenu } from './BookMenu';

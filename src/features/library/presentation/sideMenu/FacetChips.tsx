@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import type { Book } from '@/src/features/books/domain/book';
+import { countFacet, isSameFilter, type Facet, type Filter } from '@/src/features/books/domain/filters';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import type { Book } from '../../domain/book';
-import { countFacet, isSameFilter, type Facet, type Filter } from '../../domain/filters';
 import { filterName } from '../wording';
 
 export interface FacetProps {

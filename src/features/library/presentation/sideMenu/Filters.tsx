@@ -1,9 +1,9 @@
 import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { FACETS, type Facet } from '@/src/features/books/domain/filters';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { FACETS, type Facet } from '../../domain/filters';
 import type { Shelf } from '../useShelf';
 import { FacetChips } from './FacetChips';
 import { FacetList, type Listing } from './FacetList';

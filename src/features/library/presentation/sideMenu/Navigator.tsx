@@ -3,11 +3,11 @@ import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { formatBytes, formatDate, formatNumber } from '@/src/infrastructure/localization/format';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import type { Book } from '../../domain/book';
 import { bandOf, navigatorStops, type Band } from '../../domain/navigator';
 import { sortKey, type SortField } from '../../domain/sort';
 import type { Shelf } from '../useShelf';

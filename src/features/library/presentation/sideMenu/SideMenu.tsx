@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBottomClearance } from '@/components/ui/useBottomClearance';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
-import type { Book } from '../../domain/book';
 import type { BookHandlers } from '../BookTouchable';
 import { SIDE_MENU_WIDTH } from '../grid/useGridLayout';
 import { HistoryList, HistorySwitch } from '../history/HistoryList';

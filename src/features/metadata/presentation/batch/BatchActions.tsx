@@ -2,11 +2,11 @@ import { useSyncExternalStore } from 'react';
 
 import { Row, RowGroup } from '@/components/ui/Row';
 import { showToast } from '@/components/ui/Toast';
-import type { Book } from '@/src/features/library/domain/book';
-import { useBookActions } from '@/src/features/library/presentation/useBookActions';
+import type { Book } from '@/src/features/books/domain/book';
+import { useBookActions } from '@/src/features/books/presentation/useBookActions';
 import { t } from '@/src/infrastructure/localization';
-import { useAppDispatch } from '@/src/infrastructure/store/state';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import { lastBatch, undoBatchEdit } from '../../data/edits';
 

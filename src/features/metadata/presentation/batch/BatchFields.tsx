@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ui/IconButton';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 
 import { fieldText } from '../../domain/fieldText';

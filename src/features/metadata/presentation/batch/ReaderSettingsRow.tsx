@@ -4,10 +4,10 @@ import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Book } from '@/src/features/library/domain/book';
-import { selectReaderSettings } from '@/src/features/reader/data/readerSettingsSlice';
-import type { ReaderSettingsChange } from '@/src/features/reader/domain/settings';
-import { ReaderSettingsForm } from '@/src/features/reader/presentation/settings/ReaderSettingsForm';
+import { selectReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import type { Book } from '@/src/features/books/domain/book';
+import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
+import { ReaderSettingsForm } from '@/src/features/settings/presentation/readerForm/ReaderSettingsForm';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 

@@ -1,5 +1,5 @@
 import { SwitchRow } from '@/components/ui/Row';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 
 import { matchRules, type ExtractionRule } from '../../domain/rules';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { Field } from '@/components/form/Field';
 import { Chip, ChipRow } from '@/components/ui/Chip';
-import type { Book } from '@/src/features/library/domain/book';
-import { countFacet } from '@/src/features/library/domain/filters';
+import type { Book } from '@/src/features/books/domain/book';
+import { countFacet } from '@/src/features/books/domain/filters';
 import { t } from '@/src/infrastructure/localization';
 
 const FIRST_SHOWN = 12;

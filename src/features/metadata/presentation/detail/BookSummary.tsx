@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import type { Book } from '@/src/features/library/domain/book';
-import { BookCover } from '@/src/features/library/presentation/cover/BookCover';
+import type { Book } from '@/src/features/books/domain/book';
+import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { t } from '@/src/infrastructure/localization';
 import { formatBytes } from '@/src/infrastructure/localization/format';
 import { space } from '@/src/infrastructure/theme/scales';

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, RowGroup } from '@/components/ui/Row';
-import { useRelink } from '@/src/features/importing/presentation/useRelink';
-import type { Book } from '@/src/features/library/domain/book';
+import { isFileAbsent, type Book } from '@/src/features/books/domain/book';
 import { DragOut } from '@/src/features/sharing/presentation/DragOut';
 import { shareBookFile } from '@/src/features/sharing/presentation/share';
 import { t } from '@/src/infrastructure/localization';
@@ -11,8 +10,12 @@ import { space } from '@/src/infrastructure/theme/scales';
 
 import { Fact } from '../form/Fact';
 
-export function FileInfo({ book }: { book: Book }) {
-  const relink = useRelink();
+export interface FileInfoProps {
+  book: Book;
+  onRelink: (book: Book) => void;
+}
+
+export function FileInfo({ book, onRelink }: FileInfoProps) {
   const local = book.storageState === 'local';
   return (
     <RowGroup title={t('metadata.detail.file')}>
@@ -27,8 +30,8 @@ export function FileInfo({ book }: { book: Book }) {
       </View>
       {local && <Row icon="share" title={t('metadata.detail.share')} onPress={() => shareBookFile(book)} />}
       {local && <DragOut book={book} />}
-      {(book.storageState === 'ghost' || book.storageState === 'missing') && (
-        <Row icon="link" title={t('metadata.detail.relink')} onPress={() => relink(book)} />
+      {isFileAbsent(book) && (
+        <Row icon="link" title={t('metadata.detail.relink')} onPress={() => onRelink(book)} />
       )}
     </RowGroup>
   );

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/Toast';
 import { engineErrorCode } from '@/src/engine/protocol/errors';
-import { fileOf, type Book, type BookMetadata } from '@/src/features/library/domain/book';
+import { fileOf, type Book, type BookMetadata } from '@/src/features/books/domain/book';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { t } from '@/src/infrastructure/localization';

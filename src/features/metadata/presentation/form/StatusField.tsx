@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 
 import { Field } from '@/components/form/Field';
 import { Segments } from '@/components/ui/Segments';
-import { READING_STATUSES } from '@/src/features/library/domain/book';
+import { READING_STATUSES } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 
 import type { EditControl } from './useEditForm';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/form/TextField';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { BookMetadata } from '@/src/features/library/domain/book';
+import type { BookMetadata } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
 import { usePalette } from '@/src/infrastructure/theme/theme';

@@ -1,12 +1,12 @@
 import { PixelRatio } from 'react-native';
 
 import { WHOLE_PAGE, type BookFormat, type Size } from '@/src/engine/protocol/values';
+import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { decodeAhead } from '@/src/infrastructure/engine/pageBitmaps';
 
 import { pictureBox } from '../../domain/fitting';
-import type { ReaderSettings } from '../../domain/settings';
 import { pairsPages } from '../../domain/spreads';
 import { pictureRequest, settingsFor } from './pictureRequests';
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '@/components/ui/entrances';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import type { Book } from '@/src/features/library/domain/book';
+import type { Book } from '@/src/features/books/domain/book';
 import { sharePage } from '@/src/features/sharing/presentation/share';
 import { t } from '@/src/infrastructure/localization';
 import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';

@@ -3,18 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import type { Book } from '@/src/features/library/domain/book';
-import { t } from '@/src/infrastructure/localization';
-import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
-import { space } from '@/src/infrastructure/theme/scales';
-
 import {
   changeReaderSettings,
   makeReaderSettingsDefault,
   resetReaderSettings,
   selectReaderSettings,
-} from '../../data/readerSettingsSlice';
-import { ReaderSettingsForm } from './ReaderSettingsForm';
+} from '@/src/features/books/data/readerSettingsSlice';
+import type { Book } from '@/src/features/books/domain/book';
+import { ReaderSettingsForm } from '@/src/features/settings/presentation/readerForm/ReaderSettingsForm';
+import { t } from '@/src/infrastructure/localization';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+import { space } from '@/src/infrastructure/theme/scales';
 
 export function ReaderSettingsSheet({ book, onClose }: { book: Book; onClose: () => void }) {
   const dispatch = useAppDispatch();

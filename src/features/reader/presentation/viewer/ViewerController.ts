@@ -1,11 +1,11 @@
 import type { Rect } from '@/src/engine/protocol/values';
+import type { Place } from '@/src/features/books/domain/place';
 import type { BookFile } from '@/src/infrastructure/engine/contract';
 import { createCell, type Cell } from '@/src/shared/cell';
 import { clamp } from '@/src/shared/numbers';
 
 import { PageMeasures } from '../../data/pages/PageMeasures';
 import { samePose, type Pose } from '../../domain/camera';
-import type { Place } from '../../domain/place';
 import { Reading, type Layout } from '../../domain/Reading';
 import { isContinuous, sheetWith } from '../../domain/scene';
 import { pagesOf } from '../../domain/spreads';

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 import type { PictureRequest } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 
@@ -7,7 +8,6 @@ import { filtersOrNone } from '../../data/pages/pictureRequests';
 import { averageColor, plainBackground } from '../../domain/background';
 import { BLANK_PAGE } from '../../domain/fitting';
 import type { Sheet } from '../../domain/scene';
-import type { ReaderSettings } from '../../domain/settings';
 import type { PageSource } from './pageSource';
 
 /** The colour behind a sheet. A dynamic one follows the edge of the pages as trimmed and filtered. */

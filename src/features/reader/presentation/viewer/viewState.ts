@@ -1,9 +1,9 @@
 import type { Size } from '@/src/engine/protocol/values';
+import type { Axis } from '@/src/features/settings/domain/readerSettings';
 
 import { canPan, visibleBox, type Pose } from '../../domain/camera';
 import { grown, overlap, type Box } from '../../domain/geometry';
 import { isContinuous, type Scene, type Sheet } from '../../domain/scene';
-import type { Axis } from '../../domain/settings';
 import { turnLook } from '../../domain/turnStyles';
 
 /** What is on screen at this moment, which trails the reading while something glides. */

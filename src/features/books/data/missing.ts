@@ -1,8 +1,8 @@
 import { files } from '@/src/infrastructure/files/files';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
-import type { Book } from '../../domain/book';
-import { booksChanged, selectBook, type BookChange } from '../booksSlice';
+import type { Book } from '../domain/book';
+import { booksChanged, selectBook, type BookChange } from './booksSlice';
 
 /** A cloud book can be downloaded again, and the next scan tells whether its cloud file is gone too. */
 export function fileLost({ id, cloudPath }: Book): BookChange {

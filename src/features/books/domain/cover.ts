@@ -1,9 +1,11 @@
 import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
-import type { Direction } from '@/src/features/reader/domain/settings';
+import type { Direction } from '@/src/features/settings/domain/readerSettings';
 import { clamp } from '@/src/shared/numbers';
 
 import type { Book } from './book';
-import { COVER_ASPECT } from './grid';
+
+/** The width and height of the space for one cover are in this ratio. */
+export const COVER_ASPECT = 2 / 3;
 
 /** A picture made from a book's first page. */
 export interface Cover {

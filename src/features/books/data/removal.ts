@@ -3,10 +3,10 @@ import { files } from '@/src/infrastructure/files/files';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 
-import { fileOf, type Book } from '../../domain/book';
-import { booksChanged, booksRemoved, selectBook } from '../booksSlice';
-import { keepCovers } from '../covers';
-import { coverFolder } from '../coversSlice';
+import { fileOf, type Book } from '../domain/book';
+import { booksChanged, booksRemoved, selectBook } from './booksSlice';
+import { keepCovers } from './covers';
+import { coverFolder } from './coversSlice';
 import { removalsEnded, removalsPlanned, type Removal } from './removalsSlice';
 
 /** Files go this many at a time, and the library shows each step. */

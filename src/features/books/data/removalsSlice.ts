@@ -2,7 +2,7 @@ import { createAction, type Reducer } from '@reduxjs/toolkit';
 
 import { withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
-import type { Book } from '../../domain/book';
+import type { Book } from '../domain/book';
 
 /** The intent to remove a book's file. It is stored first, so that a launch after a kill can finish the work. */
 export interface Removal extends Pick<Book, 'localPath' | 'cloudPath' | 'fileSize' | 'fileHash'> {

@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { parseHexColor } from '../../domain/settings';
+import { parseHexColor } from '../../domain/readerSettings';
 
 export const SWATCHES = ['#1c2a4e', '#2b2b2b', '#808080', '#2f4538', '#4a2b33', '#dcebf7'] as const;
 

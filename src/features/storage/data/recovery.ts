@@ -1,3 +1,6 @@
+import { booksChanged, booksRemoved, selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
+import { fileLost } from '@/src/features/books/data/missing';
+import { finishRemovals } from '@/src/features/books/data/removal';
 import { resumeDownload } from '@/src/features/cloud/data/keepDownload';
 import { mergeLeftovers } from '@/src/features/cloud/domain/merge';
 import { adoptFile } from '@/src/features/importing/data/adopt';
@@ -6,10 +9,6 @@ import { files } from '@/src/infrastructure/files/files';
 import { FOLDERS, temporaryPrefix } from '@/src/infrastructure/files/paths';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
-
-import { booksChanged, booksRemoved, selectAllBooks, selectBook } from '../booksSlice';
-import { fileLost } from './missing';
-import { finishRemovals } from './removal';
 
 /** Each file is hashed from a megabyte held in memory. */
 const ADOPTED_AT_ONCE = 32;

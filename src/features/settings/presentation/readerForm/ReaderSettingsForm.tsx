@@ -17,7 +17,7 @@ import {
   SIZINGS,
   TURN_STYLES,
   type ReaderSettingsChange,
-} from '../../domain/settings';
+} from '../../domain/readerSettings';
 import { CustomColorField, SWATCHES } from './CustomColorField';
 import { FilterFields } from './FilterFields';
 

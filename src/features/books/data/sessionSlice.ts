@@ -1,8 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { booksRemoved } from '@/src/features/library/data/booksSlice';
-
 import type { Place } from '../domain/place';
+import { booksRemoved } from './booksSlice';
 
 export interface ReadingSession extends Place {
   bookId: string;

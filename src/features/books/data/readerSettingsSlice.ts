@@ -1,11 +1,15 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
-import { booksRemoved } from '@/src/features/library/data/booksSlice';
 import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
+import {
+  changeSettings,
+  type ReaderSettings,
+  type ReaderSettingsChange,
+} from '@/src/features/settings/domain/readerSettings';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { getRow, withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
-import { changeSettings, type ReaderSettings, type ReaderSettingsChange } from '../domain/settings';
+import { booksRemoved } from './booksSlice';
 
 export interface BookSettings extends ReaderSettings {
   bookId: string;

@@ -8,8 +8,7 @@ import { clamp } from '@/src/shared/numbers';
 
 import { recheckCover } from '../../data/covers';
 import { isFileAbsent, type Book } from '../../domain/book';
-import { shadowDepth } from '../../domain/cover';
-import { COVER_ASPECT } from '../../domain/grid';
+import { COVER_ASPECT, shadowDepth } from '../../domain/cover';
 import { StandIn } from './StandIn';
 import { useCover } from './useCover';
 import { useStoredUri } from './useStoredUri';

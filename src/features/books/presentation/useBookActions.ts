@@ -4,7 +4,7 @@ import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, type AppThunk } from '@/src/infrastructure/store/state';
 
 import { selectBook } from '../data/booksSlice';
-import { deleteBooks, makeGhosts } from '../data/files/removal';
+import { deleteBooks, makeGhosts } from '../data/removal';
 import type { Book } from '../domain/book';
 
 const REMOVALS = {

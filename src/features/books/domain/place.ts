@@ -1,5 +1,6 @@
-import type { Book } from '@/src/features/library/domain/book';
 import { clamp } from '@/src/shared/numbers';
+
+import type { Book } from './book';
 
 export interface Place {
   page: number;

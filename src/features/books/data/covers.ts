@@ -1,7 +1,6 @@
 import { engineErrorCode } from '@/src/engine/protocol/errors';
 import { WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
-import { selectReaderSettings } from '@/src/features/reader/data/readerSettingsSlice';
-import type { Direction } from '@/src/features/reader/domain/settings';
+import type { Direction } from '@/src/features/settings/domain/readerSettings';
 import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract';
 import { engine } from '@/src/infrastructure/engine/engine';
 import { files } from '@/src/infrastructure/files/files';
@@ -12,6 +11,7 @@ import { fileOf, type Book } from '../domain/book';
 import { autoCrop, coverRecipe, isMarginColor, isWide, needsCover, widestMargin } from '../domain/cover';
 import { selectBook } from './booksSlice';
 import { coverFolder, coverLost, coverMade, selectCover } from './coversSlice';
+import { selectReaderSettings } from './readerSettingsSlice';
 
 /** Sharp in the largest cell of the grid. */
 const COVER_PIXELS: Size = { width: 480, height: 720 };
