@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { EngineHost } from '@/src/infrastructure/engine/EngineHost';
+import { EngineHost } from '@/src/infrastructure/engineClient/EngineHost';
 import { PaletteContext } from '@/src/infrastructure/theme/theme';
 import { useSystemPalette } from '@/src/infrastructure/theme/useColorChoice';
 import { useFontsSettled } from '@/src/infrastructure/theme/useFonts';

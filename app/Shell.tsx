@@ -9,9 +9,9 @@ import { CloudSync } from '@/src/features/cloud/presentation/CloudSync';
 import { ImportStatus } from '@/src/features/importing/presentation/ImportStatus';
 import { useIncomingFiles } from '@/src/features/importing/presentation/incoming/useIncomingFiles';
 import { preloadLatestBook } from '@/src/features/reader/data/preloadBook';
-import { resumeReading } from '@/src/features/reader/data/reading';
+import { resumeSession } from '@/src/features/reader/data/session';
 import { StorageNotice } from '@/src/features/storage/presentation/StorageNotice';
-import { engine } from '@/src/infrastructure/engine/engine';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { useKeySource } from '@/src/infrastructure/keys/useKeySource';
 import { navigationRef } from '@/src/infrastructure/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
@@ -29,10 +29,10 @@ export function Shell() {
   const { width, height } = useWindowDimensions();
   useKeySource();
   useIncomingFiles();
-  useEffect(() => engine.warmUp({ pdf: true }), []);
+  useEffect(() => engineClient.warmUp({ pdf: true }), []);
 
   const returnToOpenBook = () => {
-    const bookId = dispatch(resumeReading());
+    const bookId = dispatch(resumeSession());
     if (bookId) navigationRef.navigate('Reader', { bookId });
     else dispatch(preloadLatestBook({ width, height }));
   };

@@ -1,7 +1,7 @@
 import { failingAs } from './archive/guards';
 import { warmUpArchives } from './archive/warmUpArchives';
-import type { Book, Page } from './book/Book';
-import { createShelf } from './book/shelf';
+import type { OpenDocument, Page } from './document/OpenDocument';
+import { createOpenDocuments } from './document/openDocuments';
 import { createBitmaps } from './image/bitmaps';
 import { createPictures } from './image/pictures';
 import type { EngineIo } from './io';
@@ -17,12 +17,12 @@ const NOT_THE_PAGE: EngineErrorCode[] = ['file-gone', 'disk-full', 'engine-stopp
 
 /** The engine itself: the answer to each of the app's calls, on any host. */
 export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
-  const shelf = createShelf(io);
+  const documents = createOpenDocuments(io);
   const bitmaps = createBitmaps(io.loadAsset);
   const pictures = createPictures(io, bitmaps);
 
   function withPage<Result>(ref: PageRef, signal: AbortSignal, work: (page: Page) => Promise<Result>) {
-    return shelf.using(ref.book, (book) =>
+    return documents.using(ref.book, (book) =>
       failingAs('bad-page', async () => {
         const page = await book.page(ref.page, signal);
         if ('image' in page) checkPixels(page.image.header.size);
@@ -36,24 +36,24 @@ export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
     async warmUp({ pdf }) {
       await Promise.all([warmUpArchives(io.loadAsset), pdf && warmUpPdf(io.loadAsset)]);
     },
-    index: ({ book }) => shelf.using(book, async ({ index }) => index),
-    metadata: ({ book }) => shelf.using(book, (open) => open.metadata()),
-    pageSizes: ({ book, pages }, signal) => shelf.using(book, (open) => sizesOf(open, pages, signal)),
+    index: ({ book }) => documents.using(book, async ({ index }) => index),
+    metadata: ({ book }) => documents.using(book, (open) => open.metadata()),
+    pageSizes: ({ book, pages }, signal) => documents.using(book, (open) => sizesOf(open, pages, signal)),
     picture(request, signal) {
-      shelf.markAsBeingRead(request.book);
+      documents.markAsBeingRead(request.book);
       return withPage(request, signal, (page) => pictures.picture(page, request, signal));
     },
     jpeg: (request, signal) => withPage(request, signal, (page) => pictures.jpeg(page, request)),
     contentRect: (request, signal) => withPage(request, signal, pictures.contentRect),
     edgeColor: (request, signal) => withPage(request, signal, (page) => pictures.edgeColor(page, request)),
-    outline: ({ book }) => shelf.using(book, async ({ pdf }) => pdf?.outline() ?? []),
+    outline: ({ book }) => documents.using(book, async ({ pdf }) => pdf?.outline() ?? []),
     pageText: ({ book, page }) =>
-      shelf.using(book, async ({ pdf }) => pdf?.text(page) ?? { text: '', boxes: [] }),
+      documents.using(book, async ({ pdf }) => pdf?.text(page) ?? { text: '', boxes: [] }),
     search: (request) =>
-      shelf.using(request.book, async ({ search }) => search?.(request) ?? { hits: [], hasText: false }),
+      documents.using(request.book, async ({ search }) => search?.(request) ?? { hits: [], hasText: false }),
     close({ folder }) {
       bitmaps.clear();
-      return shelf.close(folder);
+      return documents.close(folder);
     },
   };
 }
@@ -62,7 +62,7 @@ function checkPixels({ width, height }: Size) {
   if (width * height > LIMITS.pagePixels) throw new EngineError('page-too-many-pixels');
 }
 
-async function sizesOf(book: Book, pages: number[], signal: AbortSignal): Promise<(Size | null)[]> {
+async function sizesOf(book: OpenDocument, pages: number[], signal: AbortSignal): Promise<(Size | null)[]> {
   const sizes: (Size | null)[] = [];
   for (const page of pages) {
     stopIfAborted(signal);

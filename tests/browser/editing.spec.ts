@@ -2,10 +2,10 @@ import sharp from 'sharp';
 
 import { fixture, SKY_HARBOR } from '@/tests/support/books';
 import { colorDistance } from '@/tests/support/colors';
-import { bookCalled } from '@/tests/support/shelf';
 import { WINDOWS } from '@/tests/support/windows';
 
-import { launchWith } from './storedShelf';
+import { bookCalled } from '../support/records';
+import { launchWith } from './storedLibrary';
 import { expect, test } from './support/test';
 
 async function openDetail(app, title) {

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { bookCalled, booksFromAToZ } from '@/tests/support/shelf';
 import { WINDOWS } from '@/tests/support/windows';
 
-import { launchWith } from './storedShelf';
+import { bookCalled, booksFromAToZ } from '../support/records';
+import { launchWith } from './storedLibrary';
 import { expect, test } from './support/test';
 
 /** The titles in the highest row of which at least half shows. */

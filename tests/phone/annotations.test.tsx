@@ -90,7 +90,7 @@ test("a book's text is read while the query is typed, and no longer after Stop",
   await phone.launch();
   await phone.import([QUIET_FERRY]);
   await phone.open();
-  const { engine } = require('@/src/infrastructure/engine/engine');
+  const { engineClient: engine } = require('@/src/infrastructure/engineClient/engineClient');
   // As in a very long book, no job ends by itself.
   const { mock } = jest.spyOn(engine, 'search').mockReturnValue(new Promise(() => {}));
   const jobs = () => mock.calls.map(([, query, , , { signal }]) => [query, signal.aborted ? 'ended' : 'on']);

@@ -6,8 +6,8 @@ import sharp from 'sharp';
 
 import { fixture, QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
 import { colorDistance, pagesInPicture, readPicture } from '@/tests/support/colors';
-import { booksFromAToZ } from '@/tests/support/shelf';
 
+import { booksFromAToZ } from '../support/records';
 import { device, eventually, phone } from './support/phone';
 
 const BACK = '#cc3333';

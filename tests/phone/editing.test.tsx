@@ -3,9 +3,9 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { QUIET_FERRY, SKY_HARBOR } from '@/tests/support/books';
-import { bookCalled } from '@/tests/support/shelf';
 import { WINDOWS } from '@/tests/support/windows';
 
+import { bookCalled } from '../support/records';
 import { device, eventually, fireEvent, frameOf, phone, screen } from './support/phone';
 
 const slice = () => require('@/src/features/books/data/booksSlice');

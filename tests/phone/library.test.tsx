@@ -1,6 +1,6 @@
-import { bookCalled, booksFromAToZ } from '@/tests/support/shelf';
 import { WINDOWS } from '@/tests/support/windows';
 
+import { bookCalled, booksFromAToZ } from '../support/records';
 import { eventually, frameOf, isAndroid, labelOf, phone } from './support/phone';
 
 const SHELF = [

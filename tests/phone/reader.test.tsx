@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { pagesInPicture, readPicture } from '@/tests/support/colors';
-import { bookCalled } from '@/tests/support/shelf';
 
+import { bookCalled } from '../support/records';
 import { device, eventually, isAndroid, labelOf, phone, screen } from './support/phone';
 
 const saved = () => require('@/src/infrastructure/store/persistence').flushStorage();

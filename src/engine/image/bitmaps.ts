@@ -1,7 +1,7 @@
 import { RecentMap } from '../../shared/RecentMap';
 import { toBlob } from '../../shared/toBlob';
-import type { PageImage } from '../book/Book';
 import type { AssetLoader } from '../byteSource';
+import type { PageImage } from '../document/OpenDocument';
 import { EngineError } from '../protocol/errors';
 import { decodeWithWasm } from './wasmDecoders';
 

@@ -1,6 +1,6 @@
 /** How a finished picture reaches the app: as a file in the page cache, and first as pixels where it can. */
 import { decodeStill, eighthsFor } from '../../shared/decoding';
-import type { PageImage } from '../book/Book';
+import type { PageImage } from '../document/OpenDocument';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
 import type { StoredTile } from '../protocol/calls';

@@ -1,5 +1,5 @@
 import { decodeReduced, eighthsFor } from '../../shared/decoding';
-import type { Page } from '../book/Book';
+import type { Page } from '../document/OpenDocument';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
 import type { DrawRequest, ImageFormat, PageView, StoredPicture } from '../protocol/calls';

@@ -17,12 +17,12 @@ export function createBookSearch(
   function textOf(page: number, gently: boolean): Promise<string> {
     const known = texts.get(page);
     if (known) return known;
-    const reading = readText(page, gently);
+    const pending = readText(page, gently);
     if (characters < MAX_REMEMBERED_CHARACTERS) {
-      texts.set(page, reading);
-      reading.then((text) => (characters += text.length)).catch(() => texts.delete(page));
+      texts.set(page, pending);
+      pending.then((text) => (characters += text.length)).catch(() => texts.delete(page));
     }
-    return reading;
+    return pending;
   }
 
   return async ({ query, firstPage, lastPage, gently }) => {

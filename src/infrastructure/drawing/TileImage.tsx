@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 
 import type { Size } from '@/src/engine/protocol/values';
-import type { PageTile } from '@/src/infrastructure/engine/contract';
+import type { PageTile } from '@/src/infrastructure/engineClient/contract';
 
 export interface TileProps {
   tile: PageTile;

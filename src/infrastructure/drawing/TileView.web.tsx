@@ -1,8 +1,8 @@
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 
-import { takeBitmap } from '@/src/infrastructure/engine/pageBitmaps.web';
 import { eighthsFor, type StillImage } from '@/src/shared/decoding';
 
+import { takeBitmap } from '../engineClient/pageBitmaps';
 import { releaseCanvas, showBitmap } from './canvases.web';
 import { TileImage, type TileProps } from './TileImage';
 

@@ -9,7 +9,7 @@ import { longPdf } from '@/tests/support/pdfWriter';
 import { writeSparseZip } from '@/tests/support/sparseZip';
 
 import { device, eventually, phone } from '../support/phone';
-import { BOX, bytesAt, colorAt, expectPage, JOB, launchEngine, onDisk, scratchFile, shelve } from './rig';
+import { BOX, bytesAt, colorAt, expectPage, JOB, launchEngine, onDisk, placeBook, scratchFile } from './rig';
 
 /** Noise does not compress, so this is a page of several bridge chunks. */
 const largePage = (mean: number) =>
@@ -35,7 +35,7 @@ test('the last pages of a 5 GB ZIP64 book arrive untouched, and a stored one nev
     { name: '3.png', bytes: pages[2], deflated: true },
   ]);
   const engine = await launchEngine();
-  const file = shelve({ path });
+  const file = placeBook({ path });
   const isUntouched = async (page) =>
     bytesAt((await engine.picture(file, { page, box: BOX }, JOB)).tiles[0].uri).equals(pages[page - 1]);
 
@@ -57,7 +57,7 @@ test('the last pages of a 5 GB ZIP64 book arrive untouched, and a stored one nev
 
 test('a WebView that dies, at work or at rest, is replaced without a failed call', async () => {
   const engine = await launchEngine();
-  const file = shelve(QUIET_FERRY);
+  const file = placeBook(QUIET_FERRY);
   device.onAccess = ({ target }) => {
     if (target !== onDisk(file.path)) return;
     device.onAccess = null;
@@ -77,7 +77,7 @@ test('a WebView that dies, at work or at rest, is replaced without a failed call
 test('after a restart the last page read is shown without starting the engine', async () => {
   const book = fixture('rar5-compressed');
   const first = await launchEngine();
-  const file = shelve(book);
+  const file = placeBook(book);
   await first.index(file, JOB);
   await expectPage(first, book, file, 7);
   device.setAppState('background');
@@ -106,7 +106,7 @@ test('after a restart the last page read is shown without starting the engine', 
 test('a purged or damaged cache is rebuilt, and a full disk or a lost book is named', async () => {
   const engine = await launchEngine();
   const solid = fixture('rar5-solid');
-  const [solidFile, file] = [shelve(solid), shelve(VELVET_SIGNAL)];
+  const [solidFile, file] = [placeBook(solid), placeBook(VELVET_SIGNAL)];
   await expectPage(engine, solid, solidFile, 9);
   device.disk.purgeCache();
   const { tiles } = await expectPage(engine, solid, solidFile, 9);
@@ -133,7 +133,11 @@ test('a purged or damaged cache is rebuilt, and a full disk or a lost book is na
 test('draws slices, regions, filters, margins, edge colours and JPEG files', async () => {
   const engine = await launchEngine();
   const webtoon = fixture('shape-webtoon');
-  const strip = await engine.picture(shelve(webtoon), { page: 2, box: { width: 1170, height: 30_000 } }, JOB);
+  const strip = await engine.picture(
+    placeBook(webtoon),
+    { page: 2, box: { width: 1170, height: 30_000 } },
+    JOB,
+  );
   const slices = await Promise.all(strip.tiles.map(({ uri }) => sharp(bytesAt(uri)).metadata()));
   expect(slices.map(({ width, height }) => [width, height])).toEqual([
     ...Array(9).fill([800, 2048]),
@@ -141,7 +145,7 @@ test('draws slices, regions, filters, margins, edge colours and JPEG files', asy
   ]);
 
   const trimmed = fixture('trim-white');
-  const file = shelve(trimmed);
+  const file = placeBook(trimmed);
   const [[width, height]] = trimmed.expected.sizes;
   const [{ x, y, w, h }] = trimmed.expected.trim;
   const region = await engine.contentRect(file, 1, JOB);
@@ -167,14 +171,14 @@ test('draws slices, regions, filters, margins, edge colours and JPEG files', asy
 test("a scan's JPEG is handed over as it lies in the PDF", async () => {
   const book = fixture('pdf-scanned');
   const engine = await launchEngine();
-  const { tiles } = await expectPage(engine, book, shelve(book), 2);
+  const { tiles } = await expectPage(engine, book, placeBook(book), 2);
   expect(fs.readFileSync(book.path).includes(bytesAt(tiles[0].uri))).toBe(true);
 });
 
 test('a WebView that decodes no AVIF, JPEG XL or HEIF still draws them', async () => {
   const book = fixture('image-all-formats');
   const engine = await launchEngine();
-  const file = shelve(book);
+  const file = placeBook(book);
   await engine.index(file, JOB);
   phone.views('WebView')[0].parent.instance.injectJavaScript(`{
     delete window.ImageDecoder;
@@ -198,7 +202,7 @@ test('a large scan is trimmed to within four pixels, and never into its content'
     .toBuffer();
   const path = scratchFile();
   writeSparseZip(path, [{ name: '1.jpg', bytes }]);
-  const { x, y, w, h } = await (await launchEngine()).contentRect(shelve({ path }), 1, JOB);
+  const { x, y, w, h } = await (await launchEngine()).contentRect(placeBook({ path }), 1, JOB);
   const spare = [201 - x * 2403, 333 - y * 3401, (x + w) * 2403 - 2004, (y + h) * 3401 - 2834];
   expect(Math.min(...spare)).toBeGreaterThanOrEqual(0);
   expect(Math.max(...spare)).toBeLessThan(4);
@@ -208,7 +212,7 @@ test("a long PDF's text is read by workers, which the page's policy allows", asy
   const path = scratchFile();
   fs.writeFileSync(path, longPdf());
   const engine = await launchEngine();
-  const { hits } = await engine.search(shelve({ path }), 'LIGHTHOUSE', 1, 90, JOB);
+  const { hits } = await engine.search(placeBook({ path }), 'LIGHTHOUSE', 1, 90, JOB);
   expect(hits.map(({ page }) => page)).toEqual([10, 20, 30, 40, 50, 60, 70, 80, 90]);
   expect(device.bridge.workersStarted).toBeGreaterThan(0);
 });

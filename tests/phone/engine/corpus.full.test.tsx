@@ -1,12 +1,12 @@
 import { corpus } from '@/tests/support/books';
 import { pagesWithColor, readPicture } from '@/tests/support/colors';
 
-import { bytesAt, JOB, launchEngine, shelve } from './rig';
+import { bytesAt, JOB, launchEngine, placeBook } from './rig';
 
 /** Reads a book backwards, which is the hard way for a solid archive. */
 async function check(engine, book) {
   const { opens, reason, format, pageCount, sizes, colors, probe, badPages = [] } = book.expected;
-  const file = shelve(book);
+  const file = placeBook(book);
   if (!opens) return expect(engine.index(file, JOB)).rejects.toMatchObject({ code: reason });
 
   expect(await engine.index(file, JOB)).toEqual({ format, pageCount });

@@ -11,15 +11,15 @@ export const BOX = { width: 780, height: 1688 };
 
 /** Starts the engine's host alone, and gives the engine of that launch. */
 export async function launchEngine() {
-  await phone.launch({ root: () => require('@/src/infrastructure/engine/EngineHost').EngineHost });
-  return require('@/src/infrastructure/engine/engine').engine;
+  await phone.launch({ root: () => require('@/src/infrastructure/engineClient/EngineHost').EngineHost });
+  return require('@/src/infrastructure/engineClient/engineClient').engineClient;
 }
 
 export const onDisk = (stored: string) =>
   device.pathOf(require('@/src/infrastructure/files/location').nativeUri(stored));
 
 /** Puts a file where the app keeps its books. */
-export function shelve({ path: source }: { path: string }) {
+export function placeBook({ path: source }: { path: string }) {
   fs.mkdirSync(onDisk('books'), { recursive: true });
   const hash = `book${fs.readdirSync(onDisk('books')).length}`;
   const file = { path: `books/${hash}`, size: fs.statSync(source).size, hash };

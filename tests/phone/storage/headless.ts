@@ -1,13 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { bookCalled } from '@/tests/support/shelf';
-
+import { bookCalled } from '../../support/records';
 import { device, phone } from '../support/phone';
 
 // These tests restart hundreds of times and never look at a page, so every book has three blank ones.
-jest.mock('@/src/infrastructure/engine/engine', () => ({
-  engine: {
+jest.mock('@/src/infrastructure/engineClient/engineClient', () => ({
+  engineClient: {
     index: async ({ path: file }) => ({ format: file.split('.').pop(), pageCount: 3 }),
     metadata: async () => ({}),
     pageSizes: async () => [null],
@@ -36,7 +35,7 @@ export async function relaunch() {
     ...require('@/src/features/storage/data/recovery'),
     ...require('@/src/features/books/data/removal'),
     ...require('@/src/features/metadata/data/edits'),
-    ...require('@/src/features/reader/data/reading'),
+    ...require('@/src/features/reader/data/session'),
     ...require('@/src/features/settings/data/appSettingsSlice'),
     ...require('@/src/infrastructure/files/folderAccess'),
     ...require('@/src/infrastructure/store/persistence'),

@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 
 import { fixture, QUIET_FERRY } from '@/tests/support/books';
-import { bookCalled } from '@/tests/support/shelf';
 
+import { bookCalled } from '../../support/records';
 import { device, eventually, phone } from '../support/phone';
 import { bookFiles, bookmarkOf, filesIn, ghosts, managed, relaunch } from './headless';
 

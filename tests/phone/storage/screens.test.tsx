@@ -1,6 +1,6 @@
 import { VELVET_SIGNAL } from '@/tests/support/books';
-import { bookCalled } from '@/tests/support/shelf';
 
+import { bookCalled } from '../../support/records';
 import { device, eventually, isAndroid, phone } from '../support/phone';
 
 test('a failed and then a slow read write nothing, and the library opens whole', async () => {

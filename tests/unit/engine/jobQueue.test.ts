@@ -1,5 +1,5 @@
 import { EngineError } from '@/src/engine/protocol/errors';
-import { createJobQueue } from '@/src/infrastructure/engine/jobQueue';
+import { createJobQueue } from '@/src/infrastructure/engineClient/jobQueue';
 
 beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());

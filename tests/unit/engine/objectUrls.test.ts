@@ -1,6 +1,6 @@
 import { resolveObjectURL } from 'node:buffer';
 
-import { cachedUri, removeCached, storeBlob } from '@/src/infrastructure/engine/cachedFiles.web';
+import { cachedUri, removeCached, storeBlob } from '@/src/infrastructure/engineClient/cachedFiles';
 
 const mockDisk = new Map();
 

@@ -1,4 +1,4 @@
-import { cacheFolder, createPageCache } from '@/src/infrastructure/engine/createPageCache';
+import { cacheFolder, createPageCache } from '@/src/infrastructure/engineClient/createPageCache';
 
 jest.mock('expo-crypto', () => ({}));
 

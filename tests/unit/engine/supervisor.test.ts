@@ -1,7 +1,7 @@
 import { EngineError } from '@/src/engine/protocol/errors';
 import { fromFrame, toFrame } from '@/src/engine/protocol/frames';
 import { createPeer } from '@/src/engine/protocol/peer';
-import { createSupervisor, SILENCE_LIMIT_SECONDS } from '@/src/infrastructure/engine/supervisor';
+import { createSupervisor, SILENCE_LIMIT_SECONDS } from '@/src/infrastructure/engineClient/supervisor';
 
 const LIMIT_MS = SILENCE_LIMIT_SECONDS * 1000;
 const never = () => new Promise(() => {});

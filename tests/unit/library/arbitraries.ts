@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { SORT_DIRECTIONS, SORT_FIELDS } from '@/src/features/library/domain/sort';
-import { bookCalled } from '@/tests/support/shelf';
+
+import { bookCalled } from '../../support/records';
 
 export const SEEDED = { seed: 7, numRuns: 150 };
 

@@ -7,7 +7,8 @@ import {
   shadowDepth,
   widestMargin,
 } from '@/src/features/books/domain/cover';
-import { bookCalled } from '@/tests/support/shelf';
+
+import { bookCalled } from '../../support/records';
 
 const page = (width: number, height: number, more = {}) => ({
   size: { width, height },

@@ -9,8 +9,8 @@ import {
   toggleFilter,
 } from '@/src/features/books/domain/filters';
 import { searchBooks } from '@/src/features/library/domain/search';
-import { bookCalled, titlesOf } from '@/tests/support/shelf';
 
+import { bookCalled, titlesOf } from '../../support/records';
 import { anyBooks, anyFilters, SEEDED } from './arbitraries';
 
 describe('search', () => {

@@ -8,9 +8,9 @@ import {
   gridRows,
   rowOfBook,
 } from '@/src/features/library/domain/grid';
-import { bookCalled, titlesOf } from '@/tests/support/shelf';
 import { WINDOWS } from '@/tests/support/windows';
 
+import { bookCalled, titlesOf } from '../../support/records';
 import { anyBooks, SEEDED } from './arbitraries';
 
 test("the slider's range follows the window's shorter side", () => {

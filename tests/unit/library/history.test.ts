@@ -1,6 +1,7 @@
 import { booksAdded, booksRemoved } from '@/src/features/books/data/booksSlice';
 import { bookOpened, historyReducer } from '@/src/features/books/data/historySlice';
-import { bookCalled } from '@/tests/support/shelf';
+
+import { bookCalled } from '../../support/records';
 
 it('keeps the last 100 books added and opened, newest first and each once, until they are deleted', () => {
   const books = Array.from({ length: 120 }, (_, index) => bookCalled(`Book ${index}`));

@@ -5,8 +5,8 @@ import { labelTargets } from '@/src/features/library/domain/indexLabels';
 import { bandOf, navigatorStops } from '@/src/features/library/domain/navigator';
 import { DEFAULT_SORT, sortBooks, sortKey } from '@/src/features/library/domain/sort';
 import { allRows, withoutRows, withRows } from '@/src/infrastructure/store/table';
-import { bookCalled, booksFromAToZ, titlesOf } from '@/tests/support/shelf';
 
+import { bookCalled, booksFromAToZ, titlesOf } from '../../support/records';
 import { anyBook, anyBooks, anySort, SEEDED } from './arbitraries';
 
 const up = (field) => ({ field, direction: 'ascending' as const });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { FIELD_READERS, fieldText, readTypedTags } from '@/src/features/metadata/domain/fieldText';
+import { FIELD_PARSERS, fieldText, readTypedTags } from '@/src/features/metadata/domain/fieldText';
 import { createFormSchemas, formTextOf } from '@/src/features/metadata/domain/formSchema';
 import { suggestTags } from '@/src/features/metadata/domain/tagSuggestions';
 
@@ -32,7 +32,7 @@ test.each([
   ['publishedDate', '04/04/2021', '2021-04-04'],
   ['publishedDate', '3/2021', '2021-03'],
   ['tags', 'Western\n western \nnoir', ['Western', 'noir']],
-])('%s accepts %j', (field, text, value) => expect(FIELD_READERS[field](text)).toEqual({ value }));
+])('%s accepts %j', (field, text, value) => expect(FIELD_PARSERS[field](text)).toEqual({ value }));
 
 test.each([
   ['title', ' \n ', 'titleRequired'],
@@ -55,7 +55,7 @@ test.each([
   ['publishedDate', '21-03-07', 'dateFormat'],
   ['publishedDate', 'soon', 'dateFormat'],
   ['tags', 'x'.repeat(51), 'tagTooLong'],
-])('%s refuses %j', (field, text, problem) => expect(FIELD_READERS[field](text)).toEqual({ problem }));
+])('%s refuses %j', (field, text, problem) => expect(FIELD_PARSERS[field](text)).toEqual({ problem }));
 
 test('of all the check digits of an ISBN, exactly one is accepted', () => {
   const digits = (length) =>
@@ -63,7 +63,7 @@ test('of all the check digits of an ISBN, exactly one is accepted', () => {
   fc.assert(
     fc.property(digits(9), fc.constantFrom('', '978', '979'), (body, prefix) => {
       const accepted = [...'0123456789X'].filter(
-        (last) => 'value' in FIELD_READERS.isbn(prefix + body + last),
+        (last) => 'value' in FIELD_PARSERS.isbn(prefix + body + last),
       );
       expect(accepted).toHaveLength(1);
     }),
@@ -76,7 +76,7 @@ test('every real day is accepted, however it is punctuated', () => {
   fc.assert(
     fc.property(days, fc.constantFrom('-', '/', '.', ' '), (date, mark) => {
       const typed = [date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate()].join(mark);
-      expect(FIELD_READERS.publishedDate(typed)).toEqual({ value: date.toISOString().slice(0, 10) });
+      expect(FIELD_PARSERS.publishedDate(typed)).toEqual({ value: date.toISOString().slice(0, 10) });
     }),
     SEEDED,
   );
@@ -89,7 +89,7 @@ test('any text gives a problem, or a value that reads back as itself', () => {
   );
   fc.assert(
     fc.property(texts, (text) => {
-      for (const [field, read] of Object.entries(FIELD_READERS)) {
+      for (const [field, read] of Object.entries(FIELD_PARSERS)) {
         const reading = read(text);
         if ('value' in reading) expect(read(fieldText({ [field]: reading.value }, field))).toEqual(reading);
       }

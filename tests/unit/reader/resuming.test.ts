@@ -4,9 +4,10 @@ import { booksAdded, booksReducer, selectBook } from '@/src/features/books/data/
 import { readerSettingsReducer } from '@/src/features/books/data/readerSettingsSlice';
 import { sessionReducer } from '@/src/features/books/data/sessionSlice';
 import { openingPlace } from '@/src/features/books/domain/place';
-import { beginReading, moveTo, passTrial, resumeReading } from '@/src/features/reader/data/reading';
+import { beginSession, moveTo, passTrial, resumeSession } from '@/src/features/reader/data/session';
 import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
-import { bookCalled } from '@/tests/support/shelf';
+
+import { bookCalled } from '../../support/records';
 
 const PLACE = { page: 40, offset: 0.6 };
 
@@ -22,16 +23,16 @@ function reopened() {
     },
   });
   store.dispatch(booksAdded([book]));
-  store.dispatch(beginReading(book.id, { page: 1, offset: 0 }));
+  store.dispatch(beginSession(book.id, { page: 1, offset: 0 }));
   store.dispatch(moveTo(book.id, PLACE));
-  expect(store.dispatch(resumeReading())).toBe(book.id);
-  store.dispatch(beginReading(book.id, PLACE));
+  expect(store.dispatch(resumeSession())).toBe(book.id);
+  store.dispatch(beginSession(book.id, PLACE));
   return { store, id: book.id };
 }
 
 it('keeps the place of a book that killed the app on being reopened, and leaves it shut', () => {
   const { store, id } = reopened();
-  expect(store.dispatch(resumeReading())).toBeNull();
+  expect(store.dispatch(resumeSession())).toBeNull();
   expect(selectBook(store.getState(), id)).toMatchObject({
     lastPage: 40,
     lastPageOffset: 0.6,
@@ -45,7 +46,7 @@ it.each([
 ])('returns again to a reopened book that %s', (_how, act) => {
   const { store, id } = reopened();
   store.dispatch(act(id));
-  expect(store.dispatch(resumeReading())).toBe(id);
+  expect(store.dispatch(resumeSession())).toBe(id);
 });
 
 it.each([

@@ -44,7 +44,7 @@ test('pages keep their proportions, share a height, touch, and lie on device pix
 test('in continuous scroll each page starts where the last one ended', () => {
   fc.assert(
     fc.property(anyBook, anyWindow, anySettings, fc.nat(40), (sizes, window, settings, page) => {
-      const boxes = open(sizes, window, { ...settings, style: 'continuous' }, page).scene.sheets.map(
+      const boxes = open(sizes, window, { ...settings, style: 'continuous' }, page).scene.leaves.map(
         ({ box }) => box,
       );
       const [start, length] = settings.axis === 'vertical' ? ['y', 'height'] : ['x', 'width'];

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { BLANK_PAGE } from '@/src/features/reader/domain/fitting';
-import { Reading } from '@/src/features/reader/domain/Reading';
 import { standsAlone } from '@/src/features/reader/domain/spreads';
+import { Viewpoint } from '@/src/features/reader/domain/Viewpoint';
 import { WINDOWS } from '@/tests/support/windows';
 
 import {
@@ -22,8 +22,8 @@ import {
 } from './support';
 
 const { tablet, phone } = WINDOWS;
-const written = (reading: Reading) =>
-  spreadsOnwards(reading, 1)
+const written = (viewpoint: Viewpoint) =>
+  spreadsOnwards(viewpoint, 1)
     .map((pages) => pages.join('–'))
     .join(' ');
 const allPages = (sizes) => sizes.map((_, index) => index + 1);
@@ -56,19 +56,19 @@ test("the adjuster's blank comes before page 1 in either direction, and only in 
 });
 
 test('the adjuster changes the pair at page 40 although page 4 is wide', () => {
-  const reading = open(bookOf(60, { 4: WIDE }), tablet, {}, 40);
-  expect(pagesShown(reading)).toEqual([39, 40]);
-  reading.configure(layoutOf(60, tablet, { spreadAdjuster: true }));
-  expect(pagesShown(reading)).toEqual([40, 41]);
+  const viewpoint = open(bookOf(60, { 4: WIDE }), tablet, {}, 40);
+  expect(pagesShown(viewpoint)).toEqual([39, 40]);
+  viewpoint.configure(layoutOf(60, tablet, { spreadAdjuster: true }));
+  expect(pagesShown(viewpoint)).toEqual([40, 41]);
 });
 
 test('every page appears once and in order, in the same spreads both ways', () => {
   fc.assert(
     fc.property(anyBook, anyWindow, anySettings, (sizes, window, settings) => {
-      const reading = open(sizes, window, settings);
-      const forwards = spreadsOnwards(reading, 1);
+      const viewpoint = open(sizes, window, settings);
+      const forwards = spreadsOnwards(viewpoint, 1);
       expect(forwards.flat()).toEqual(allPages(sizes));
-      expect(spreadsOnwards(reading, -1).reverse()).toEqual(forwards);
+      expect(spreadsOnwards(viewpoint, -1).reverse()).toEqual(forwards);
       const paired = forwards.filter((pages) => pages.length === 2).flat();
       expect(paired.filter((page) => standsAlone(sizes[page - 1]))).toEqual([]);
     }),
@@ -87,19 +87,19 @@ test('no page is lost or repeated while sizes are learnt in any order, and what 
       (sizes, settings, discoveries, backwards) => {
         const known = sizes.map(() => undefined);
         const start = { page: backwards ? sizes.length : 1, offset: 0 };
-        const reading = new Reading(layoutOf(sizes.length, tablet, settings), measuresOf(known), start);
+        const viewpoint = new Viewpoint(layoutOf(sizes.length, tablet, settings), measuresOf(known), start);
         const learn = (pages: number[]) => {
           for (const page of pages) known[page - 1] = sizes[page - 1];
-          reading.remeasure(pages, false);
+          viewpoint.remeasure(pages, false);
         };
         const seen = [];
         do {
-          while (!reading.scene.current.measured) learn(pagesShown(reading));
-          const shown = pagesShown(reading);
+          while (!viewpoint.scene.current.measured) learn(pagesShown(viewpoint));
+          const shown = pagesShown(viewpoint);
           learn([(discoveries[seen.length] % sizes.length) + 1]);
-          expect(pagesShown(reading)).toEqual(shown);
+          expect(pagesShown(viewpoint)).toEqual(shown);
           seen.push(shown);
-        } while (reading.arriveAt(reading.scene.current.turn + (backwards ? -1 : 1)));
+        } while (viewpoint.arriveAt(viewpoint.scene.current.turn + (backwards ? -1 : 1)));
         expect((backwards ? seen.reverse() : seen).flat()).toEqual(allPages(sizes));
       },
     ),
@@ -111,9 +111,12 @@ test('a book of 20,000 pages is laid out from as few pages as a short one', () =
   const pagesConsulted = (pageCount: number) => {
     const sizeOf = jest.fn(() => PORTRAIT);
     const measures = { ...measuresOf([]), sizeOf };
-    const reading = new Reading(layoutOf(pageCount, tablet), measures, { page: pageCount / 2, offset: 0 });
-    reading.turn(1);
-    reading.goTo(pageCount - 20);
+    const viewpoint = new Viewpoint(layoutOf(pageCount, tablet), measures, {
+      page: pageCount / 2,
+      offset: 0,
+    });
+    viewpoint.turn(1);
+    viewpoint.goTo(pageCount - 20);
     return sizeOf.mock.calls.length;
   };
   expect(pagesConsulted(20_000)).toBe(pagesConsulted(100));

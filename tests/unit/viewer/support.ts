@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { Reading } from '@/src/features/reader/domain/Reading';
 import { pagesOf, pairsPages, standsAlone } from '@/src/features/reader/domain/spreads';
+import { Viewpoint } from '@/src/features/reader/domain/Viewpoint';
 import {
   AXES,
   DEFAULT_READER_SETTINGS,
@@ -63,14 +63,14 @@ export function layoutOf(pageCount: number, viewport, changes = {}, pixelRatio =
 }
 
 export function open(sizes, viewport, changes = {}, page = 1, offset = 0) {
-  return new Reading(layoutOf(sizes.length, viewport, changes), measuresOf(sizes), { page, offset });
+  return new Viewpoint(layoutOf(sizes.length, viewport, changes), measuresOf(sizes), { page, offset });
 }
 
-export const pagesShown = (reading: Reading) => pagesOf(reading.scene.current.spread);
+export const pagesShown = (viewpoint: Viewpoint) => pagesOf(viewpoint.scene.current.spread);
 
 /** The pages of each spread, from here to one end of the book. */
-export function spreadsOnwards(reading: Reading, direction: 1 | -1) {
-  const spreads = [pagesShown(reading)];
-  while (reading.arriveAt(reading.scene.current.turn + direction)) spreads.push(pagesShown(reading));
+export function spreadsOnwards(viewpoint: Viewpoint, direction: 1 | -1) {
+  const spreads = [pagesShown(viewpoint)];
+  while (viewpoint.arriveAt(viewpoint.scene.current.turn + direction)) spreads.push(pagesShown(viewpoint));
   return spreads;
 }

@@ -1,6 +1,6 @@
 import type { SearchHit } from '@/src/engine/protocol/values';
-import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 
 export interface SearchProgress {
   hits: SearchHit[];
@@ -33,7 +33,7 @@ export async function searchBook(
   report: (progress: SearchProgress) => void,
 ): Promise<void> {
   const searchAfter = (page: number) => {
-    const batch = engine.search(file, query, page + 1, Math.min(page + PAGES_PER_JOB, pageCount), job);
+    const batch = engineClient.search(file, query, page + 1, Math.min(page + PAGES_PER_JOB, pageCount), job);
     // The batch asked for ahead may never be awaited.
     batch.catch(() => {});
     return batch;

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
 import type { BookFormat, OutlineEntry } from '@/src/engine/protocol/values';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 import { radius, space } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
@@ -42,7 +42,7 @@ function Outline({ file, page, onJump }: OutlineProps) {
   const styles = useStyles();
   const [outline, setOutline] = useState<OutlineEntry[] | EngineErrorCode>();
   useEffect(() => {
-    engine
+    engineClient
       .outline(file, { priority: 'screen' })
       .then(setOutline, (error: unknown) => setOutline(engineErrorCode(error)));
   }, [file]);

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { showToast } from '@/components/ui/Toast';
 import type { Rect } from '@/src/engine/protocol/values';
 import type { Book } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 
@@ -53,7 +53,7 @@ export function useAnnotating({ book, file, pages, lift, goTo }: OpenPages) {
     const hit = search.hits[index];
     if (!hit) return;
     search.setCurrent(index);
-    const text = await engine.pageText(file, hit.page, { priority: 'screen' }).catch(() => null);
+    const text = await engineClient.pageText(file, hit.page, { priority: 'screen' }).catch(() => null);
     goTo(hit.page, text ? lineRects(text, hit)[0] : undefined);
   }
 

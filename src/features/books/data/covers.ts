@@ -1,8 +1,8 @@
 import { engineErrorCode } from '@/src/engine/protocol/errors';
 import { WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
 import type { Direction } from '@/src/features/settings/domain/readerSettings';
-import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { files } from '@/src/infrastructure/files/files';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppDispatch, AppThunk, RootState } from '@/src/infrastructure/store/state';
@@ -21,20 +21,20 @@ const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'disk-full'];
 const unreadable = new WeakSet<Book>();
 
 async function withoutMargins(file: BookFile, job: JobOptions) {
-  const content = await engine.contentRect(file, 1, job);
+  const content = await engineClient.contentRect(file, 1, job);
   const region = widestMargin(content);
-  return region && isMarginColor(await engine.edgeColor(file, { page: 1, region }, job))
+  return region && isMarginColor(await engineClient.edgeColor(file, { page: 1, region }, job))
     ? content
     : WHOLE_PAGE;
 }
 
 /** The part of the first page that automatic cropping takes. */
 async function findAutoCrop(book: Book, file: BookFile, direction: Direction, job: JobOptions) {
-  const [size] = await engine.pageSizes(file, 1, 1, job);
+  const [size] = await engineClient.pageSizes(file, 1, 1, job);
   if (!size) return { region: WHOLE_PAGE, wraparound: false };
   // A PDF's margins are typeset, and its own crop box has already removed any others.
   const content = book.format === 'pdf' ? WHOLE_PAGE : await withoutMargins(file, job);
-  const [next] = isWide(size) && book.pageCount > 1 ? await engine.pageSizes(file, 2, 2, job) : [];
+  const [next] = isWide(size) && book.pageCount > 1 ? await engineClient.pageSizes(file, 2, 2, job) : [];
   const landscapeBook = next ? isWide(next) : book.format === 'pdf';
   return autoCrop({ size, content, landscapeBook }, direction);
 }
@@ -63,9 +63,14 @@ const drawCover =
           ? await findAutoCrop(book, file, direction, job)
           : { region: book.coverCrop ?? WHOLE_PAGE, wraparound: false };
       // Past cancelling from here: the engine would write the file all the same, and nothing would name it.
-      const { width, height } = await engine.saveJpeg(file, { page: 1, box: COVER_PIXELS, region }, path, {
-        priority: job.priority,
-      });
+      const { width, height } = await engineClient.saveJpeg(
+        file,
+        { page: 1, box: COVER_PIXELS, region },
+        path,
+        {
+          priority: job.priority,
+        },
+      );
       if (!selectBook(getState(), bookId)) return await discard(coverFolder(bookId));
       const previous = selectCover(getState(), bookId);
       dispatch(

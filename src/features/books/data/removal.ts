@@ -1,4 +1,4 @@
-import { engine } from '@/src/infrastructure/engine/engine';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { files } from '@/src/infrastructure/files/files';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
@@ -24,7 +24,7 @@ export function selectIsEvictable(state: RootState, book: Book): boolean {
 async function removeFiles(removal: Removal) {
   const file = fileOf(removal);
   if (file) {
-    await Promise.allSettled([engine.forget(file)]);
+    await Promise.allSettled([engineClient.forget(file)]);
     await files.remove(file.path);
   }
   if (removal.outcome === 'deleted') await files.remove(coverFolder(removal.bookId));

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Place } from '../domain/place';
 import { booksRemoved } from './booksSlice';
 
-export interface ReadingSession extends Place {
+export interface Session extends Place {
   bookId: string;
   /** The app reopened this book by itself and has not yet shown that it survives doing so. */
   onTrial: boolean;
@@ -14,7 +14,7 @@ export interface ReadingSession extends Place {
  * It is folded into the book on closing, and brings the reader back after the system kills the app.
  */
 export interface SessionState {
-  current: ReadingSession | null;
+  current: Session | null;
 }
 
 declare module '@/src/infrastructure/store/state' {
@@ -29,7 +29,7 @@ const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionSet: (_state, { payload }: PayloadAction<ReadingSession | null>) => ({ current: payload }),
+    sessionSet: (_state, { payload }: PayloadAction<Session | null>) => ({ current: payload }),
   },
   extraReducers: (builder) =>
     builder.addCase(booksRemoved, (state, { payload }) =>

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
 import { evictDownloads, selectIsEvictable } from '@/src/features/books/data/removal';
 import type { Book } from '@/src/features/books/domain/book';
-import { engine } from '@/src/infrastructure/engine/engine';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { isOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 
@@ -50,6 +50,6 @@ export const clearCache =
   (folder: CloudFolder): AppThunk<Promise<number>> =>
   async (dispatch, getState) => {
     if (selectDownloads(getState()).length > 0) await dispatch(evict(folder, (books) => books));
-    await engine.clearCache();
+    await engineClient.clearCache();
     return selectDownloads(getState()).length;
   };

@@ -1,14 +1,14 @@
-import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { splitPath } from '@/src/infrastructure/files/paths';
 import { t } from '@/src/infrastructure/localization';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 
 import { examineBook } from './examine';
 import { identifyFile } from './identify';
 import { recallName } from './nameJournal';
-import { shelve } from './shelve';
+import { register } from './register';
 
 /**
  * Gives a record to a book file that has none. It keeps the id in its name, so notes that outlived the
@@ -25,7 +25,7 @@ export const adoptFile =
 
     const id = withoutExtension(name);
     const fileName = (await recallName(path)) ?? `${t('importing.recovered')}.${format}`;
-    const { bookId } = await dispatch(shelve({ id, path, fileName, fileSize, fileHash, format }));
+    const { bookId } = await dispatch(register({ id, path, fileName, fileSize, fileHash, format }));
     if (bookId === id) void dispatch(examineBook(id));
     return bookId;
   };

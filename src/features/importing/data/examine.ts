@@ -11,12 +11,12 @@ import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticChanges } from '@/src/features/metadata/domain/fields';
 import { automaticMetadata, readsRightToLeft } from '@/src/features/metadata/domain/sources';
-import type { JobOptions } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { JobOptions } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { createSlots } from '@/src/shared/slots';
 
-import { createSlots } from '../domain/slots';
 import { batched } from './batched';
 
 interface Findings extends BookIndex {
@@ -33,9 +33,9 @@ const isNew = (book: Book) => book.pageCount === 0;
 async function readBook(book: Book | undefined, job: JobOptions): Promise<Findings | null> {
   const file = book && fileOf(book);
   if (!file) return null;
-  const { format, pageCount } = await engine.index(file, job);
+  const { format, pageCount } = await engineClient.index(file, job);
   // Damaged metadata does not spoil a book whose pages are there.
-  const embedded = isNew(book) ? await engine.metadata(file, job).catch(() => undefined) : undefined;
+  const embedded = isNew(book) ? await engineClient.metadata(file, job).catch(() => undefined) : undefined;
   return { bookId: book.id, hash: file.hash, format, pageCount, embedded };
 }
 

@@ -3,12 +3,12 @@ import { stopIfCancelled, toFileError } from '@/src/infrastructure/files/failure
 import type { IncomingFile } from '@/src/infrastructure/incoming/contract';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { createSlots } from '@/src/shared/slots';
 
 import type { ImportOutcome } from '../domain/outcome';
-import { createSlots } from '../domain/slots';
 import { examineBook } from './examine';
 import { joinRun, type Ticket } from './importRun';
-import { shelve, type Shelved } from './shelve';
+import { register, type Registered } from './register';
 import { discard, stageFile, type StagedFile } from './stage';
 
 export interface Relink {
@@ -17,7 +17,7 @@ export interface Relink {
   accepts: (file: StagedFile) => Promise<boolean>;
 }
 
-const CANCELLED: Shelved = { result: 'cancelled', bookId: null, cause: null };
+const CANCELLED: Registered = { result: 'cancelled', bookId: null, cause: null };
 const ALMOST_COPIED = 0.99;
 const inCopySlot = createSlots(4);
 let requests = 0;
@@ -25,7 +25,7 @@ let requests = 0;
 async function copy(
   source: IncomingFile,
   { signal, cancelled, copying }: Ticket,
-): Promise<StagedFile | Shelved> {
+): Promise<StagedFile | Registered> {
   try {
     stopIfCancelled({ signal });
     copying(0);
@@ -42,18 +42,18 @@ async function copy(
 }
 
 const admit =
-  (file: StagedFile, ticket: Ticket, rank: number, relink?: Relink): AppThunk<Promise<Shelved>> =>
+  (file: StagedFile, ticket: Ticket, rank: number, relink?: Relink): AppThunk<Promise<Registered>> =>
   async (dispatch) => {
     if (relink && !(await relink.accepts(file))) {
       await discard(file.path);
       return CANCELLED;
     }
-    const shelved = await dispatch(shelve({ ...file, id: relink?.bookId ?? newId() }));
-    if (shelved.bookId === null) await discard(file.path);
-    if (shelved.bookId === null || shelved.result === 'duplicate') return shelved;
+    const registered = await dispatch(register({ ...file, id: relink?.bookId ?? newId() }));
+    if (registered.bookId === null) await discard(file.path);
+    if (registered.bookId === null || registered.result === 'duplicate') return registered;
     // After Cancel the book is still examined, but nobody waits for it.
-    const cause = await Promise.race([dispatch(examineBook(shelved.bookId, rank)), ticket.cancelled]);
-    return cause ? { ...shelved, result: 'failed', cause } : shelved;
+    const cause = await Promise.race([dispatch(examineBook(registered.bookId, rank)), ticket.cancelled]);
+    return cause ? { ...registered, result: 'failed', cause } : registered;
   };
 
 /**

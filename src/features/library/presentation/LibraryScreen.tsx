@@ -13,16 +13,16 @@ import { useBookMenu } from './menu/useBookMenu';
 import { NoResults } from './NoResults';
 import { SideMenu } from './sideMenu/SideMenu';
 import { useOpenSheet } from './useOpenSheet';
-import { useSelection } from './useSelection';
+import { usePicking } from './usePicking';
 import { useShelf } from './useShelf';
 
 export function LibraryScreen() {
   const shelf = useShelf();
-  const selection = useSelection();
+  const picking = usePicking();
   const { handlers, menu } = useBookMenu();
   const grid = useRef<BookGridHandle>(null);
   const { sheet, openSheet, closeSheet } = useOpenSheet<LibrarySheet>();
-  const { toggle } = selection;
+  const { toggle } = picking;
   const selectingHandlers = { onPress: toggle, onMenu: toggle };
 
   return (
@@ -36,7 +36,7 @@ export function LibraryScreen() {
           onClose={closeSheet}
         />
         <View style={styles.main}>
-          <LibraryHeader shelf={shelf} selection={selection} onOpen={openSheet} />
+          <LibraryHeader shelf={shelf} picking={selection} onOpen={openSheet} />
           {shelf.all.length === 0 ? (
             <EmptyLibrary />
           ) : (
@@ -46,8 +46,8 @@ export function LibraryScreen() {
               books={shelf.shown}
               sort={shelf.sort}
               request={JSON.stringify([shelf.query, shelf.filters, shelf.sort])}
-              selectedIds={selection.ids}
-              handlers={selection.ids ? selectingHandlers : handlers}
+              selectedIds={picking.ids}
+              handlers={picking.ids ? selectingHandlers : handlers}
             />
           )}
         </View>

@@ -13,24 +13,24 @@ import {
 import { parseIsbn, type IsbnProblem } from './isbn';
 
 export type FieldProblem = 'titleRequired' | 'tooLong' | 'tagTooLong' | 'volume' | DateProblem | IsbnProblem;
-export type Reading<Value> = { value: Value } | { problem: FieldProblem };
+export type Parsed<Value> = { value: Value } | { problem: FieldProblem };
 
 /** Tags in a form are one string, a tag to a line. */
 export const TAG_SEPARATOR = '\n';
 const VOLUME = /^(?:(?:volume|vol\.?|v|#) ?)?(\d{1,6}(?:[.,]\d{1,3})?)$/i;
 
-const readText = (text: string): Reading<string> =>
+const readText = (text: string): Parsed<string> =>
   lengthOf(text) > MAX_TEXT_LENGTH ? { problem: 'tooLong' } : { value: text };
 
-function optional<Value>(read: (text: string) => Reading<Value>) {
-  return (text: string): Reading<Value | null> => {
+function optional<Value>(read: (text: string) => Parsed<Value>) {
+  return (text: string): Parsed<Value | null> => {
     const tidy = tidyText(text);
     return tidy === '' ? { value: null } : read(tidy);
   };
 }
 
 /** Commas part the authors, unless semicolons do: that leaves room for "Doe, Jane; Roe, Sam". */
-function readAuthors(text: string): Reading<string[]> {
+function readAuthors(text: string): Parsed<string[]> {
   const names = splitList(text, text.includes(';') ? ';' : /[,、，]/);
   return names.some((name) => lengthOf(name) > MAX_TEXT_LENGTH)
     ? { problem: 'tooLong' }
@@ -42,7 +42,7 @@ function authorsText(names: readonly string[]): string {
   return names.length === 1 ? `${names[0]};` : names.join('; ');
 }
 
-function readTags(text: string, separator: string | RegExp = TAG_SEPARATOR): Reading<string[]> {
+function readTags(text: string, separator: string | RegExp = TAG_SEPARATOR): Parsed<string[]> {
   const tags = uniqueTags(splitList(text, separator));
   return tags.some((tag) => lengthOf(tag) > MAX_TAG_LENGTH) ? { problem: 'tagTooLong' } : { value: tags };
 }
@@ -51,7 +51,7 @@ function readTags(text: string, separator: string | RegExp = TAG_SEPARATOR): Rea
 export const readTypedTags = (text: string) => readTags(text, /[,、，\n]/);
 
 /** The value that each field's text stands for. What people plainly mean is accepted. */
-export const FIELD_READERS: { [Field in MetadataField]: (text: string) => Reading<BookMetadata[Field]> } = {
+export const FIELD_PARSERS: { [Field in MetadataField]: (text: string) => Parsed<BookMetadata[Field]> } = {
   title: (text) => (tidyText(text) === '' ? { problem: 'titleRequired' } : readText(tidyText(text))),
   author: readAuthors,
   series: optional(readText),

@@ -3,36 +3,36 @@ import { z } from 'zod';
 import { READING_STATUSES, type Book } from '@/src/features/books/domain/book';
 
 import { METADATA_FIELDS, type MetadataField } from './fields';
-import { FIELD_READERS, fieldText, readTypedTags, type FieldProblem, type Reading } from './fieldText';
+import { FIELD_PARSERS, fieldText, readTypedTags, type FieldProblem, type Parsed } from './fieldText';
 
 /** The rules of Book Detail and Batch Edit. `describe` words each problem for the user. */
 export function createFormSchemas(describe: (problem: FieldProblem) => string) {
-  const field = <Value>(read: (text: string) => Reading<Value>) =>
+  const field = <Value>(read: (text: string) => Parsed<Value>) =>
     z.string().transform((text, context) => {
-      const reading = read(text);
-      if ('value' in reading) return reading.value;
-      context.addIssue({ code: 'custom', message: describe(reading.problem) });
+      const parsed = read(text);
+      if ('value' in parsed) return parsed.value;
+      context.addIssue({ code: 'custom', message: describe(parsed.problem) });
       return z.NEVER;
     });
 
   const book = z.object({
-    title: field(FIELD_READERS.title),
-    author: field(FIELD_READERS.author),
-    series: field(FIELD_READERS.series),
-    volume: field(FIELD_READERS.volume),
-    genre: field(FIELD_READERS.genre),
-    publisher: field(FIELD_READERS.publisher),
-    publishedDate: field(FIELD_READERS.publishedDate),
-    isbn: field(FIELD_READERS.isbn),
-    tags: field(FIELD_READERS.tags),
+    title: field(FIELD_PARSERS.title),
+    author: field(FIELD_PARSERS.author),
+    series: field(FIELD_PARSERS.series),
+    volume: field(FIELD_PARSERS.volume),
+    genre: field(FIELD_PARSERS.genre),
+    publisher: field(FIELD_PARSERS.publisher),
+    publishedDate: field(FIELD_PARSERS.publishedDate),
+    isbn: field(FIELD_PARSERS.isbn),
+    tags: field(FIELD_PARSERS.tags),
     /** What stands in the tag box is saved too, without a press on Add. */
     typedTags: field(readTypedTags),
     status: z.enum(READING_STATUSES).nullable(),
   });
 
   // Titles that differ start out blank, and stay as they are.
-  const titleOrBlank = (text: string): Reading<string> =>
-    text === '' ? { value: '' } : FIELD_READERS.title(text);
+  const titleOrBlank = (text: string): Parsed<string> =>
+    text === '' ? { value: '' } : FIELD_PARSERS.title(text);
 
   return { book, mixedTitles: book.extend({ title: field(titleOrBlank) }) };
 }

@@ -17,9 +17,9 @@ import { formTextOf } from '../domain/formSchema';
 import { countChanges } from '../domain/sharedSettings';
 import { BatchActions, useUndo } from './batch/BatchActions';
 import { BatchFields } from './batch/BatchFields';
+import { BatchSummary } from './batch/BatchSummary';
 import { ReaderSettingsRow } from './batch/ReaderSettingsRow';
 import { RulesRow } from './batch/RulesRow';
-import { Selection } from './batch/Selection';
 import { TagRemover } from './batch/TagRemover';
 import { Columns, COLUMNS_WIDTH } from './form/Columns';
 import { Gone } from './form/Gone';
@@ -78,7 +78,7 @@ function BatchEditor({ books }: { books: Book[] }) {
         share={0.45}
         first={
           <>
-            <Selection books={books} />
+            <BatchSummary books={books} />
             <Section>
               <TagEditor control={form.control} label={t('metadata.batch.addTags')} />
               <TagRemover books={books} removed={removedTags} onChange={setRemovedTags} />

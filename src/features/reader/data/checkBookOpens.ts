@@ -1,8 +1,8 @@
 import { engineErrorCode } from '@/src/engine/protocol/errors';
 import { markMissing } from '@/src/features/books/data/missing';
 import { examineIfNew } from '@/src/features/importing/data/examine';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
 /** Brings the record in line with the file: its pages and metadata, or that it is gone. Rejects if it won't open. */
@@ -11,7 +11,7 @@ export const checkBookOpens =
   async (dispatch) => {
     try {
       await dispatch(examineIfNew(bookId));
-      await engine.index(file, { priority: 'screen' });
+      await engineClient.index(file, { priority: 'screen' });
     } catch (error) {
       if (engineErrorCode(error) === 'file-gone') await dispatch(markMissing(bookId));
       throw error;

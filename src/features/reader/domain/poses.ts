@@ -5,7 +5,7 @@ import type { Axis } from '@/src/features/settings/domain/readerSettings';
 import { centredOn, clampPose, isZoomed, pointUnder, samePose, visibleBox, type Pose } from './camera';
 import { BLANK_PAGE, uncropped, type Frame } from './fitting';
 import { boxOf, centreOf, contains, fractionOf, partOf, type Box, type Point } from './geometry';
-import { isContinuous, type Scene, type Sheet } from './scene';
+import { isContinuous, type Leaf, type Scene } from './scene';
 import { readingSign } from './turnStyles';
 
 /** A point as fractions of a page. */
@@ -42,18 +42,18 @@ function advanced(scene: Scene, pose: Pose, distance: number): Pose {
   return clampPose({ ...pose, [key]: pose[key] - distance * pose.scale * flowSign(scene) }, scene.limits);
 }
 
-export function offsetIn(scene: Scene, sheet: Sheet, pose: Pose): number {
-  const { start, length } = spanOf(sheet.box, scene);
+export function offsetIn(scene: Scene, leaf: Leaf, pose: Pose): number {
+  const { start, length } = spanOf(leaf.box, scene);
   const offset = (windowSpan(scene, pose).start - start) / length;
   return isContinuous(scene.room) ? offset : Math.max(offset, 0);
 }
 
-/** Keeps the zoom of `from`, and moves it so that `offset` of the current sheet has gone by. */
+/** Keeps the zoom of `from`, and moves it so that `offset` of the current leaf has gone by. */
 export function poseAtOffset(scene: Scene, offset: number, from: Pose): Pose {
-  const sheet = spanOf(scene.current.box, scene);
+  const leaf = spanOf(scene.current.box, scene);
   const window = windowSpan(scene, from);
-  const into = Math.max(offset * sheet.length, -window.length / 2);
-  return advanced(scene, from, sheet.start + into - window.start);
+  const into = Math.max(offset * leaf.length, -window.length / 2);
+  return advanced(scene, from, leaf.start + into - window.start);
 }
 
 export function fitsOnScreen(scene: Scene, pose: Pose): boolean {
@@ -66,23 +66,23 @@ export function steppedPose(scene: Scene, pose: Pose, direction: 1 | -1): Pose |
   return samePose(stepped, pose) ? null : stepped;
 }
 
-/** In continuous scroll: the first sheet that is mostly still to come, or the last one at the very end. */
-export function sheetBeingRead(scene: Scene, pose: Pose): Sheet {
-  const last = scene.sheets.at(-1) ?? scene.current;
+/** In continuous scroll: the first leaf that is mostly still to come, or the last one at the very end. */
+export function leafBeingRead(scene: Scene, pose: Pose): Leaf {
+  const last = scene.leaves.at(-1) ?? scene.current;
   if (last.turn === scene.lastTurn && !steppedPose(scene, pose, 1)) return last;
   const window = windowSpan(scene, pose);
-  const stillToCome = ({ box }: Sheet) => {
+  const stillToCome = ({ box }: Leaf) => {
     const { start, length } = spanOf(box, scene);
     return start + length - window.start > Math.min(length, window.length) / 2;
   };
-  return scene.sheets.find(stillToCome) ?? last;
+  return scene.leaves.find(stillToCome) ?? last;
 }
 
-const pageFrames = (sheets: Sheet[]) =>
-  sheets.flatMap((sheet) => sheet.frames).filter((frame) => frame.page !== BLANK_PAGE);
+const pageFrames = (leaves: Leaf[]) =>
+  leaves.flatMap((leaf) => leaf.frames).filter((frame) => frame.page !== BLANK_PAGE);
 
 function frameOf(scene: Scene, page: number): Frame | undefined {
-  return pageFrames(scene.sheets).find((frame) => frame.page === page);
+  return pageFrames(scene.leaves).find((frame) => frame.page === page);
 }
 
 function pointOn(frame: Frame, point: Point): PagePoint {
@@ -92,8 +92,8 @@ function pointOn(frame: Frame, point: Point): PagePoint {
 
 export function pagePointAt(scene: Scene, pose: Pose, screen: Point): PagePoint | null {
   const point = pointUnder(pose, screen);
-  const sheets = isContinuous(scene.room) ? scene.sheets : [scene.current];
-  const frame = pageFrames(sheets).find(({ box }) => contains(box, point));
+  const leaves = isContinuous(scene.room) ? scene.leaves : [scene.current];
+  const frame = pageFrames(leaves).find(({ box }) => contains(box, point));
   return frame ? pointOn(frame, point) : null;
 }
 

@@ -12,17 +12,17 @@ export interface Cursor {
   start: number;
 }
 
-export interface Sheet extends Cursor, Omit<FittedSpread, 'width' | 'height'> {
+export interface Leaf extends Cursor, Omit<FittedSpread, 'width' | 'height'> {
   box: Box;
 }
 
 export interface Scene {
   room: Room;
   /** In reading order. */
-  sheets: Sheet[];
-  current: Sheet;
+  leaves: Leaf[];
+  current: Leaf;
   limits: Limits;
-  /** The turns at which the book ends, where they are among the sheets. */
+  /** The turns at which the book ends, where they are among the leaves. */
   firstTurn: number;
   lastTurn: number;
 }
@@ -33,7 +33,7 @@ const SCREENS_AHEAD = 2.5;
 const SCREENS_BEHIND = 1.5;
 const MOST_SPREADS_EACH_WAY = 24;
 const MAX_ZOOM = 6;
-/** Stands for the rest of the book, so that a fling runs on while more sheets are laid out. */
+/** Stands for the rest of the book, so that a fling runs on while more leaves are laid out. */
 const FAR = 1_000_000;
 
 export const isContinuous = (room: Room) => room.settings.style === 'continuous';
@@ -42,7 +42,7 @@ function lengthOf(size: { width: number; height: number }, { settings }: Room): 
   return settings.axis === 'horizontal' ? size.width : size.height;
 }
 
-function place(cursor: Cursor, { width, height, ...fitted }: FittedSpread, room: Room): Sheet {
+function place(cursor: Cursor, { width, height, ...fitted }: FittedSpread, room: Room): Leaf {
   const { viewport, pixelRatio, settings } = room;
   const centred = (length: number, within: number) => snap(Math.max(within - length, 0) / 2, pixelRatio);
   const scrolls = isContinuous(room) ? settings.axis : null;
@@ -54,26 +54,26 @@ function place(cursor: Cursor, { width, height, ...fitted }: FittedSpread, room:
   return { ...fitted, turn, spread, start, frames, box: { x, y, width, height } };
 }
 
-function sheetsBeside(from: Sheet, direction: 1 | -1, pairing: Pairing, facts: PageFacts, room: Room) {
+function leavesBeside(from: Leaf, direction: 1 | -1, pairing: Pairing, facts: PageFacts, room: Room) {
   const fewest = direction === 1 ? SPREADS_AHEAD : SPREADS_BEHIND;
   const screens = direction === 1 ? SCREENS_AHEAD : SCREENS_BEHIND;
   let uncovered = isContinuous(room) ? screens * lengthOf(room.viewport, room) : 0;
-  const sheets: Sheet[] = [];
+  const leaves: Leaf[] = [];
   let edge = from;
-  while (sheets.length < fewest || (uncovered > 0 && sheets.length < MOST_SPREADS_EACH_WAY)) {
+  while (leaves.length < fewest || (uncovered > 0 && leaves.length < MOST_SPREADS_EACH_WAY)) {
     const spread = spreadBeside(edge.spread, direction, pairing);
     if (!spread) break;
     const fitted = fitSpread(spread, facts, room);
     const start = edge.start + (direction === 1 ? lengthOf(edge.box, room) : -lengthOf(fitted, room));
     edge = place({ turn: edge.turn + direction, spread, start }, fitted, room);
-    sheets.push(edge);
+    leaves.push(edge);
     uncovered -= lengthOf(fitted, room);
   }
-  return sheets;
+  return leaves;
 }
 
-function scrollExtent(sheets: Sheet[], moreBefore: boolean, moreAfter: boolean, { settings }: Room): Box {
-  const box = sheets.map((sheet) => sheet.box).reduce(union);
+function scrollExtent(leaves: Leaf[], moreBefore: boolean, moreAfter: boolean, { settings }: Room): Box {
+  const box = leaves.map((leaf) => leaf.box).reduce(union);
   const before = moreBefore ? FAR : 0;
   const after = moreAfter ? FAR : 0;
   if (settings.axis === 'vertical') return { ...box, y: box.y - before, height: box.height + before + after };
@@ -83,21 +83,21 @@ function scrollExtent(sheets: Sheet[], moreBefore: boolean, moreAfter: boolean, 
 
 export function layOut(cursor: Cursor, pairing: Pairing, facts: PageFacts, room: Room): Scene {
   const current = place(cursor, fitSpread(cursor.spread, facts, room), room);
-  const before = sheetsBeside(current, -1, pairing, facts, room);
-  const after = sheetsBeside(current, 1, pairing, facts, room);
+  const before = leavesBeside(current, -1, pairing, facts, room);
+  const after = leavesBeside(current, 1, pairing, facts, room);
   const first = before.at(-1) ?? current;
   const last = after.at(-1) ?? current;
   const moreBefore = first.spread.first > 1;
   const moreAfter = last.spread.last < pairing.pageCount;
-  const sheets = [...before.reverse(), current, ...after];
+  const leaves = [...before.reverse(), current, ...after];
   const { viewport } = room;
   return {
     room,
-    sheets,
+    leaves,
     current,
     limits: {
       viewport,
-      content: isContinuous(room) ? scrollExtent(sheets, moreBefore, moreAfter, room) : current.box,
+      content: isContinuous(room) ? scrollExtent(leaves, moreBefore, moreAfter, room) : current.box,
       maxScale: Math.max(MAX_ZOOM, (2 * viewport.width) / current.box.width),
     },
     firstTurn: moreBefore ? -Infinity : first.turn,
@@ -105,10 +105,10 @@ export function layOut(cursor: Cursor, pairing: Pairing, facts: PageFacts, room:
   };
 }
 
-export function sheetAt(scene: Scene, turn: number): Sheet | undefined {
-  return scene.sheets.find((sheet) => sheet.turn === turn);
+export function leafAt(scene: Scene, turn: number): Leaf | undefined {
+  return scene.leaves.find((leaf) => leaf.turn === turn);
 }
 
-export function sheetWith(scene: Scene, page: number): Sheet | undefined {
-  return scene.sheets.find(({ spread }) => page >= spread.first && page <= spread.last);
+export function leafWith(scene: Scene, page: number): Leaf | undefined {
+  return scene.leaves.find(({ spread }) => page >= spread.first && page <= spread.last);
 }

@@ -10,7 +10,7 @@ import { MatchBar } from '@/src/features/annotations/presentation/search/MatchBa
 import { useAnnotating } from '@/src/features/annotations/presentation/useAnnotating';
 import { selectReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
 import type { Book } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { useKeys } from '@/src/infrastructure/keys/useKeys';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { usePalette } from '@/src/infrastructure/theme/theme';
@@ -20,7 +20,7 @@ import { preloadPage } from '../data/pages/preloadPage';
 import { commandForKey } from '../domain/keys';
 import { Chrome, CHROME_REACH } from './chrome/Chrome';
 import { ReaderPanel, type Panel } from './ReaderPanel';
-import { useReading } from './useReading';
+import { useSession } from './useSession';
 import type { ViewerHandle } from './viewer/contract';
 import { Viewer } from './viewer/Viewer';
 
@@ -37,7 +37,7 @@ export function OpenBook({ book, file, startPage, startSpot }: OpenBookProps) {
   const colors = usePalette();
   const { width, height, roomForPanel, landscape } = useWindowClass();
   const settings = useAppSelector((state) => selectReaderSettings(state, book.id));
-  const { pages, ...reading } = useReading(book, startPage);
+  const { pages, ...reading } = useSession(book, startPage);
   const viewer = useRef<ViewerHandle>(null);
   const [chromeShown, setChromeShown] = useState(false);
   const [panel, setPanel] = useState<Panel | null>(null);

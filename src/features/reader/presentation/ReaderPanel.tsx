@@ -4,7 +4,7 @@ import { BookSearchSheet } from '@/src/features/annotations/presentation/search/
 import { TocSheet } from '@/src/features/annotations/presentation/TocSheet';
 import type { Annotating } from '@/src/features/annotations/presentation/useAnnotating';
 import type { Book } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 

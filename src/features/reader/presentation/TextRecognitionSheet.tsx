@@ -10,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { exportPage } from '@/src/features/sharing/data/outgoing';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { SCRIPTS, type RecognizeText, type Script } from '@/src/infrastructure/ocr/contract';
 import { createCell } from '@/src/shared/cell';

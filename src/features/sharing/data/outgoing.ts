@@ -1,7 +1,7 @@
 import type { BookFormat } from '@/src/engine/protocol/values';
 import type { Book } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { FileError, type StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import type { OutgoingFile } from '@/src/infrastructure/sharing/contract';
@@ -28,6 +28,6 @@ let earlierExportsRemoved: Promise<void> | undefined;
 export async function exportPage(file: BookFile, page: number): Promise<StoredPath> {
   await (earlierExportsRemoved ??= files.remove(EXPORT_FOLDER).catch(() => {}));
   const path = `${EXPORT_FOLDER}/${newId()}.jpg`;
-  await engine.saveJpeg(file, { page, box: EXPORT_BOX }, path, { priority: 'screen' });
+  await engineClient.saveJpeg(file, { page, box: EXPORT_BOX }, path, { priority: 'screen' });
   return path;
 }

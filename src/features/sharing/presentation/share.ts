@@ -1,7 +1,7 @@
 import { showToast } from '@/components/ui/Toast';
 import { EngineError } from '@/src/engine/protocol/errors';
 import type { Book } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { t } from '@/src/infrastructure/localization';
 import { shareFile } from '@/src/infrastructure/sharing/share';

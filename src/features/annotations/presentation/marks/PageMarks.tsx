@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PageText, Rect, SearchHit, Size } from '@/src/engine/protocol/values';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 
 import { rectOf, type Highlight } from '../../domain/annotation';
 import { gripAt, lineRects } from '../../domain/selection';
@@ -74,7 +74,7 @@ function Matches({
   useEffect(() => {
     const job = new AbortController();
     // Without its boxes the page is merely left unmarked; the list still shows the match.
-    engine.pageText(file, page, { priority: 'neighbour', signal: job.signal }).then(setText, () => {});
+    engineClient.pageText(file, page, { priority: 'neighbour', signal: job.signal }).then(setText, () => {});
     return () => job.abort();
   }, [file, page]);
   return (

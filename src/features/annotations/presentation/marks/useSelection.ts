@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { showToast } from '@/components/ui/Toast';
 import { engineErrorCode } from '@/src/engine/protocol/errors';
 import type { PageText } from '@/src/engine/protocol/values';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 
 import { letterAround, letterAt, spanning, wordAround, wordAt, type TextRange } from '../../domain/selection';
@@ -24,7 +24,7 @@ export function useSelection(file: BookFile, pages: readonly number[]) {
   if (selection && !pages.some((page) => Math.abs(page - selection.page) <= 1)) setSelection(null);
 
   const select = (page: number, x: number, y: number) =>
-    engine.pageText(file, page, { priority: 'screen' }).then(
+    engineClient.pageText(file, page, { priority: 'screen' }).then(
       (text) => {
         const word = wordAt(text, x, y);
         setSelection(word && { page, text, anchor: word, range: word });

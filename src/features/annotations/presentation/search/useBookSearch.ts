@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 
 import { searchBook, type SearchProgress } from '../../data/searchBook';
 

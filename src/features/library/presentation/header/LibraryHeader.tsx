@@ -14,7 +14,7 @@ import { usePalette } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import type { Sort } from '../../domain/sort';
-import type { Selection } from '../useSelection';
+import type { Picking } from '../usePicking';
 import type { Shelf } from '../useShelf';
 import { FilterChips } from './FilterChips';
 
@@ -22,15 +22,15 @@ export type LibrarySheet = 'sideMenu' | 'sort' | 'gridSize';
 
 interface LibraryHeaderProps {
   shelf: Shelf;
-  selection: Selection;
+  picking: Picking;
   onOpen: (sheet: LibrarySheet) => void;
 }
 
 /** From these widths, a short window saves a line by moving the summary, then the search, beside the title. */
 const INLINE_FROM = { summary: 520, search: 640 };
 
-function SelectionActions({ shelf, selection }: Omit<LibraryHeaderProps, 'onOpen'>) {
-  const { ids } = selection;
+function SelectionActions({ shelf, picking }: Omit<LibraryHeaderProps, 'onOpen'>) {
+  const { ids } = picking;
   const everyPicked = shelf.shown.length > 0 && shelf.shown.every(({ id }) => ids?.has(id));
   return (
     <View style={styles.group}>
@@ -38,13 +38,13 @@ function SelectionActions({ shelf, selection }: Omit<LibraryHeaderProps, 'onOpen
         small
         variant="ghost"
         label={t(everyPicked ? 'library.select.none' : 'library.select.all')}
-        onPress={everyPicked ? selection.start : () => selection.add(shelf.shown)}
+        onPress={everyPicked ? picking.start : () => picking.add(shelf.shown)}
       />
       <Chip
         selected
         label={t('library.select.batchEdit')}
         disabled={!ids?.size}
-        onPress={selection.batchEdit}
+        onPress={picking.batchEdit}
       />
     </View>
   );
@@ -66,7 +66,7 @@ function SortButton({ sort, flush, onPress }: { sort: Sort; flush: boolean; onPr
   );
 }
 
-export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) {
+export function LibraryHeader({ shelf, picking, onOpen }: LibraryHeaderProps) {
   const { width, wide, short, fontScale } = useWindowClass();
   const pickFiles = useImportPicker();
   const { sort, filters } = shelf;
@@ -99,17 +99,17 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
       {t('library.count', { count: shelf.shown.length })}
     </Text>
   );
-  const shelfActions = selection.ids ? (
-    <SelectionActions shelf={shelf} selection={selection} />
+  const shelfActions = picking.ids ? (
+    <SelectionActions shelf={shelf} picking={selection} />
   ) : (
     <SortButton sort={sort} flush={!summaryInline} onPress={() => onOpen('sort')} />
   );
-  const tools = selection.ids ? (
-    <Button small variant="ghost" label={t('common.done')} onPress={selection.end} style={styles.flush} />
+  const tools = picking.ids ? (
+    <Button small variant="ghost" label={t('common.done')} onPress={picking.end} style={styles.flush} />
   ) : (
     <View style={[styles.group, styles.flush]}>
       <IconButton icon="grid" label={t('library.gridSize.title')} onPress={() => onOpen('gridSize')} />
-      <IconButton icon="select" label={t('library.select.start')} onPress={selection.start} />
+      <IconButton icon="select" label={t('library.select.start')} onPress={picking.start} />
       <IconButton icon="import" label={t('tabs.import')} onPress={() => pickFiles()} />
     </View>
   );
@@ -118,7 +118,7 @@ export function LibraryHeader({ shelf, selection, onOpen }: LibraryHeaderProps) 
     <View>
       <ScreenHeader
         maxWidth="100%"
-        title={selection.ids ? t('library.select.count', { count: selection.ids.size }) : t('tabs.Library')}
+        title={picking.ids ? t('library.select.count', { count: picking.ids.size }) : t('tabs.Library')}
         actions={
           <>
             {summaryInline && count}

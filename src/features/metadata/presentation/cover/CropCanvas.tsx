@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Rect, Size } from '@/src/engine/protocol/values';
-import type { PagePicture } from '@/src/infrastructure/engine/contract';
+import type { PagePicture } from '@/src/infrastructure/engineClient/contract';
 import { shadow, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 

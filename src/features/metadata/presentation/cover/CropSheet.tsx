@@ -7,8 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
 import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
-import type { BookFile, PagePicture } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile, PagePicture } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 
@@ -32,7 +32,7 @@ function useFirstPage({ path, size, hash }: BookFile) {
   const [page, setPage] = useState<{ picture?: PagePicture; failure?: EngineErrorCode }>({});
   useEffect(() => {
     const job = new AbortController();
-    engine
+    engineClient
       .picture(
         { path, size, hash },
         { page: 1, box: PICTURE_BOX },

@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/Toast';
 import { engineErrorCode } from '@/src/engine/protocol/errors';
 import { fileOf, type Book, type BookMetadata } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
@@ -44,7 +44,7 @@ export function FillButtons({ book, form }: { book: Book; form: EditForm }) {
 
   async function extract(file: BookFile) {
     setExtracting(true);
-    await engine
+    await engineClient
       .metadata(file, { priority: 'screen' })
       .then(pdfInfoFields)
       .then(

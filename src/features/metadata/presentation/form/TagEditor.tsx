@@ -34,8 +34,8 @@ export function TagEditor({ control, label }: { control: EditControl; label: str
   }
 
   function addTyped(text: string) {
-    const reading = readTypedTags(text);
-    if ('value' in reading) add(reading.value);
+    const parsed = readTypedTags(text);
+    if ('value' in parsed) add(parsed.value);
     else setTyped(text);
   }
 

@@ -1,6 +1,6 @@
 import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
-import type { BookFile, JobOptions } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 
 import { UNKNOWN_PAGE_SIZE, type PageFacts } from '../../domain/fitting';
 import { standsAlone } from '../../domain/spreads';
@@ -39,7 +39,7 @@ export class PageMeasures implements PageFacts {
   async findContent(page: number, job: JobOptions): Promise<void> {
     if (this.contents.has(page)) return;
     // A page that cannot be read is left whole here, and reports its cause when it is drawn.
-    const content = await engine.contentRect(this.file, page, job).catch(() => WHOLE_PAGE);
+    const content = await engineClient.contentRect(this.file, page, job).catch(() => WHOLE_PAGE);
     if (job.signal?.aborted) return;
     this.contents.set(page, content);
     this.onChange([page]);
@@ -47,7 +47,7 @@ export class PageMeasures implements PageFacts {
 
   /** Learns every size in the background, as one wide page shifts all the pairs after it. */
   async survey(pageCount: number, signal: AbortSignal): Promise<void> {
-    const known = await engine.knownPageSizes(this.file).catch(() => []);
+    const known = await engineClient.knownPageSizes(this.file).catch(() => []);
     const recalled = known.flatMap((size, index) => (size ? this.keep(index + 1, size) : []));
     this.findLoners(recalled);
     this.recalled = true;
@@ -57,7 +57,10 @@ export class PageMeasures implements PageFacts {
       for (let first = 1; first <= pageCount && !signal.aborted; first += PAGES_PER_JOB) {
         const last = Math.min(first + PAGES_PER_JOB - 1, pageCount);
         if (this.knowsAll(first, last)) continue;
-        const sizes = await engine.pageSizes(this.file, first, last, { priority: 'background', signal });
+        const sizes = await engineClient.pageSizes(this.file, first, last, {
+          priority: 'background',
+          signal,
+        });
         this.onChange(this.store(first, sizes));
       }
     } catch {

@@ -1,6 +1,6 @@
 import { isNeutral, type BookFormat, type ImageFilters, type Size } from '@/src/engine/protocol/values';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
-import type { PictureRequest } from '@/src/infrastructure/engine/contract';
+import type { PictureRequest } from '@/src/infrastructure/engineClient/contract';
 
 /** Neutral filters are left out, so that equal pictures are always asked for in the same words. */
 export function filtersOrNone(filters: ImageFilters): ImageFilters | undefined {

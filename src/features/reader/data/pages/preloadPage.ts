@@ -2,9 +2,9 @@ import { PixelRatio } from 'react-native';
 
 import { WHOLE_PAGE, type BookFormat, type Size } from '@/src/engine/protocol/values';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
-import { decodeAhead } from '@/src/infrastructure/engine/pageBitmaps';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
+import { decodeAhead } from '@/src/infrastructure/engineClient/pageBitmaps';
 
 import { pictureBox } from '../../domain/fitting';
 import { pairsPages } from '../../domain/spreads';
@@ -26,8 +26,8 @@ export function preloadPage({ file, format, page, settings, viewport }: Opening)
   const facing = page > 1 && pairsPages(settings, viewport.width > viewport.height);
   const box = pictureBox(room, settings.sizing, facing, WHOLE_PAGE);
   const work = settingsFor(format, settings).trim
-    ? engine.contentRect(file, page, job)
-    : engine
+    ? engineClient.contentRect(file, page, job)
+    : engineClient
         .picture(file, pictureRequest(page, box, settings.filters), job)
         .then((picture) => decodeAhead(picture, box));
   // The viewer meets the same failure, and shows it.

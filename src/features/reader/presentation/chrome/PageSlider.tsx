@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Slider } from '@/components/form/Slider';
 import { Text } from '@/components/ui/Text';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { radius, shadow, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';

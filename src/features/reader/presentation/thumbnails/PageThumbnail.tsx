@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import type { BookFile, JobPriority } from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+import type { BookFile, JobPriority } from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { radius } from '@/src/infrastructure/theme/scales';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 
@@ -27,7 +27,7 @@ export function PageThumbnail({ file, page, width, priority = 'visible' }: PageT
   useEffect(() => {
     const job = new AbortController();
     const settle = (uri: string | null) => !job.signal.aborted && setResult({ page, uri });
-    engine
+    engineClient
       .thumbnail(file, page, PIXEL_WIDTH, { priority, signal: job.signal })
       .then(settle, () => settle(null));
     return () => job.abort();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { radius, space } from '@/src/infrastructure/theme/scales';
 import { themedStyles, usePalette } from '@/src/infrastructure/theme/theme';

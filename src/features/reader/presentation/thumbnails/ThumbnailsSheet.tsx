@@ -5,7 +5,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Sheet, SheetHead } from '@/components/ui/Sheet';
 import { bookmarks } from '@/src/features/annotations/data/annotationSlices';
 import type { Book } from '@/src/features/books/domain/book';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 

@@ -8,7 +8,7 @@ import { pictureRequest } from '../../data/pages/pictureRequests';
 import type { Pose } from '../../domain/camera';
 import { pictureBox, uncropped, type Frame } from '../../domain/fitting';
 import { relativeTo, type Box } from '../../domain/geometry';
-import type { Sheet } from '../../domain/scene';
+import type { Leaf } from '../../domain/scene';
 import { PageFailure, PageWaiting } from './PageNotices';
 import type { PageSource } from './pageSource';
 import { Paper, positioned, Tiles, tilesNear } from './Tiles';
@@ -17,7 +17,7 @@ import { ZoomDetail } from './ZoomDetail';
 
 interface PageFrameProps {
   source: PageSource;
-  sheet: Sheet;
+  leaf: Leaf;
   frame: Frame;
   onScreen: boolean;
   near: Box;
@@ -38,10 +38,10 @@ function afterFrames(count: number, act: () => void): () => void {
   return () => cancelAnimationFrame(frame);
 }
 
-export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: PageFrameProps) {
+export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: PageFrameProps) {
   const { file, measures, room, filters, onReady } = source;
   const { page } = frame;
-  const { trimming } = sheet;
+  const { trimming } = leaf;
   const priority = onScreen ? 'screen' : 'neighbour';
 
   useEffect(() => {
@@ -51,7 +51,7 @@ export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: P
     return () => job.abort();
   }, [measures, page, priority, trimming]);
 
-  const box = pictureBox(room, sheet.sizing, sheet.frames.length > 1, frame.crop);
+  const box = pictureBox(room, leaf.sizing, leaf.frames.length > 1, frame.crop);
   const request = trimming ? null : pictureRequest(page, box, filters);
   const { picture, attempt, failure, retry, onUnloadable } = usePicture(file, request, priority, (outcome) =>
     measures.learnSize(page, outcome?.pageSize ?? null),
@@ -61,7 +61,7 @@ export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: P
   const tiles = picture ? tilesNear(picture, whole, near) : [];
   const [loaded, setLoaded] = useState<string[]>([]);
   const [shown, setShown] = useState(false);
-  if (!shown && sheet.measured && tiles.length > 0 && tiles.every(({ uri }) => loaded.includes(uri)))
+  if (!shown && leaf.measured && tiles.length > 0 && tiles.every(({ uri }) => loaded.includes(uri)))
     setShown(true);
 
   const ready = shown || failure !== null;
@@ -96,7 +96,7 @@ export function PageFrame({ source, sheet, frame, onScreen, near, lap, zoom }: P
             onLoad={(uri) => shown || setLoaded((before) => [...before, uri])}
             onError={onUnloadable}
           />
-          {zoom && shown && <ZoomDetail source={source} frame={frame} strip={sheet.strip} pose={zoom} />}
+          {zoom && shown && <ZoomDetail source={source} frame={frame} strip={leaf.strip} pose={zoom} />}
         </View>
       </View>
     </>

@@ -46,7 +46,7 @@ export class PointerInput {
       waiting.act();
     }
 
-    const { scene, pose } = this.controller.reading;
+    const { scene, pose } = this.controller.viewpoint;
     const point = pagePointAt(scene, pose, at);
     if (point && this.listeners?.onPageTap?.(point.page, point.x, point.y)) return;
 
@@ -62,21 +62,21 @@ export class PointerInput {
   }
 
   hold(at: Point): void {
-    const { scene, pose } = this.controller.reading;
+    const { scene, pose } = this.controller.viewpoint;
     const point = pagePointAt(scene, pose, at);
     this.heldPage = point?.page ?? null;
     if (point) this.listeners?.onPageLongPress?.(point.page, point.x, point.y);
   }
 
   dragHeld(at: Point): void {
-    const { scene, pose } = this.controller.reading;
+    const { scene, pose } = this.controller.viewpoint;
     const point = this.heldPage === null ? null : pointOnPage(scene, pose, at, this.heldPage);
     if (point) this.listeners?.onPageLongPressDrag?.(point.page, point.x, point.y);
   }
 
   turnWheel(tick: WheelTick): void {
-    const { motion, reading } = this.controller;
-    const { room, limits } = reading.scene;
+    const { motion, viewpoint } = this.controller;
+    const { room, limits } = viewpoint.scene;
     const pose = poseOf(motion);
     if (tick.zoom) {
       const growth = 2 ** (-tick.byY / WHEEL_POINTS_PER_DOUBLING);
@@ -116,7 +116,7 @@ export class PointerInput {
   }
 
   private toggleZoom(at: Point): void {
-    const { scene, pose } = this.controller.reading;
+    const { scene, pose } = this.controller.viewpoint;
     const fullWidth = scene.current.strip ? scene.room.viewport.width / scene.current.box.width : 0;
     const scale = isZoomed(pose) ? 1 : Math.max(DOUBLE_TAP_ZOOM, fullWidth);
     this.controller.glideTo(zoomed(pose, scale, at, scene.limits));

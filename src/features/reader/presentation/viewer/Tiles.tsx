@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TileView } from '@/src/infrastructure/drawing/TileView';
-import type { PagePicture, PageTile } from '@/src/infrastructure/engine/contract';
+import type { PagePicture, PageTile } from '@/src/infrastructure/engineClient/contract';
 
 import { PAPER } from '../../domain/background';
 import { overlap, partOf, snap, type Box } from '../../domain/geometry';

@@ -14,10 +14,10 @@ import { hasNativePdf } from '@/src/infrastructure/nativePdf/NativePdfPages';
 import { settingsFor } from '../../data/pages/pictureRequests';
 import { pairsPages } from '../../domain/spreads';
 import type { ViewerProps } from './contract';
+import { LeafView } from './LeafView';
 import { Overlays } from './Overlays';
 import { RestingPdf } from './RestingPdf';
 import { ScreenReaderTarget } from './ScreenReaderTarget';
-import { SheetView } from './SheetView';
 import { TouchSurface } from './TouchSurface';
 import { useBackground } from './useBackground';
 import { useSettled } from './useSettled';
@@ -42,8 +42,8 @@ export function Viewer({
 }: ViewerProps) {
   const { scale: pixelRatio } = useWindowDimensions();
   const paired = pairsPages(settings, landscape);
-  // Each new layout object lays the book out again.
-  const layout = useMemo(
+  // Each new arrangement object lays the book out again.
+  const arrangement = useMemo(
     () => ({
       viewport: { width, height },
       pixelRatio,
@@ -54,7 +54,7 @@ export function Viewer({
     [width, height, pixelRatio, format, settings, pageCount, paired],
   );
 
-  const [controller] = useState(() => new ViewerController(bookFile, layout, initialPlace));
+  const [controller] = useState(() => new ViewerController(bookFile, arrangement, initialPlace));
   const { file, motion, measures } = controller;
   const state = useSyncExternalStore(controller.state.subscribe, controller.state.get);
   const { scene } = state;
@@ -65,7 +65,7 @@ export function Viewer({
     [controller, onNavigate, onVisiblePages],
   );
   useLayoutEffect(() => () => controller.close(), [controller]);
-  useLayoutEffect(() => controller.configure(layout), [controller, layout]);
+  useLayoutEffect(() => controller.configure(arrangement), [controller, arrangement]);
   useEffect(() => {
     if (!paired) return;
     const survey = new AbortController();
@@ -81,10 +81,10 @@ export function Viewer({
   const settled = { ...live, filters: settledFilters };
   const backgroundColor = useBackground(live, scene.current, settings);
 
-  const sheets = scene.sheets.filter(({ turn }) => !state.landing || state.onScreen.includes(turn));
+  const leaves = scene.leaves.filter(({ turn }) => !state.landing || state.onScreen.includes(turn));
 
   return (
-    <View style={[clipped, layout.viewport, { backgroundColor }]}>
+    <View style={[clipped, arrangement.viewport, { backgroundColor }]}>
       <ScreenReaderTarget
         spread={scene.current.spread}
         pageCount={pageCount}
@@ -98,14 +98,14 @@ export function Viewer({
         sizeKey={`${settledViewport.width} ${settledViewport.height}`}
         {...pointerListeners}
       >
-        {/* Earlier sheets lie on top of later ones. */}
-        {sheets.toReversed().map((sheet) => (
-          <SheetView
-            key={sheet.turn}
+        {/* Earlier leaves lie on top of later ones. */}
+        {leaves.toReversed().map((leaf) => (
+          <LeafView
+            key={leaf.turn}
             motion={motion}
-            source={state.onScreen.includes(sheet.turn) ? live : settled}
+            source={state.onScreen.includes(leaf.turn) ? live : settled}
             state={state}
-            sheet={sheet}
+            leaf={leaf}
           />
         ))}
         {hasNativePdf && format === 'pdf' && <RestingPdf path={file.path} motion={motion} state={state} />}

@@ -1,14 +1,14 @@
 import type { Rect } from '@/src/engine/protocol/values';
 import type { Place } from '@/src/features/books/domain/place';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { createCell, type Cell } from '@/src/shared/cell';
 import { clamp } from '@/src/shared/numbers';
 
 import { PageMeasures } from '../../data/pages/PageMeasures';
 import { samePose, type Pose } from '../../domain/camera';
-import { Reading, type Layout } from '../../domain/Reading';
-import { isContinuous, sheetWith } from '../../domain/scene';
+import { isContinuous, leafWith } from '../../domain/scene';
 import { pagesOf } from '../../domain/spreads';
+import { Viewpoint, type Arrangement } from '../../domain/Viewpoint';
 import type { ViewerHandle, ViewerProps } from './contract';
 import { boundsOf, createMotion, moveCamera, turnTo, type Motion } from './motion';
 import { sameViewState, viewStateOf, type Seen, type ViewState } from './viewState';
@@ -23,12 +23,12 @@ export interface MotionReport extends Seen {
 const REST_AFTER_MS = 120;
 
 /**
- * Joins the reading, which always knows the place at once, to the motion and to React, which follow it.
- * Taps and keys act on the reading alone, so none is lost however far behind the screen is.
+ * Joins the viewpoint, which always knows the place at once, to the motion and to React, which follow it.
+ * Taps and keys act on the viewpoint alone, so none is lost however far behind the screen is.
  */
 export class ViewerController implements ViewerHandle {
   readonly measures: PageMeasures;
-  readonly reading: Reading;
+  readonly viewpoint: Viewpoint;
   readonly motion: Motion;
   readonly state: Cell<ViewState>;
 
@@ -44,16 +44,16 @@ export class ViewerController implements ViewerHandle {
 
   constructor(
     readonly file: BookFile,
-    layout: Layout,
+    arrangement: Arrangement,
     place: Place,
   ) {
     this.measures = new PageMeasures(file, (pages) => this.onMeasured(pages));
-    this.reading = new Reading(layout, this.measures, place);
-    const { scene, pose } = this.reading;
+    this.viewpoint = new Viewpoint(arrangement, this.measures, place);
+    const { scene, pose } = this.viewpoint;
     this.motion = createMotion(scene, pose);
     this.seen = { position: scene.current.turn, pose };
     this.rested = pose;
-    this.toldPlace = this.reading.place;
+    this.toldPlace = this.viewpoint.place;
     this.state = createCell(viewStateOf(scene, this.seen, { rested: pose, moving: false, landing: true }));
   }
 
@@ -68,28 +68,28 @@ export class ViewerController implements ViewerHandle {
     this.listeners = null;
   }
 
-  configure(layout: Layout): void {
-    if (this.reading.configure(layout)) this.show(false);
+  configure(arrangement: Arrangement): void {
+    if (this.viewpoint.configure(arrangement)) this.show(false);
     else this.publish();
   }
 
   turn = (direction: 1 | -1): void => {
-    if (this.reading.turn(direction)) this.show(true);
+    if (this.viewpoint.turn(direction)) this.show(true);
   };
 
   step = (direction: 1 | -1): void => {
-    if (this.reading.step(direction)) this.show(true);
+    if (this.viewpoint.step(direction)) this.show(true);
   };
 
   goTo = (page: number, spot?: Rect): void => {
-    const { scene } = this.reading;
-    this.reading.goTo(page, spot);
-    if (!sheetWith(scene, this.reading.place.page)) this.landing = true;
+    const { scene } = this.viewpoint;
+    this.viewpoint.goTo(page, spot);
+    if (!leafWith(scene, this.viewpoint.place.page)) this.landing = true;
     this.show(false);
   };
 
   glideTo(pose: Pose): void {
-    this.reading.lookFrom(pose);
+    this.viewpoint.lookFrom(pose);
     this.show(true);
   }
 
@@ -101,37 +101,37 @@ export class ViewerController implements ViewerHandle {
   /** A swipe, which is already moving the page, has decided on a turn. */
   onSwiped = (turn: number, order: number): void => {
     if (order !== this.order) return;
-    this.reading.arriveAt(turn);
+    this.viewpoint.arriveAt(turn);
     this.handCameraOver();
     this.publish();
   };
 
   onMotion = ({ owner, steeredAt, ...seen }: MotionReport): void => {
-    const { reading } = this;
-    if (!isContinuous(reading.scene.room) && owner !== reading.scene.current.turn) return;
+    const { viewpoint } = this;
+    if (!isContinuous(viewpoint.scene.room) && owner !== viewpoint.scene.current.turn) return;
     if (seen.position === this.seen.position && samePose(seen.pose, this.seen.pose, 0.01)) return;
     this.seen = seen;
-    if (steeredAt === this.order && !samePose(seen.pose, reading.pose, 0.01)) {
+    if (steeredAt === this.order && !samePose(seen.pose, viewpoint.pose, 0.01)) {
       this.steering = true;
-      const { scene } = reading;
-      reading.lookFrom(seen.pose);
+      const { scene } = viewpoint;
+      viewpoint.lookFrom(seen.pose);
       // The end of the book came into the scene only now, and the scroll has run past it.
-      if (reading.scene !== scene && !samePose(seen.pose, reading.pose)) this.moveCamera(false);
+      if (viewpoint.scene !== scene && !samePose(seen.pose, viewpoint.pose)) this.moveCamera(false);
     }
     this.awaitRest();
     this.publish();
   };
 
   private onMeasured(pages: number[]): void {
-    const { pose } = this.reading;
-    this.reading.remeasure(pages, this.steering);
-    if (!samePose(pose, this.reading.pose, 0.01)) this.moveCamera(false);
+    const { pose } = this.viewpoint;
+    this.viewpoint.remeasure(pages, this.steering);
+    if (!samePose(pose, this.viewpoint.pose, 0.01)) this.moveCamera(false);
     this.publish();
   }
 
-  /** Sends the screen to where the reading now is, overruling any gesture. */
+  /** Sends the screen to where the viewpoint now is, overruling any gesture. */
   private show(animated: boolean): void {
-    const { room, current } = this.reading.scene;
+    const { room, current } = this.viewpoint.scene;
     const paged = !isContinuous(room);
     const turned = current.turn !== this.state.get().scene.current.turn;
     const glides = animated && paged && room.settings.style !== 'instant';
@@ -145,7 +145,7 @@ export class ViewerController implements ViewerHandle {
       this.moveCamera(animated);
     }
 
-    // After quick taps the glide starts from the sheet next door, as earlier ones are gone.
+    // After quick taps the glide starts from the leaf next door, as earlier ones are gone.
     const position = glides ? clamp(this.seen.position, current.turn - 1, current.turn + 1) : current.turn;
     if (position !== this.seen.position) this.motion.position.set(position);
     this.seen = { ...this.seen, position };
@@ -156,12 +156,12 @@ export class ViewerController implements ViewerHandle {
 
   private handCameraOver(): void {
     this.motion.parked.set({ turn: this.state.get().scene.current.turn, pose: this.seen.pose });
-    this.motion.owner.set(this.reading.scene.current.turn);
+    this.motion.owner.set(this.viewpoint.scene.current.turn);
     this.moveCamera(false);
   }
 
   private moveCamera(animated: boolean): void {
-    const { pose } = this.reading;
+    const { pose } = this.viewpoint;
     this.motion.steeredAt.set(-1);
     moveCamera(this.motion, pose, animated);
     if (animated) return;
@@ -179,12 +179,12 @@ export class ViewerController implements ViewerHandle {
     this.restTimer = null;
     this.steering = false;
     this.rested = this.seen.pose;
-    if (this.seen.position === this.reading.scene.current.turn) this.motion.parked.set(null);
+    if (this.seen.position === this.viewpoint.scene.current.turn) this.motion.parked.set(null);
     this.publish();
   }
 
   private publish(): void {
-    const { scene } = this.reading;
+    const { scene } = this.viewpoint;
     const before = this.state.get();
     if (scene !== before.scene) this.motion.bounds.set(boundsOf(scene));
     const state = viewStateOf(scene, this.seen, {
@@ -198,7 +198,7 @@ export class ViewerController implements ViewerHandle {
 
   private tell(): void {
     if (!this.listeners) return;
-    const { place, scene } = this.reading;
+    const { place, scene } = this.viewpoint;
     // Within a page, a scroll is reported once it stops.
     const due =
       place.page !== this.toldPlace.page || (place.offset !== this.toldPlace.offset && !this.steering);

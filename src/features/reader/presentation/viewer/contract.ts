@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import type { BookFormat, Rect, Size } from '@/src/engine/protocol/values';
 import type { Place } from '@/src/features/books/domain/place';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 
 export interface ViewerHandle {
   /** One step in reading order: the next screenful of a long page, else the next page or spread. */

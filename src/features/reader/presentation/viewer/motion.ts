@@ -25,9 +25,9 @@ export function createMotion(scene: Scene, pose: Pose) {
     y: makeMutable(pose.y),
     scale: makeMutable(pose.scale),
     coasting: makeMutable(false),
-    /** The turn whose sheet the camera moves. In continuous scroll it moves them all. */
+    /** The turn whose leaf the camera moves. In continuous scroll it moves them all. */
     owner: makeMutable(scene.current.turn),
-    /** The sheet that is leaving keeps its zoom on the way out. */
+    /** The leaf that is leaving keeps its zoom on the way out. */
     parked: makeMutable<{ turn: number; pose: Pose } | null>(null),
 
     /** Counts the controller's orders, so that it can ignore gestures that a later order has overruled. */

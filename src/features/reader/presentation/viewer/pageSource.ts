@@ -1,5 +1,5 @@
 import type { ImageFilters } from '@/src/engine/protocol/values';
-import type { BookFile } from '@/src/infrastructure/engine/contract';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 
 import type { PageMeasures } from '../../data/pages/PageMeasures';
 import type { Room } from '../../domain/fitting';

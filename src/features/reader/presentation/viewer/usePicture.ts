@@ -6,8 +6,8 @@ import type {
   JobPriority,
   PagePicture,
   PictureRequest,
-} from '@/src/infrastructure/engine/contract';
-import { engine } from '@/src/infrastructure/engine/engine';
+} from '@/src/infrastructure/engineClient/contract';
+import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 
 interface Order {
   request: PictureRequest;
@@ -50,7 +50,7 @@ export function usePicture(
     if (done) return;
     const job = new AbortController();
     let wanted = true;
-    engine.picture(file, order.request, { priority, signal: job.signal }).then(
+    engineClient.picture(file, order.request, { priority, signal: job.signal }).then(
       (picture) => wanted && finish(order, picture, null),
       (error) => wanted && finish(order, null, engineErrorCode(error)),
     );

@@ -3,7 +3,7 @@ import type { Axis } from '@/src/features/settings/domain/readerSettings';
 
 import { canPan, visibleBox, type Pose } from '../../domain/camera';
 import { grown, overlap, type Box } from '../../domain/geometry';
-import { isContinuous, type Scene, type Sheet } from '../../domain/scene';
+import { isContinuous, type Leaf, type Scene } from '../../domain/scene';
 import { turnLook } from '../../domain/turnStyles';
 
 /** What is on screen at this moment, which trails the reading while something glides. */
@@ -15,7 +15,7 @@ export interface Seen {
 /** The little that React needs to know of the motion. It changes far less often than once a frame. */
 export interface ViewState {
   scene: Scene;
-  /** The turns of the sheets that show. */
+  /** The turns of the leaves that show. */
   onScreen: number[];
   /** Slices of a strip that lie in here are kept decoded. */
   near: Box;
@@ -43,14 +43,14 @@ export function viewStateOf(
 ): ViewState {
   const { room, limits, current } = scene;
   const visible = visibleBox(pose, room.viewport);
-  const shows = (sheet: Sheet) =>
+  const shows = (leaf: Leaf) =>
     isContinuous(room)
-      ? overlap(sheet.box, visible) !== null
-      : turnLook(room.settings.style, sheet.turn - position).opacity > 0;
+      ? overlap(leaf.box, visible) !== null
+      : turnLook(room.settings.style, leaf.turn - position).opacity > 0;
   const overflows = (axis: Axis) => canPan(pose, axis, 1, limits) || canPan(pose, axis, -1, limits);
   return {
     scene,
-    onScreen: scene.sheets.filter((sheet) => sheet === current || shows(sheet)).map((sheet) => sheet.turn),
+    onScreen: scene.leaves.filter((leaf) => leaf === current || shows(leaf)).map((leaf) => leaf.turn),
     near: nearBox(pose, room.viewport),
     rested,
     landing,

@@ -19,7 +19,7 @@ export type Page = { size: Size } & (
 );
 
 /** An open book of any format. */
-export interface Book {
+export interface OpenDocument {
   index: BookIndex;
   /** Null for an image book, which has no text or outline. */
   pdf: PdfBook | null;

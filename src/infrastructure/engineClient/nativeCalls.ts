@@ -66,7 +66,7 @@ async function readRange(path: StoredPath, offset: number, length: number): Prom
 }
 
 /** A book that is gone is reported as such. A cached file that is gone only costs a second attempt. */
-async function reading<Result>(path: StoredPath, read: () => Promise<Result>): Promise<Result> {
+async function orFileGone<Result>(path: StoredPath, read: () => Promise<Result>): Promise<Result> {
   try {
     return await read();
   } catch (error) {
@@ -78,7 +78,7 @@ async function reading<Result>(path: StoredPath, read: () => Promise<Result>): P
 /** The phone's answers to the engine. Base64 is made and undone natively, and Hermes only hands it on. */
 export const nativeCalls: Handlers<WebViewHostCalls> = {
   read: async ({ path, offset, length }) => ({
-    base64: await reading(path, () => readRange(path, offset, length)),
+    base64: await orFileGone(path, () => readRange(path, offset, length)),
   }),
 
   async readAsset({ name, offset, length }) {
@@ -98,7 +98,7 @@ export const nativeCalls: Handlers<WebViewHostCalls> = {
   },
 
   async storeRange({ path, from, offset, length }) {
-    await reading(from, () => copyRange(from, offset, length, path));
+    await orFileGone(from, () => copyRange(from, offset, length, path));
     await pageCache.addFile(path, length);
   },
 };

@@ -9,7 +9,7 @@ import { space } from '@/src/infrastructure/theme/scales';
 const SHOWN = 4;
 
 /** A reminder of which books are being edited. */
-export function Selection({ books }: { books: readonly Book[] }) {
+export function BatchSummary({ books }: { books: readonly Book[] }) {
   const shown = books.slice(0, SHOWN);
   return (
     <View style={styles.selection}>

@@ -2,9 +2,9 @@ import type { EngineCalls, WorkerHostCalls } from '@/src/engine/protocol/calls';
 import { createPeer, type Handlers, type Message } from '@/src/engine/protocol/peer';
 
 import { ENGINE_ASSETS, engineAsset } from './assets';
-import { storeBlob } from './cachedFiles.web';
+import { storeBlob } from './cachedFiles';
 import { asEngineError } from './failures';
-import { keepBitmap } from './pageBitmaps.web';
+import { keepBitmap } from './pageBitmaps';
 import { pageCache } from './pageCache';
 import type { EngineLink, LinkEvents } from './supervisor';
 

@@ -5,7 +5,7 @@ import { sessionSet } from '@/src/features/books/data/sessionSlice';
 import type { Place } from '@/src/features/books/domain/place';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
-export const beginReading =
+export const beginSession =
   (bookId: string, place: Place): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
@@ -44,7 +44,7 @@ const savePlace = (): AppThunk => (dispatch, getState) => {
   );
 };
 
-export const endReading = (): AppThunk => (dispatch) => {
+export const endSession = (): AppThunk => (dispatch) => {
   dispatch(savePlace());
   dispatch(sessionSet(null));
 };
@@ -53,7 +53,7 @@ export const endReading = (): AppThunk => (dispatch) => {
  * At launch: gives the book that was open when the app was killed. One that was killed again straight after
  * being reopened stays shut, so that a book which crashes the app cannot lock the user out of it.
  */
-export const resumeReading = (): AppThunk<string | null> => (dispatch, getState) => {
+export const resumeSession = (): AppThunk<string | null> => (dispatch, getState) => {
   const { current } = getState().session;
   if (!current) return null;
   const reopen = !current.onTrial && selectBook(getState(), current.bookId)?.storageState === 'local';

@@ -6,7 +6,7 @@ import { readImageHeader } from '../image/header';
 import { readAll, type BookSource, type EngineIo } from '../io';
 import type { BookRef } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
-import { originalPath, type Book, type PageImage } from './Book';
+import { originalPath, type OpenDocument, type PageImage } from './OpenDocument';
 import { createSolidPass } from './solidPass';
 
 type ArchiveFormat = 'cbz' | 'cbr';
@@ -18,7 +18,7 @@ export async function openComicArchive(
   format: ArchiveFormat,
   source: BookSource,
   io: EngineIo,
-): Promise<Book> {
+): Promise<OpenDocument> {
   const reader = await openListed(ref, format, source, io);
   const pages = listPages(reader.entries);
   const openSolidPage = reader.solid

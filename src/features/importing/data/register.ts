@@ -25,9 +25,9 @@ export interface Arrival extends StagedFile {
   id: string;
 }
 
-export type Shelved = Omit<ImportOutcome, 'name'>;
+export type Registered = Omit<ImportOutcome, 'name'>;
 
-interface Shelf {
+interface Records {
   added: Book[];
   changed: BookChange[];
 }
@@ -42,28 +42,28 @@ function attachment(book: Book, { fileHash, fileName, fileSize, format }: Arriva
   return { ...changes, fileHash, fileName, fileSize, format };
 }
 
-async function place(arrival: Arrival, known: Book | undefined, state: RootState, shelf: Shelf) {
+async function place(arrival: Arrival, known: Book | undefined, state: RootState, records: Records) {
   const { path, ...facts } = arrival;
   if (known && (await hasItsFile(known))) {
     if (known.localPath !== path) await discard(path);
     // Imported by hand, a cloud download is no longer the cache's to evict.
-    if (!known.importedDirectly) shelf.changed.push({ id: known.id, changes: { importedDirectly: true } });
-    return { result: 'duplicate', bookId: known.id, cause: null } satisfies Shelved;
+    if (!known.importedDirectly) records.changed.push({ id: known.id, changes: { importedDirectly: true } });
+    return { result: 'duplicate', bookId: known.id, cause: null } satisfies Registered;
   }
 
   const id = known?.id ?? arrival.id;
   const localPath = bookPath(id, arrival.format);
   if (path !== localPath) await files.move(path, localPath);
-  if (known) shelf.changed.push({ id, changes: attachment(known, arrival, localPath) });
+  if (known) records.changed.push({ id, changes: attachment(known, arrival, localPath) });
   else {
     const metadata = automaticMetadata(facts.fileName, selectRules(state), { format: facts.format });
-    shelf.added.push(createBook({ ...metadata, ...facts, localPath, addedAt: new Date().toISOString() }));
+    records.added.push(createBook({ ...metadata, ...facts, localPath, addedAt: new Date().toISOString() }));
   }
-  return { result: 'imported', bookId: id, cause: null } satisfies Shelved;
+  return { result: 'imported', bookId: id, cause: null } satisfies Registered;
 }
 
-const shelveAll =
-  (arrivals: Arrival[]): AppThunk<Promise<Shelved[]>> =>
+const registerAll =
+  (arrivals: Arrival[]): AppThunk<Promise<Registered[]>> =>
   async (dispatch, getState) => {
     const hashes = new Set(arrivals.map(({ fileHash }) => fileHash));
     const state = getState();
@@ -78,9 +78,12 @@ const shelveAll =
     // A cloud book that was never downloaded has no hash to be known by.
     const unhashed = selectAllBooks(state).filter((book) => book.fileHash === '' && isFileAbsent(book));
 
-    const shelf: Shelf = { added: [], changed: [] };
-    const firstWithHash = new Map<string, Promise<Shelved>>();
-    async function shelveOne(arrival: Arrival, first: Promise<Shelved> | undefined): Promise<Shelved> {
+    const records: Records = { added: [], changed: [] };
+    const firstWithHash = new Map<string, Promise<Registered>>();
+    async function registerOne(
+      arrival: Arrival,
+      first: Promise<Registered> | undefined,
+    ): Promise<Registered> {
       const twin = await first;
       if (twin) {
         await discard(arrival.path);
@@ -92,7 +95,7 @@ const shelveAll =
         unhashed.find(
           ({ fileName, fileSize }) => fileName === arrival.fileName && fileSize === arrival.fileSize,
         );
-      return place(arrival, known, state, shelf).catch((error: unknown) => ({
+      return place(arrival, known, state, records).catch((error: unknown) => ({
         result: 'failed',
         bookId: null,
         cause: toFileError(error).code,
@@ -101,26 +104,28 @@ const shelveAll =
     const results = await Promise.all(
       arrivals.map((arrival) => {
         const first = firstWithHash.get(arrival.fileHash);
-        const result = shelveOne(arrival, first);
+        const result = registerOne(arrival, first);
         if (!first) firstWithHash.set(arrival.fileHash, result);
         return result;
       }),
     );
 
     const order = new Map(arrivals.map(({ id }, index) => [id, index]));
-    shelf.added.sort((a, b) => (order.get(a.id) ?? 0) - (order.get(b.id) ?? 0));
-    if (shelf.added.length > 0) dispatch(booksAdded(shelf.added));
-    if (shelf.changed.length > 0) dispatch(booksChanged(shelf.changed));
+    records.added.sort((a, b) => (order.get(a.id) ?? 0) - (order.get(b.id) ?? 0));
+    if (records.added.length > 0) dispatch(booksAdded(records.added));
+    if (records.changed.length > 0) dispatch(booksChanged(records.changed));
     try {
       await flushStorage();
       namesSaved();
       return results;
     } catch {
-      return results.map((shelved) =>
-        shelved.result === 'imported' ? { ...shelved, result: 'failed', cause: 'not-saved' } : shelved,
+      return results.map((registered) =>
+        registered.result === 'imported'
+          ? { ...registered, result: 'failed', cause: 'not-saved' }
+          : registered,
       );
     }
   };
 
 /** Gives a staged file its place and its record, and resolves once that record is on disk. */
-export const shelve = batched(shelveAll);
+export const register = batched(registerAll);

@@ -2,7 +2,7 @@ import { EngineError } from '@/src/engine/protocol/errors';
 import { files } from '@/src/infrastructure/files/files';
 
 import type { Answers } from './BookCache';
-import type { JobOptions, PageEngine } from './contract';
+import type { EngineClient, JobOptions } from './contract';
 import { cacheFolder } from './createPageCache';
 import { asEngineError } from './failures';
 import { ask, bookRef, fromCache, queue, supervisor } from './jobs';
@@ -26,7 +26,7 @@ async function remembered<Kind extends keyof Answers>(
   return answer;
 }
 
-export const engine: PageEngine = {
+export const engineClient: EngineClient = {
   warmUp({ pdf } = { pdf: false }) {
     // A failure here shows when the first book is opened.
     void Promise.allSettled([supervisor.call('warmUp', { pdf }), pageCache.preload()]);

@@ -48,7 +48,7 @@ export interface PagePicture {
 }
 
 /** Every call rejects only with an EngineError. */
-export interface PageEngine {
+export interface EngineClient {
   /** Starts the engine, and PDFium too if asked, so that the first book does not wait for it. */
   warmUp(options?: { pdf: boolean }): void;
   index(file: BookFile, job: JobOptions): Promise<BookIndex>;

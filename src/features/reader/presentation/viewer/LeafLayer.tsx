@@ -10,19 +10,19 @@ import { snap } from '../../domain/geometry';
 import { readingSign, turnLook } from '../../domain/turnStyles';
 import { poseOf, type Motion } from './motion';
 
-interface SheetLayerProps extends PropsWithChildren {
+interface LeafLayerProps extends PropsWithChildren {
   motion: Motion;
   room: Room;
   turn: number;
   hidden: boolean;
-  /** Hides the sheets beneath during a turn. A layer without one floats above all the sheets. */
+  /** Hides the leaves beneath during a turn. A layer without one floats above all the leaves. */
   backdrop?: string;
 }
 
 const STACK_SHADE = 0.45;
 
-/** Moves one sheet: by its style during a turn, and by the camera under pan and zoom. */
-export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: SheetLayerProps) {
+/** Moves one leaf: by its style during a turn, and by the camera under pan and zoom. */
+export function LeafLayer({ motion, room, turn, hidden, backdrop, children }: LeafLayerProps) {
   const { pixelRatio, settings } = room;
   const { width, height } = room.viewport;
   const { style } = settings;
@@ -34,7 +34,7 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
   const turning = useAnimatedStyle(() => {
     const { shift, scale, opacity, covered } = turnLook(style, turn - motion.position.get());
     return {
-      // A sheet that waits out of the window stays opaque, or its picture would not be drawn ahead.
+      // A leaf that waits out of the window stays opaque, or its picture would not be drawn ahead.
       opacity: floats ? opacity * (1 - covered) ** 8 : Math.abs(shift) === 1 ? 1 : opacity,
       transform: [
         { translateX: snap(shift * screenX, pixelRatio) },
@@ -66,7 +66,7 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
         opaque && { backgroundColor: backdrop },
         turning,
       ]}
-      // Without it, Android fades each picture of the sheet by itself, and the backdrop shows through.
+      // Without it, Android fades each picture of the leaf by itself, and the backdrop shows through.
       needsOffscreenAlphaCompositing={style === 'crossfade' || style === 'zoomFade'}
     >
       <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, styles.camera, camera]}>
@@ -78,7 +78,7 @@ export function SheetLayer({ motion, room, turn, hidden, backdrop, children }: S
 }
 
 /** In a stack, a page lies in the shade of the one above it. */
-function Shade({ motion, turn }: Pick<SheetLayerProps, 'motion' | 'turn'>) {
+function Shade({ motion, turn }: Pick<LeafLayerProps, 'motion' | 'turn'>) {
   const depth = useAnimatedStyle(() => ({
     opacity: STACK_SHADE * turnLook('stack', turn - motion.position.get()).covered,
   }));

@@ -1,10 +1,10 @@
 /** Decoded pages on their way to a canvas. */
 import type { Size } from '@/src/engine/protocol/values';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
-import { RecentMap } from '@/src/shared/RecentMap';
 import { decodeStill, eighthsFor, type StillImage } from '@/src/shared/decoding';
+import { RecentMap } from '@/src/shared/RecentMap';
 
-import { cachedBlob } from './cachedFiles.web';
+import { cachedBlob } from './cachedFiles';
 import type { PagePicture } from './contract';
 
 type Decoding = ImageBitmap | Promise<ImageBitmap | null>;

@@ -4,12 +4,12 @@ import { createBookSearch } from '../pdf/bookSearch';
 import { openPdf } from '../pdf/openPdf';
 import { createTextWorkers } from '../pdf/textWorkers';
 import type { BookRef } from '../protocol/calls';
-import { originalPath, type Book, type PageImage } from './Book';
+import { originalPath, type OpenDocument, type PageImage } from './OpenDocument';
 
 /** Its text is read in the time that workers take to start. */
 const SHORT_BOOK = 24;
 
-export async function openPdfDocument(ref: BookRef, source: BookSource, io: EngineIo): Promise<Book> {
+export async function openPdfDocument(ref: BookRef, source: BookSource, io: EngineIo): Promise<OpenDocument> {
   const pdf = await openPdf(source, io.loadAsset);
 
   const readAside = createTextWorkers(source, pdf.pageCount, io.loadAsset);

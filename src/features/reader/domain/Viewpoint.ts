@@ -6,19 +6,19 @@ import { clampPose, isZoomed, START_POSE, type Pose } from './camera';
 import type { PageFacts, Room } from './fitting';
 import {
   fitsOnScreen,
+  leafBeingRead,
   offsetIn,
   poseAtOffset,
   poseShowing,
   restoredPose,
-  sheetBeingRead,
   steppedPose,
   zoomFocusOf,
   type ZoomFocus,
 } from './poses';
-import { isContinuous, layOut, sheetAt, sheetWith, type Cursor, type Scene } from './scene';
+import { isContinuous, layOut, leafAt, leafWith, type Cursor, type Scene } from './scene';
 import { spreadAt, spreadEntered, type Entry, type Pairing } from './spreads';
 
-export interface Layout extends Room {
+export interface Arrangement extends Room {
   pageCount: number;
   paired: boolean;
 }
@@ -29,17 +29,27 @@ export interface Measures extends PageFacts {
   recalled: boolean;
 }
 
-const pairingKey = ({ pageCount, paired, settings }: Layout) =>
+const pairingKey = ({ pageCount, paired, settings }: Arrangement) =>
   [pageCount, paired, paired && settings.spreadAdjuster].join();
 
-function geometryKey(layout: Layout): string {
-  const { width, height } = layout.viewport;
-  const { axis, style, direction, sizing, trim } = layout.settings;
-  return [pairingKey(layout), width, height, layout.pixelRatio, axis, style, direction, sizing, trim].join();
+function geometryKey(arrangement: Arrangement): string {
+  const { width, height } = arrangement.viewport;
+  const { axis, style, direction, sizing, trim } = arrangement.settings;
+  return [
+    pairingKey(arrangement),
+    width,
+    height,
+    arrangement.pixelRatio,
+    axis,
+    style,
+    direction,
+    sizing,
+    trim,
+  ].join();
 }
 
-/** Where the reader is in an open book. Only navigation changes `place`; a new layout is derived from it. */
-export class Reading {
+/** Where the reader is in an open book. Only navigation changes `place`; a new arrangement is derived from it. */
+export class Viewpoint {
   place: Place;
   scene: Scene;
   /** Where the camera is, or is heading. */
@@ -51,32 +61,32 @@ export class Reading {
   private entry: Entry | null;
 
   constructor(
-    private layout: Layout,
+    private arrangement: Arrangement,
     private readonly measures: Measures,
     { page, offset }: Place,
   ) {
-    this.place = { page: clamp(page, 1, layout.pageCount), offset };
+    this.place = { page: clamp(page, 1, arrangement.pageCount), offset };
     this.entry = { page: this.place.page, direction: 0 };
     this.scene = this.sceneAround({ turn: 0, spread: spreadAt(this.place.page, this.pairing), start: 0 });
     this.restorePose(START_POSE);
   }
 
   /** Returns true if the pages have moved. */
-  configure(layout: Layout): boolean {
-    const before = this.layout;
-    if (layout === before) return false;
-    this.layout = layout;
-    if (pairingKey(layout) !== pairingKey(before)) this.entry = { page: this.place.page, direction: 0 };
-    if (layout.settings.sizing !== before.settings.sizing) this.focus = null;
+  configure(arrangement: Arrangement): boolean {
+    const before = this.arrangement;
+    if (arrangement === before) return false;
+    this.arrangement = arrangement;
+    if (pairingKey(arrangement) !== pairingKey(before)) this.entry = { page: this.place.page, direction: 0 };
+    if (arrangement.settings.sizing !== before.settings.sizing) this.focus = null;
     this.layOutAgain();
-    const moved = geometryKey(layout) !== geometryKey(before);
+    const moved = geometryKey(arrangement) !== geometryKey(before);
     if (moved) this.restorePose(START_POSE);
     return moved;
   }
 
   /** Takes in new sizes or margins. A camera that the reader is moving is left alone. */
   remeasure(pages: readonly number[], steering: boolean): void {
-    const last = this.scene.sheets.at(-1)?.spread.last ?? 0;
+    const last = this.scene.leaves.at(-1)?.spread.last ?? 0;
     if (this.entry === null && pages.every((page) => page > last + 1)) return;
     this.layOutAgain();
     const { first, last: end } = this.scene.current.spread;
@@ -93,21 +103,21 @@ export class Reading {
     return (!fitsOnScreen(this.scene, this.pose) && this.scroll(direction)) || this.turnOrScroll(direction);
   }
 
-  /** Goes to the start of a sheet of the scene. Returns false if there is none at that turn. */
+  /** Goes to the start of a leaf of the scene. Returns false if there is none at that turn. */
   arriveAt(turn: number): boolean {
-    const sheet = sheetAt(this.scene, turn);
-    if (!sheet) return false;
-    const keepsZoom = isContinuous(this.layout) && isZoomed(this.pose);
-    this.enter(sheet);
-    this.place = { page: sheet.spread.first, offset: 0 };
+    const leaf = leafAt(this.scene, turn);
+    if (!leaf) return false;
+    const keepsZoom = isContinuous(this.arrangement) && isZoomed(this.pose);
+    this.enter(leaf);
+    this.place = { page: leaf.spread.first, offset: 0 };
     this.pose = poseAtOffset(this.scene, 0, keepsZoom ? this.pose : START_POSE);
     this.focus = zoomFocusOf(this.scene, this.pose);
     return true;
   }
 
   goTo(wantedPage: number, spot?: Rect): void {
-    const page = clamp(wantedPage, 1, this.layout.pageCount);
-    const near = sheetWith(this.scene, page);
+    const page = clamp(wantedPage, 1, this.arrangement.pageCount);
+    const near = leafWith(this.scene, page);
     this.enter(
       near ?? { turn: this.scene.current.turn, spread: spreadAt(page, this.pairing), start: 0 },
       page,
@@ -120,7 +130,7 @@ export class Reading {
 
   /** The reader has panned, zoomed or scrolled. */
   lookFrom(pose: Pose): void {
-    if (isContinuous(this.layout)) this.catchUpWith(pose);
+    if (isContinuous(this.arrangement)) this.catchUpWith(pose);
     const { scene } = this;
     this.pose = clampPose(pose, scene.limits);
     this.focus = zoomFocusOf(scene, this.pose);
@@ -131,13 +141,13 @@ export class Reading {
   }
 
   private get pairing(): Pairing {
-    const { pageCount, paired, settings } = this.layout;
+    const { pageCount, paired, settings } = this.arrangement;
     return { pageCount, paired, adjuster: settings.spreadAdjuster, loners: this.measures.loners };
   }
 
   private turnOrScroll(direction: 1 | -1): boolean {
     if (this.arriveAt(this.scene.current.turn + direction)) return true;
-    return isContinuous(this.layout) && this.scroll(direction);
+    return isContinuous(this.arrangement) && this.scroll(direction);
   }
 
   private scroll(direction: 1 | -1): boolean {
@@ -146,15 +156,15 @@ export class Reading {
     return pose !== null;
   }
 
-  /** A fast scroll can pass every sheet of the scene, so this walks on until one is under the camera. */
+  /** A fast scroll can pass every leaf of the scene, so this walks on until one is under the camera. */
   private catchUpWith(pose: Pose): void {
     let heading = 0;
     for (;;) {
-      const sheet = sheetBeingRead(this.scene, pose);
-      const direction = Math.sign(sheet.turn - this.scene.current.turn);
+      const leaf = leafBeingRead(this.scene, pose);
+      const direction = Math.sign(leaf.turn - this.scene.current.turn);
       if (direction === 0 || direction === -heading) return;
       heading = direction;
-      this.enter(sheet);
+      this.enter(leaf);
     }
   }
 
@@ -174,8 +184,8 @@ export class Reading {
   }
 
   private sceneAround(cursor: Cursor): Scene {
-    const scene = layOut(cursor, this.pairing, this.measures, this.layout);
-    if (scene.current.measured && (this.measures.recalled || !this.layout.paired)) this.entry = null;
+    const scene = layOut(cursor, this.pairing, this.measures, this.arrangement);
+    if (scene.current.measured && (this.measures.recalled || !this.arrangement.paired)) this.entry = null;
     return scene;
   }
 

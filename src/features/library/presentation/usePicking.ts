@@ -13,7 +13,7 @@ function toggled(ids: ReadonlySet<string> | null, id: string) {
 }
 
 /** The books picked for Batch Edit. They stay picked through searches, so a set can be gathered from several. */
-export function useSelection() {
+export function usePicking() {
   const navigation = useNavigation();
   const getState = useGetState();
   const focused = useIsFocused();
@@ -24,7 +24,7 @@ export function useSelection() {
 
   const batchEdit = () => {
     const before = getState();
-    // Backing out of the edit keeps the selection; saving it is the end of the job.
+    // Backing out of the edit keeps the picking; saving it is the end of the job.
     const stopListening = navigation.addListener('focus', () => {
       stopListening();
       const { books, readerSettings } = getState();
@@ -44,4 +44,4 @@ export function useSelection() {
   };
 }
 
-export type Selection = ReturnType<typeof useSelection>;
+export type Picking = ReturnType<typeof usePicking>;

@@ -1,7 +1,7 @@
 import type { Book } from '@/src/features/books/domain/book';
 import { withRows } from '@/src/infrastructure/store/table';
-import { storeValues } from '@/tests/support/storeValues';
 
+import { storeValues } from '../support/storeValues';
 import type { App } from './support/app';
 
 /** Starts the app on a library of these records, with the fields of any other slices. */

@@ -1,0 +1,83 @@
+import { RecentMap } from '@/src/shared/RecentMap';
+
+import type { EngineIo } from '../io';
+import type { BookRef } from '../protocol/calls';
+import { EngineError, engineErrorCode } from '../protocol/errors';
+import { FORMAT_HEAD_BYTES, sniffFormat } from '../protocol/format';
+import { openComicArchive } from './comicArchive';
+import type { OpenDocument } from './OpenDocument';
+import { openPdfDocument } from './pdfDocument';
+
+/** The book being read, and two that an import or the covers are passing through. */
+const KEPT_BOOKS = 3;
+
+interface Held {
+  ref: BookRef;
+  book: Promise<OpenDocument>;
+  users: number;
+}
+
+async function openBook(ref: BookRef, io: EngineIo): Promise<OpenDocument> {
+  const source = await io.openBook(ref);
+  if (source.size === 0) throw new EngineError('empty');
+  const format = sniffFormat(await source.read(0, FORMAT_HEAD_BYTES));
+  if (!format) throw new EngineError('unknown-format');
+  return format === 'pdf' ? openPdfDocument(ref, source, io) : openComicArchive(ref, format, source, io);
+}
+
+/** The open books. One that is let go is closed when its last job ends. */
+export function createOpenDocuments(io: EngineIo) {
+  const open = new RecentMap<string, Held>();
+  let beingRead: string | null = null;
+
+  async function closeIfUnused(held: Held) {
+    if (held.users > 0 || open.get(held.ref.folder) === held) return;
+    await Promise.allSettled([held.book.then((book) => book.close())]);
+  }
+
+  async function remove(held: Held) {
+    if (open.get(held.ref.folder) !== held) return;
+    open.delete(held.ref.folder);
+    await closeIfUnused(held);
+  }
+
+  function take(ref: BookRef): Held {
+    const known = open.get(ref.folder);
+    // The same content may come back under another path, as a relinked or downloaded book does.
+    if (known && known.ref.path !== ref.path) void remove(known);
+    const held = open.get(ref.folder) ?? { ref, book: openBook(ref, io), users: 0 };
+    open.set(ref.folder, held);
+    held.users++;
+    for (const [folder, other] of open)
+      if (open.size > KEPT_BOOKS && other.users === 0 && folder !== beingRead) void remove(other);
+    return held;
+  }
+
+  return {
+    async using<Result>(ref: BookRef, work: (book: OpenDocument) => Promise<Result>): Promise<Result> {
+      const held = take(ref);
+      let opened = false;
+      try {
+        const book = await held.book;
+        opened = true;
+        return await work(book);
+      } catch (error) {
+        if (!opened || engineErrorCode(error) === 'file-gone') void remove(held);
+        throw error;
+      } finally {
+        held.users--;
+        void closeIfUnused(held);
+      }
+    },
+
+    markAsBeingRead({ folder }: BookRef) {
+      beingRead = folder;
+    },
+
+    /** Closes one book, or with null all of them. */
+    async close(folder: string | null) {
+      const closing = [...open.values()].filter(({ ref }) => folder === null || ref.folder === folder);
+      await Promise.all(closing.map(remove));
+    },
+  };
+}
