@@ -2,6 +2,9 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const features = require('./scripts/featureOrder').filter(({ barred }) => barred.length > 0);
+
+const ONE_WAY = 'Features depend one way (scripts/featureOrder.js). Let a route join the two.';
 const APP_CODE = ['index.ts', 'app/**', 'components/**', 'src/**'];
 const layer = (name) => `./src/features/*/${name}/**`;
 
@@ -25,6 +28,11 @@ const zones = [
     except: ['**/src/engine/protocol/**'],
     message: 'The app knows the engine only by its protocol.',
   },
+  ...features.map(({ feature, barred }) => ({
+    target: [`./src/features/${feature}/**`],
+    from: barred.map((other) => `./src/features/${other}/**`),
+    message: ONE_WAY,
+  })),
 ];
 
 const missingInHermes = (entry) => ({ ...entry, message: 'Hermes does not have it.' });
@@ -55,6 +63,22 @@ const hermesSyntax = [
   'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
 ].map((selector) => missingInHermes({ selector }));
 
+const droppedErrors = [
+  'CatchClause[param=null]',
+  'CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+  'CallExpression[callee.property.name="allSettled"] > ArrayExpression',
+].map((selector) => ({ selector, message: 'Let the error leave a trace: see src/shared/log.ts.' }));
+
+function stateReads(slices) {
+  const slice = `/^(${slices.join('|')})$/`;
+  const state = (node) => `:matches([${node}.name="state"], [${node}.callee.name="getState"])`;
+  return [
+    `MemberExpression[property.name=${slice}]${state('object')}`,
+    `VariableDeclarator${state('init')} > ObjectPattern > Property[key.name=${slice}]`,
+    `CallExpression[callee.name=/^use(AppSelector|WhileFocused)$/] > :function :matches(MemberExpression[property.name=${slice}], Property[key.name=${slice}])`,
+  ].map((selector) => ({ selector, message: ONE_WAY }));
+}
+
 module.exports = defineConfig([
   { ignores: ['dist/', '.cache/', '.expo/', 'assets/', 'ios/', 'android/', 'test-results/'] },
   expo,
@@ -75,6 +99,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-syntax': ['error', ...droppedErrors],
     },
   },
   {
@@ -83,9 +108,15 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': ['error', ...hermesProperties],
       'no-restricted-globals': ['error', ...hermesGlobals],
-      'no-restricted-syntax': ['error', ...hermesSyntax],
+      'no-restricted-syntax': ['error', ...droppedErrors, ...hermesSyntax],
     },
   },
+  ...features.map(({ feature, barredSlices }) => ({
+    files: [`src/features/${feature}/**`],
+    rules: {
+      'no-restricted-syntax': ['error', ...droppedErrors, ...hermesSyntax, ...stateReads(barredSlices)],
+    },
+  })),
   {
     files: ['src/features/**', 'components/**', 'app/**'],
     rules: {

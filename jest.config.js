@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SUPPORT = '<rootDir>/tests/phone/support';
 
 const common = {
@@ -19,13 +21,13 @@ const unit = {
 
 // The quick run takes these on the other platform alone.
 const LEFT_TO_FULL_RUN = {
-  ios: ['covers', 'editing', 'library', 'privacy', 'reader', 'viewer'],
-  android: ['annotations', 'fit', 'importing', 'storage/cloud', 'storage/screens'],
+  ios: ['covers', 'importing', 'privacy', 'reader', 'storage/cloud', 'viewer'],
+  android: ['annotations', 'editing', 'errors', 'fit', 'library', 'storage/screens'],
 };
 
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [babel, { caller }] = preset.transform['\\.[jt]sx?$'];
+  const [, { caller }] = preset.transform['\\.[jt]sx?$'];
   return {
     ...common,
     displayName: platform,
@@ -43,7 +45,7 @@ function phone(platform) {
     runtime: `${SUPPORT}/jest/runtime.js`,
     resolver: `${SUPPORT}/jest/resolver.js`,
     transform: {
-      '\\.[jt]sx?$': [babel, { caller: { ...caller, supportsReactCompiler: true } }],
+      '\\.[jt]sx?$': [`${SUPPORT}/jest/sharedBabel.js`, { caller: { ...caller, supportsReactCompiler: true } }],
       '\\.(html|[ot]tf|png|jpg|pdf|cbz|cbr|zip|bin)$': `${SUPPORT}/jest/assetTransformer.js`,
     },
     transformIgnorePatterns: [
@@ -67,8 +69,8 @@ function phone(platform) {
 
 module.exports = {
   projects: [unit, phone('ios'), phone('android')],
-  // Jest's default would leave one of two cores idle.
-  maxWorkers: 2,
+  // Jest's default would leave a core idle.
+  maxWorkers: availableParallelism(),
   // The first test of a cold run also waits for the whole app to be compiled.
   testTimeout: 240_000,
 };

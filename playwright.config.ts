@@ -7,7 +7,7 @@ export default defineConfig({
   testIgnore: process.env.FULL_RUN ? [] : '**/*.full.spec.ts',
   globalSetup: './tests/browser/support/serveSite.ts',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -7,6 +7,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { EngineHost } from '@/src/infrastructure/engineClient/EngineHost';
+import { startErrorLog } from '@/src/infrastructure/log/errorLog';
+import { ignoreStrayClicks } from '@/src/infrastructure/pointer/strayClicks';
 import { PaletteContext } from '@/src/infrastructure/theme/theme';
 import { useSystemPalette } from '@/src/infrastructure/theme/useColorChoice';
 import { useFontsSettled } from '@/src/infrastructure/theme/useFonts';
@@ -15,6 +17,8 @@ import { Shell } from './Shell';
 import { StoreGate } from './StoreGate';
 
 void preventAutoHideAsync();
+startErrorLog();
+ignoreStrayClicks();
 
 export function App() {
   const colors = useSystemPalette();

@@ -1,17 +1,16 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { DialogHost } from '@/components/ui/Dialog';
 import { PortalHost } from '@/components/ui/Portal';
 import { ToastHost } from '@/components/ui/Toast';
 import { CloudSync } from '@/src/features/cloud/presentation/CloudSync';
 import { ImportStatus } from '@/src/features/importing/presentation/ImportStatus';
 import { useIncomingFiles } from '@/src/features/importing/presentation/incoming/useIncomingFiles';
-import { preloadLatestBook } from '@/src/features/reader/data/preloadBook';
+import { preloadLikelyBooks } from '@/src/features/reader/data/preloadBook';
 import { resumeSession } from '@/src/features/reader/data/session';
 import { StorageNotice } from '@/src/features/storage/presentation/StorageNotice';
-import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { useKeySource } from '@/src/infrastructure/keys/useKeySource';
 import { navigationRef } from '@/src/infrastructure/navigation/routes';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
@@ -29,30 +28,32 @@ export function Shell() {
   const { width, height } = useWindowDimensions();
   useKeySource();
   useIncomingFiles();
-  useEffect(() => engineClient.warmUp({ pdf: true }), []);
 
   const returnToOpenBook = () => {
     const bookId = dispatch(resumeSession());
     if (bookId) navigationRef.navigate('Reader', { bookId });
-    else dispatch(preloadLatestBook({ width, height }));
+    // After the first paint, which the engine's start would hold up.
+    else requestAnimationFrame(() => setTimeout(() => dispatch(preloadLikelyBooks({ width, height }))));
   };
 
   return (
     <PaletteContext value={colors}>
-      <NavigationContainer
-        ref={navigationRef}
-        theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
-        documentTitle={{ enabled: false }}
-        onReady={returnToOpenBook}
-      >
-        <StackNavigator />
-        <ImportStatus />
-        <CloudSync />
-        <PortalHost />
-        <StorageNotice />
-        <DialogHost />
-        <ToastHost />
-      </NavigationContainer>
+      <CrashBoundary>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={{ ...base, colors: { ...base.colors, background: colors.background } }}
+          documentTitle={{ enabled: false }}
+          onReady={returnToOpenBook}
+        >
+          <StackNavigator />
+          <ImportStatus />
+          <CloudSync />
+          <PortalHost />
+          <StorageNotice />
+          <ToastHost />
+          <DialogHost />
+        </NavigationContainer>
+      </CrashBoundary>
     </PaletteContext>
   );
 }

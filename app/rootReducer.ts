@@ -3,10 +3,11 @@ import type { Bookmark, Highlight } from '@/src/features/annotations/domain/anno
 import { booksReducer } from '@/src/features/books/data/booksSlice';
 import { coversReducer } from '@/src/features/books/data/coversSlice';
 import { historyReducer } from '@/src/features/books/data/historySlice';
-import { readerSettingsReducer, type BookSettings } from '@/src/features/books/data/readerSettingsSlice';
+import { readerSettingsReducer } from '@/src/features/books/data/readerSettingsSlice';
 import { removalsReducer, type Removal } from '@/src/features/books/data/removalsSlice';
 import { sessionReducer } from '@/src/features/books/data/sessionSlice';
-import type { Book } from '@/src/features/books/domain/book';
+import { LATER_BOOK_FIELDS, type Book } from '@/src/features/books/domain/book';
+import type { BookSettings } from '@/src/features/books/domain/bookSettings';
 import type { Cover } from '@/src/features/books/domain/cover';
 import { cloudClaimsReducer } from '@/src/features/cloud/data/claimsSlice';
 import { cloudReducer, cloudStatusReducer } from '@/src/features/cloud/data/cloudSlice';
@@ -14,6 +15,7 @@ import type { Claim } from '@/src/features/cloud/domain/reconcile';
 import { libraryViewReducer } from '@/src/features/library/data/libraryViewSlice';
 import { rulesReducer } from '@/src/features/metadata/data/rulesSlice';
 import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
+import { MIGRATIONS } from '@/src/features/storage/data/migrations';
 import type { StoreDefinition } from '@/src/infrastructure/store/persistence';
 import type { Shape } from '@/src/infrastructure/store/shapes';
 
@@ -37,6 +39,8 @@ export const storeDefinition: StoreDefinition = {
   },
   passing: { cloudStatus: cloudStatusReducer },
   unsnapshotted: ['removals', 'session'],
+  migrations: MIGRATIONS,
+  rowDefaults: { books: LATER_BOOK_FIELDS },
   rowShapes: {
     bookmarks: { ...annotationShape, title: 'string' } satisfies Shape<Bookmark>,
     books: {

@@ -3,6 +3,7 @@ import type { OpeningProblem } from '@/src/features/storage/presentation/StorePr
 import { becomeSoleWriter } from '@/src/infrastructure/store/lifecycle';
 import { openStore, type AppStore } from '@/src/infrastructure/store/persistence';
 import { createCell } from '@/src/shared/cell';
+import { logError } from '@/src/shared/log';
 
 import { storeDefinition } from './rootReducer';
 
@@ -34,6 +35,7 @@ export async function openLibrary() {
       .then(() => setTimeout(() => store.dispatch(recoverFiles()), QUIET_MS));
     opening.set({ step: 'open', store });
   } catch (error) {
+    logError('Opening the library', error);
     started = false;
     opening.set({ step: 'failed', error });
   } finally {

@@ -1,12 +1,16 @@
 import { asCommand, run } from './run.mjs';
-import { setUp } from './setup.mjs';
+import { buildEngineBeside, installPackages } from './setup.mjs';
 
-/** Writes the static site to dist/. */
-export function exportWeb() {
-  return run('expo', ['export', '--platform', 'web', '--output-dir', 'dist']);
+const exportWeb = (folder) => run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
+
+/** Builds the engine, and writes the static site to dist/. */
+export async function buildWeb() {
+  // The draft only fills the bundler's cache.
+  await buildEngineBeside(() => exportWeb('.cache/draft'));
+  await exportWeb('dist');
 }
 
 void asCommand(import.meta.url, async () => {
-  await setUp();
-  await exportWeb();
+  await installPackages();
+  await buildWeb();
 });

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { asCommand, ROOT, run } from './run.mjs';
@@ -24,7 +24,15 @@ export async function installPackages() {
   await run('patch-package', ['--error-on-fail']);
 }
 
-export const buildEngine = () => run('npm', ['run', '--silent', 'build:engine']);
+export const buildEngine = (...flags) => run('tsx', ['scripts/engine/build.ts', ...flags]);
+
+/** Builds the engine. The first time, that takes minutes of one core, so `bundle` runs on a draft meanwhile. */
+export async function buildEngineBeside(bundle) {
+  const cache = path.join(ROOT, '.cache/engine');
+  const hasPdfium = existsSync(cache) && readdirSync(cache).some((name) => name.endsWith('.wasm'));
+  if (!hasPdfium) await buildEngine('--draft');
+  await Promise.all([buildEngine(), hasPdfium || bundle()]);
+}
 
 /** Whatever is already done is skipped. */
 export async function setUp() {

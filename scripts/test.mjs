@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, rmSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { exportWeb } from './buildWeb.mjs';
+import { buildWeb } from './buildWeb.mjs';
 import { asCommand, ROOT, run } from './run.mjs';
 import { buildEngine, installPackages } from './setup.mjs';
 
@@ -75,17 +75,15 @@ function exportPhones() {
   return run('expo', ['export', ...platforms, '--output-dir', '.cache/bundles', ...bytecode]);
 }
 
-async function checkSource(engineBuilt) {
-  await ensureChromium();
+async function checkSource() {
   await step('Lint', () => run('npm', ['run', '--silent', 'lint']));
   await step('Types', () => run('npm', ['run', '--silent', 'typecheck']));
-  await engineBuilt;
-  await jestSuite('Unit tests', ['unit']);
 }
 
-async function bundle() {
-  await step('Web build', exportWeb);
-  await step('iOS and Android bundles', exportPhones);
+/** One test compiles the app for Jest. Left to the suite, every worker would do that side by side. */
+async function compileForJest() {
+  await ensureChromium();
+  await run('jest', ['--selectProjects', 'ios', '--testPathPattern', 'phone/launch']);
 }
 
 void asCommand(import.meta.url, async () => {
@@ -93,10 +91,14 @@ void asCommand(import.meta.url, async () => {
   rmSync(path.join(ROOT, REPORTS), { recursive: true, force: true });
   mkdirSync(path.join(ROOT, REPORTS), { recursive: true });
 
-  // Each of these keeps about one core busy.
-  const engineBuilt = buildEngine();
-  await Promise.all([checkSource(engineBuilt), engineBuilt.then(bundle)]);
-  await jestSuite('Phone suite', ['ios', 'android']);
+  await buildEngine('--draft');
+  await Promise.all([
+    step('Web build', buildWeb),
+    step('iOS and Android bundles', exportPhones),
+    step('First launch', compileForJest),
+    checkSource(),
+  ]);
+  await jestSuite('Unit tests and phone suite', ['unit', 'ios', 'android']);
   await browserSuite();
 
   console.table(Object.fromEntries(results.map(({ name, ...counts }) => [name, counts])));

@@ -5,6 +5,9 @@ import { usePalette } from '@/src/infrastructure/theme/theme';
 
 import { useEntrance } from './entrances';
 
+/** On Android, Gesture Handler looks through a view that has no background. */
+const ALL_BUT_CLEAR = '#00000001';
+
 /** Covers what lies behind a sheet or a dialog. A tap on it dismisses them. */
 export function Scrim({ clear = false, onPress }: { clear?: boolean; onPress: () => void }) {
   const colors = usePalette();
@@ -12,7 +15,7 @@ export function Scrim({ clear = false, onPress }: { clear?: boolean; onPress: ()
   return (
     <Animated.View
       aria-hidden
-      style={[StyleSheet.absoluteFill, !clear && { backgroundColor: colors.scrim }, entrance]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: clear ? ALL_BUT_CLEAR : colors.scrim }, entrance]}
     >
       <Pressable
         testID="scrim"

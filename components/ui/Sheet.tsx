@@ -16,12 +16,12 @@ import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { useEntrance } from './entrances';
 import { IconButton } from './IconButton';
+import { PANEL_WIDTH, useRoomForToast } from './overlayRoom';
 import { Portal } from './Portal';
 import { Scrim } from './Scrim';
 import { SheetScroll } from './SheetScroll';
 import { Text } from './Text';
 
-export const PANEL_WIDTH = 380;
 const DISMISS_DISTANCE = 80;
 
 export interface SheetProps extends PropsWithChildren {
@@ -73,10 +73,11 @@ function SheetLayer({
   children,
 }: SheetProps) {
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { bottom, left, right, ...insets } = useSafeAreaInsets();
   const { wide, short, landscape, roomForPanel, height } = useWindowClass();
   const edge = drawer ? 'left' : wide || (short && landscape) ? 'right' : 'bottom';
   const modal = !(beside && roomForPanel);
+  const top = Math.max(insets.top, useRoomForToast(edge));
   const entrance = useEntrance(edge);
   const scope = useFocusScope(modal);
   useDismiss(onClose, { modal });
@@ -109,7 +110,12 @@ function SheetLayer({
   return (
     <View style={styles.layer}>
       {modal && <Scrim clear={peek} onPress={onClose} />}
-      <KeyboardAvoidingView behavior="padding" style={[styles.anchor, shape === 'bottom' && styles.low]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // A prop, because an animated view's styles are inlined on the web, where only classes can express it.
+        pointerEvents="box-none"
+        style={[styles.anchor, shape === 'bottom' && styles.low]}
+      >
         <Animated.View style={[styles[shape], clearOfEdges.frame, entrance]}>
           <Animated.View
             style={[styles.surface, edge === 'bottom' && styles.rounded, clearOfEdges.surface, pulledStyle]}
@@ -148,7 +154,7 @@ function SheetLayer({
 
 const useStyles = themedStyles((colors) => ({
   layer: { ...StyleSheet.absoluteFill, ...clipped, pointerEvents: 'box-none' },
-  anchor: { flex: 1, pointerEvents: 'box-none' },
+  anchor: { flex: 1 },
   low: { justifyContent: 'flex-end' },
   bottom: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
   left: { flex: 1, alignSelf: 'flex-start', width: 340, maxWidth: '88%' },

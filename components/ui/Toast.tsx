@@ -1,6 +1,7 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useLayoutEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/src/infrastructure/localization';
 import { darkPalette } from '@/src/infrastructure/theme/palettes';
@@ -11,6 +12,7 @@ import { createCell } from '@/src/shared/cell';
 import { Button } from './Button';
 import { useEntrance } from './entrances';
 import { IconButton } from './IconButton';
+import { PANEL_WIDTH, toastReach, useToastPlace } from './overlayRoom';
 import { Text } from './Text';
 import { useTabBarMetrics } from './useBottomClearance';
 
@@ -23,7 +25,7 @@ interface ToastAction {
 
 interface Notice {
   message: string;
-  action?: ToastAction;
+  actions: ToastAction[];
 }
 
 const SHOWN_MS = 5000;
@@ -32,15 +34,20 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 const current = createCell<Notice | null>(null);
 
 /** Replaces the toast on screen, if there is one. */
-export function showToast(message: string, action?: ToastAction): void {
-  current.set({ message, action });
+export function showToast(message: string, ...actions: (ToastAction | false)[]): void {
+  current.set({ message, actions: actions.filter((action) => action !== false) });
 }
+
+export const offerUndo = (message: string, undo: () => void) =>
+  showToast(message, { label: t('common.undo'), onPress: undo });
+
+const stays = (notice: Notice | null) => notice?.actions.some(({ stay }) => stay) ?? false;
 
 /** Clears the screen for reading. The returned function brings back a toast that was waiting for an answer. */
 export function setToastAside(): () => void {
   const waiting = current.get();
   current.set(null);
-  return () => current.set(waiting?.action?.stay ? waiting : current.get());
+  return () => current.set(stays(waiting) ? waiting : current.get());
 }
 
 export function ToastHost() {
@@ -48,43 +55,59 @@ export function ToastHost() {
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
-    if (notice.action?.stay) return;
-    const timer = setTimeout(() => current.set(null), notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    if (stays(notice)) return;
+    const timer = setTimeout(
+      () => current.set(null),
+      notice.actions.length > 0 ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+    );
     return () => clearTimeout(timer);
   }, [notice]);
-  return notice && <Toast {...notice} />;
+  return notice && <Toast notice={notice} />;
 }
 
-function Toast({ message, action }: Notice) {
+function Toast({ notice }: { notice: Notice }) {
   const styles = useStyles();
   const entrance = useEntrance('fade');
-  const { totalHeight } = useTabBarMetrics();
+  const bottom = useTabBarMetrics().totalHeight + space.md;
+  const top = useSafeAreaInsets().top + space.sm;
+  const place = useToastPlace();
+  const [height, setHeight] = useState(0);
+  useLayoutEffect(() => {
+    toastReach.set(place === 'top' ? top + height : 0);
+    return () => toastReach.set(0);
+  }, [place, top, height]);
+
+  const frame = { top: { top }, foot: { bottom }, besidePanel: { bottom, right: PANEL_WIDTH + space.xl } }[
+    place
+  ];
   return (
-    <Animated.View
-      pointerEvents="box-none"
-      style={[styles.layer, { bottom: totalHeight + space.md }, entrance]}
-    >
+    <Animated.View pointerEvents="box-none" style={[styles.layer, frame, entrance]}>
       <PaletteContext value={darkPalette}>
-        <View role="status" style={styles.toast}>
+        <View
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          role="status"
+          style={styles.toast}
+        >
           <View style={styles.words}>
             <Text testID="toast" variant="label">
-              {message}
+              {notice.message}
             </Text>
           </View>
-          {action && (
+          {notice.actions.map((action, index) => (
             <Button
+              key={action.label}
               small
               variant="ghost"
               label={action.label}
-              testID="toast-action"
+              testID={index === 0 ? 'toast-action' : undefined}
               style={styles.action}
               onPress={() => {
                 current.set(null);
                 action.onPress();
               }}
             />
-          )}
-          {action?.stay && (
+          ))}
+          {stays(notice) && (
             <IconButton
               icon="close"
               tone="muted"

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { TEXT_WORKER } from '../../src/engine/pdf/assetNames';
@@ -10,6 +10,9 @@ const inRoot = (...segments: string[]) => path.join(ROOT, ...segments);
 const OUTPUT = inRoot('assets/engine');
 const STAMP = path.join(OUTPUT, 'inputs.sha256');
 const SOURCE_FOLDERS = ['src/engine', 'src/shared', 'scripts/engine'];
+
+/** A draft cannot open PDFs, but lets the bundler start while PDFium is prepared. */
+const DRAFT = process.argv.includes('--draft');
 
 const DECODERS = {
   'unrar.wasm': 'node-unrar-js/esm/js/unrar.wasm',
@@ -73,6 +76,13 @@ const isInlined = (name: string) => !name.endsWith('.otf');
 const assetList = (names: string[]) =>
   `module.exports = {\n${names.map((name) => `  '${name}': require('./${name}'),\n`).join('')}};\n`;
 
+/** In one step, as the bundler may be reading the draft. */
+async function publish(name: string, content: string | Buffer) {
+  const partial = inRoot('.cache/engine', `${name}.partial`);
+  await writeFile(partial, content);
+  await rename(partial, path.join(OUTPUT, name));
+}
+
 async function buildEngine() {
   const inputs = await hashOfInputs();
   if ((await readFile(STAMP, 'utf8').catch(() => null)) === inputs) return;
@@ -81,8 +91,9 @@ async function buildEngine() {
   const assets: [name: string, file: string][] = [
     [TEXT_WORKER, textWorker],
     ...Object.entries(DECODERS).map(([name, file]): [string, string] => [name, inRoot('node_modules', file)]),
-    ...Object.entries(await pdfAssets(inRoot('.cache/engine'))),
+    ...Object.entries(await pdfAssets(inRoot('.cache/engine'), DRAFT)),
   ];
+  await mkdir(path.dirname(textWorker), { recursive: true });
   await writeFile(textWorker, await bundle('src/engine/hosts/textWorker.ts'));
   const binaries = assets.filter(([name]) => isInlined(name));
   const names = assets.map(([name]) => name);
@@ -97,14 +108,13 @@ async function buildEngine() {
     'index.web.js': assetList(['script.worker', ...names]),
   };
 
-  await rm(OUTPUT, { recursive: true, force: true });
   await mkdir(OUTPUT, { recursive: true });
   await Promise.all([
-    ...assets.map(([name, file]) => copyFile(file, path.join(OUTPUT, name))),
-    ...Object.entries(texts).map(([name, text]) => writeFile(path.join(OUTPUT, name), text)),
+    ...assets.map(async ([name, file]) => publish(name, await readFile(file))),
+    ...Object.entries(texts).map(([name, text]) => publish(name, text)),
   ]);
-  await writeFile(STAMP, inputs);
-  console.log('Built the page engine.');
+  await writeFile(STAMP, DRAFT ? 'draft' : inputs);
+  if (!DRAFT) console.log('Built the page engine.');
 }
 
 void buildEngine();

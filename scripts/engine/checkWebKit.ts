@@ -94,7 +94,7 @@ async function checkEngine({ run, version }: WebKitSession) {
     }
   }
   async function checkBooks() {
-    await engine.call('warmUp', { pdf: true });
+    await engine.call('warmUp', { formats: ['pdf', 'cbr'] });
     for (const book of BOOKS) await checkBook(engine.call, book);
     await checkSearch(engine.call, run);
   }

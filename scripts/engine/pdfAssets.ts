@@ -9,6 +9,8 @@ import { CJK_FONTS, PDFIUM_WASM } from '../../src/engine/pdf/assetNames';
 
 const inPackages = (file: string) => path.resolve(__dirname, '../../node_modules', file);
 
+const STOCK_PDFIUM = inPackages('@embedpdf/pdfium/dist/pdfium.wasm');
+
 const WASM_OPT_FLAGS = [
   '--asyncify',
   // Only calls through a function pointer can reach our callbacks, so all other code stays at full speed.
@@ -23,9 +25,8 @@ const WASM_OPT_FLAGS = [
 
 /** PDFium reads synchronously. Asyncify rewrites the binary so that it can wait for a book's bytes. */
 async function suspendablePdfium(cacheFolder: string): Promise<string> {
-  const stock = inPackages('@embedpdf/pdfium/dist/pdfium.wasm');
   const hash = createHash('sha256')
-    .update(await readFile(stock))
+    .update(await readFile(STOCK_PDFIUM))
     .update(WASM_OPT_FLAGS.join(' '))
     .digest('hex');
   const built = path.join(cacheFolder, `pdfium-${hash.slice(0, 16)}.wasm`);
@@ -35,15 +36,26 @@ async function suspendablePdfium(cacheFolder: string): Promise<string> {
   await mkdir(cacheFolder, { recursive: true });
   const partial = `${built}.${process.pid}.partial`;
   const wasmOpt = inPackages('binaryen/bin/wasm-opt');
-  await promisify(execFile)(process.execPath, [wasmOpt, stock, ...WASM_OPT_FLAGS, '-o', partial]);
+  const started = Date.now();
+  const progress = setInterval(
+    () => console.log(`Preparing PDFium: ${Math.round((Date.now() - started) / 1000)} s`),
+    15_000,
+  );
+  await promisify(execFile)(process.execPath, [
+    wasmOpt,
+    STOCK_PDFIUM,
+    ...WASM_OPT_FLAGS,
+    '-o',
+    partial,
+  ]).finally(() => clearInterval(progress));
   await rename(partial, built);
   return built;
 }
 
 /** The files that the PDF engine asks its AssetLoader for, as paths by asset name. */
-export async function pdfAssets(cacheFolder: string): Promise<Record<string, string>> {
+export async function pdfAssets(cacheFolder: string, draft = false): Promise<Record<string, string>> {
   return {
-    [PDFIUM_WASM]: await suspendablePdfium(cacheFolder),
+    [PDFIUM_WASM]: draft ? STOCK_PDFIUM : await suspendablePdfium(cacheFolder),
     [CJK_FONTS.japanese]: inPackages('@embedpdf/fonts-jp/fonts/NotoSansJP-Regular.otf'),
     [CJK_FONTS.korean]: inPackages('@embedpdf/fonts-kr/fonts/NotoSansKR-Regular.otf'),
     [CJK_FONTS.simplifiedChinese]: inPackages('@embedpdf/fonts-sc/fonts/NotoSansHans-Regular.otf'),

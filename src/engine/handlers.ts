@@ -1,5 +1,4 @@
 import { failingAs } from './archive/guards';
-import { warmUpArchives } from './archive/warmUpArchives';
 import type { OpenDocument, Page } from './document/OpenDocument';
 import { createOpenDocuments } from './document/openDocuments';
 import { createBitmaps } from './image/bitmaps';
@@ -11,6 +10,7 @@ import { EngineError, engineErrorCode, type EngineErrorCode } from './protocol/e
 import { LIMITS } from './protocol/limits';
 import { stopIfAborted, type Handlers } from './protocol/peer';
 import type { Size } from './protocol/values';
+import { warmUpUnrar } from './rar/unrarModule';
 
 /** Failures that say nothing about the page that met them. */
 const NOT_THE_PAGE: EngineErrorCode[] = ['file-gone', 'disk-full', 'engine-stopped', 'cancelled'];
@@ -33,8 +33,11 @@ export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
   }
 
   return {
-    async warmUp({ pdf }) {
-      await Promise.all([warmUpArchives(io.loadAsset), pdf && warmUpPdf(io.loadAsset)]);
+    async warmUp({ formats }) {
+      await Promise.all([
+        formats.includes('cbr') && warmUpUnrar(io.loadAsset),
+        formats.includes('pdf') && warmUpPdf(io.loadAsset),
+      ]);
     },
     index: ({ book }) => documents.using(book, async ({ index }) => index),
     metadata: ({ book }) => documents.using(book, (open) => open.metadata()),

@@ -1,7 +1,7 @@
 import type { AssetLoader, ByteRange, ByteSource } from './byteSource';
+import type { PageImage } from './document/OpenDocument';
 import type { RgbaPixels } from './pdf/PdfBook';
-import type { BookRef, WorkerHostCalls } from './protocol/calls';
-import type { ParamsOf } from './protocol/peer';
+import type { BookRef } from './protocol/calls';
 
 export interface BookSource extends ByteSource {
   /** Puts a range of the book in the page cache without passing it through the engine. */
@@ -17,8 +17,10 @@ export interface EngineIo {
   /** Puts a file in the page cache. The host need not load one that is already there. */
   store(path: string, load: () => Promise<Uint8Array>): Promise<void>;
   storeJpeg(path: string, pixels: RgbaPixels): Promise<void>;
-  /** Only a Worker can pass pixels to the app. */
-  show?(picture: ParamsOf<WorkerHostCalls['show']>): void;
+  /** Resolves once the app can show an image of the book, which it will draw at `scale`. */
+  deliverUntouched(image: PageImage, scale: number): Promise<void>;
+  /** Resolves once the app can show the pixels, which are used up, as the JPEG at `path`. */
+  deliverDrawn(path: string, pixels: RgbaPixels): Promise<void>;
   loadAsset: AssetLoader;
 }
 

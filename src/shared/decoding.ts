@@ -1,10 +1,7 @@
-import { toBlob } from './toBlob';
+import type { ImageHeader } from '@/src/engine/protocol/calls';
 
-export interface StillImage {
-  format: string;
-  width: number;
-  height: number;
-}
+import { logError } from './log';
+import { toBlob } from './toBlob';
 
 /** Above half size, a full decode costs little more. */
 const MAX_EIGHTHS = 4;
@@ -34,21 +31,25 @@ export async function decodeReduced(
   try {
     const { image } = await decoder.decode();
     return await createImageBitmap(image).finally(() => image.close());
-  } catch {
+  } catch (error) {
+    logError('Decoding a page at a smaller size', error);
     return null;
   } finally {
     decoder.close();
   }
 }
 
+/** False for what only an image view shows rightly: a GIF, or a picture that its file turns. */
+export const isStill = ({ format, reoriented }: ImageHeader) => format !== 'gif' && !reoriented;
+
 export async function decodeStill(
   load: () => Promise<Uint8Array>,
-  image: StillImage,
+  { format, size }: ImageHeader,
   eighths: number,
 ): Promise<ImageBitmap> {
-  const reduced = image.format === 'jpeg' && (await decodeReduced(load, image, eighths));
+  const reduced = format === 'jpeg' && (await decodeReduced(load, size, eighths));
   if (reduced) return reduced;
   const blob = toBlob(await load());
-  const resizeWidth = Math.ceil((image.width * eighths) / 8);
+  const resizeWidth = Math.ceil((size.width * eighths) / 8);
   return createImageBitmap(blob, eighths < 8 ? { resizeWidth, resizeQuality: 'medium' } : {});
 }

@@ -16,3 +16,8 @@ export async function opfsHandle(path: string, create = false): Promise<FileSyst
 }
 
 export const opfsFile = async (path: string): Promise<File> => (await opfsHandle(path)).getFile();
+
+export function nullIfAbsent(error: unknown): null {
+  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
+  throw error;
+}

@@ -3,7 +3,7 @@ export function createSlots(size: number) {
   const waiting: { rank: number; start: () => void }[] = [];
   let free = size;
 
-  return async function inSlot<Result>(rank: number, task: () => Promise<Result>): Promise<Result> {
+  return async function inSlot<Result>(task: () => Result | Promise<Result>, rank = 0): Promise<Result> {
     if (free > 0) free--;
     else
       await new Promise<void>((start) => {
@@ -18,3 +18,6 @@ export function createSlots(size: number) {
     }
   };
 }
+
+/** Runs tasks one at a time. One that fails holds up no other. */
+export const createLock = () => createSlots(1);

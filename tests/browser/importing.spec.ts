@@ -1,5 +1,6 @@
 import { fixture, SKY_HARBOR } from '@/tests/support/books';
 
+import { VELVET_SIGNAL } from '../support/books';
 import { expect, test } from './support/test';
 
 test('bad files fail one by one, each with its cause, and the good one still opens', async ({
@@ -30,7 +31,7 @@ test('the library can be searched during an import, and Cancel leaves only whole
   app,
   page,
 }) => {
-  await app.import([SKY_HARBOR]);
+  await app.import([SKY_HARBOR, VELVET_SIGNAL]);
   // Copies now wait until the test lets them go on.
   await page.evaluate(() => {
     const { write } = FileSystemWritableFileStream.prototype;
@@ -44,6 +45,7 @@ test('the library can be searched during an import, and Cancel leaves only whole
   await expect(page.getByTestId('import-progress')).toContainText('Importing 1 of 5');
   await expect(app.toast).toHaveCount(0);
   await app.screenshots('import-progress');
+  await expect(page.getByTestId('library-count')).toHaveText('2 books');
   await page.getByTestId('library-search').fill('harbor');
   await expect(page.getByTestId('library-count')).toHaveText('1 book');
 
@@ -56,7 +58,7 @@ test('the library can be searched during an import, and Cancel leaves only whole
       const root = await navigator.storage.getDirectory();
       return (await Array.fromAsync((await root.getDirectoryHandle(name)).keys())).length;
     }, folder);
-  expect([await countFiles('books'), await countFiles('temporary')]).toEqual([1, 0]);
+  expect([await countFiles('books'), await countFiles('temporary')]).toEqual([2, 0]);
 });
 
 test('the sample books come from the empty library, and the manga reads from the right', async ({ app }) => {

@@ -18,7 +18,7 @@ for (const [viewport, colorScheme] of process.env.FULL_RUN ? FULL_RUN : QUICK_RU
   const window = `${viewport.width}x${viewport.height} ${colorScheme}`;
 
   test.describe(window, () => {
-    test.use({ viewport, colorScheme });
+    test.use({ viewport, colorScheme, hasTouch: true });
 
     for (const [name, tour] of Object.entries(TOURS)) {
       test(`the ${name} screens fit the window and pass axe-core`, async ({ app, page }) => {

@@ -90,8 +90,8 @@ test('a cloud book is found, downloaded on opening, and returned to the cloud', 
       const root = await (
         await navigator.storage.getDirectory()
       ).getDirectoryHandle('Drive', { create: true });
-      const shelf = await root.getDirectoryHandle('Comics', { create: true });
-      const stream = await (await shelf.getFileHandle(name, { create: true })).createWritable();
+      const comics = await root.getDirectoryHandle('Comics', { create: true });
+      const stream = await (await comics.getFileHandle(name, { create: true })).createWritable();
       await stream.write(Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)));
       await stream.close();
       globalThis.showDirectoryPicker = async () => root;

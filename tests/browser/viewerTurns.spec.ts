@@ -182,3 +182,22 @@ test('the wheel turns one page a notch, and scrolls a continuous book to its end
   await app.closeBook();
   await expect(app.cover()).toHaveAccessibleName(/finished/i);
 });
+
+test('Retry draws a page whose failure has passed', async ({ app, page }) => {
+  await app.import([VELVET_SIGNAL]);
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    window.mend = () => void (Worker.prototype.postMessage = postMessage);
+    Worker.prototype.postMessage = function askForNoPage(message) {
+      postMessage.call(
+        this,
+        message.method === 'picture' ? { ...message, body: { ...message.body, page: 99 } } : message,
+      );
+    };
+  });
+  await app.cover().click();
+  await expect(page.getByTestId('page-error-1')).toBeVisible();
+  await page.evaluate(() => window.mend());
+  await app.press('Retry');
+  await app.expectPixels(VELVET_SIGNAL, 1);
+});

@@ -22,9 +22,9 @@ async function openDetail(book) {
   await phone.find('book-detail');
 }
 
-async function launchWith(shelf) {
+async function launchWith(library) {
   await phone.launch();
-  phone.store.dispatch(slice().booksAdded(shelf));
+  phone.store.dispatch(slice().booksAdded(library));
 }
 
 describe('Book Detail', () => {
@@ -140,14 +140,14 @@ describe('Book Detail', () => {
 });
 
 describe('Batch Edit', () => {
-  const SHELF = [
+  const LIBRARY = [
     bookCalled('One', { genre: 'Noir', series: 'A', publisher: 'Drift', tags: ['old'] }),
     bookCalled('Two', { genre: 'Epic', series: 'B', publisher: 'Drift', fileName: 'Kim - Two v02.cbz' }),
   ];
 
   async function openBatch() {
-    await launchWith(SHELF);
-    navigate('BatchEdit', { bookIds: SHELF.map(({ id }) => id) });
+    await launchWith(LIBRARY);
+    navigate('BatchEdit', { bookIds: LIBRARY.map(({ id }) => id) });
     await phone.find('batch-edit');
   }
 
@@ -170,7 +170,7 @@ describe('Batch Edit', () => {
 
     const settings = () =>
       require('@/src/infrastructure/store/table').allRows(phone.store.getState().readerSettings);
-    expect(SHELF.map(stored)).toMatchObject([
+    expect(LIBRARY.map(stored)).toMatchObject([
       { title: 'One', genre: 'Noir', series: null, publisher: 'Drift', tags: ['western'], volume: null },
       { title: 'Two', genre: 'Epic', series: null, publisher: 'Drift', tags: ['western'], volume: 2 },
     ]);
@@ -178,7 +178,7 @@ describe('Batch Edit', () => {
 
     await phone.press('Undo');
     await phone.expectToast('undone');
-    expect([SHELF.map(stored), settings()]).toEqual([SHELF, []]);
+    expect([LIBRARY.map(stored), settings()]).toEqual([LIBRARY, []]);
   });
 
   test('closes when its books are deleted, even with changes pending', async () => {

@@ -10,8 +10,8 @@ const MANGA = fixture('comicinfo-manga-rtl');
 
 const books = () => require('@/src/features/books/data/booksSlice').selectAllBooks(phone.store.getState());
 const bookNamed = ({ name }) => books().find(({ fileName }) => fileName === name);
-const directionOf = ({ id }) =>
-  require('@/src/features/books/data/readerSettingsSlice').selectReaderSettings(phone.store.getState(), id)
+const directionOf = (book) =>
+  require('@/src/features/books/data/readerSettingsSlice').selectReaderSettings(phone.store.getState(), book)
     .direction;
 const makeGhost = ({ id }) =>
   phone.store.dispatch(require('@/src/features/books/data/removal').makeGhosts([id]));

@@ -1,10 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { TextInput } from 'react-native';
+
 import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { pagesInPicture, readPicture } from '@/tests/support/colors';
 
 import { bookCalled } from '../support/records';
+import { sendKey } from './support/input';
 import { device, eventually, isAndroid, labelOf, phone, screen } from './support/phone';
 
 const saved = () => require('@/src/infrastructure/store/persistence').flushStorage();
@@ -34,14 +37,21 @@ test('keys turn pages, are not heard while typing, and work again afterwards', a
     await phone.expectPages(page);
   }
 
-  await phone.key('KeyB');
-  await phone.press('Add note');
-  await phone.type('Note', 'b f');
-  await phone.key('ArrowRight');
-  await phone.press('Save');
-  await phone.gone('annotation-editor');
+  // The field is in a panel beside the page, which lets other keys through.
+  phone.resize({ width: 1024, height: 1366 });
+  await phone.showChrome();
+  await phone.press(phone.find('reader-settings'));
+  await phone.press(phone.find('background-custom'));
+  const focusedInput = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
+  const field = await phone.find('customColor');
+  await eventually(() => expect(device.process.hearsKeys).toBe(true));
+  focusedInput.mockReturnValue(field);
+  sendKey('Space', false);
+  focusedInput.mockRestore();
+  await phone.press('Close');
   await phone.key('ArrowRight');
   await phone.expectPages(2);
+  expect(phone.store.getState().session.current.page).toBe(2);
 
   await phone.key('Escape');
   await eventually(async () => expect(labelOf(await phone.cover())).toContain('Finished'));

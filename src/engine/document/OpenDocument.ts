@@ -1,7 +1,6 @@
-import type { ImageHeader } from '../image/header';
 import type { BookSearch } from '../pdf/bookSearch';
 import type { PdfBook, RgbaPixels } from '../pdf/PdfBook';
-import type { BookRef } from '../protocol/calls';
+import type { BookRef, ImageHeader } from '../protocol/calls';
 import type { BookIndex, EmbeddedMetadata, Rect, Size } from '../protocol/values';
 
 /** An image file inside a book. */

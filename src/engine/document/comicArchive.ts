@@ -1,3 +1,5 @@
+import { logged } from '@/src/shared/log';
+
 import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
 import { readComicInfo } from '../archive/comicInfo';
 import { openArchive } from '../archive/openArchive';
@@ -69,13 +71,13 @@ async function openListed(
   io: EngineIo,
 ): Promise<ArchiveReader> {
   const path = `${ref.folder}/entries.json`;
-  const cached = await readListing(path, io).catch(() => undefined);
+  const cached = await readListing(path, io).catch(logged('Reading a cached listing'));
   const reader = await openArchive(source, format, io.loadAsset, cached);
   // The book opens just as well when the listing cannot be kept.
   if (!cached && (format === 'cbr' || reader.entries.length > QUICK_ZIP_ENTRIES))
-    await Promise.allSettled([
-      io.store(path, async () => new TextEncoder().encode(JSON.stringify(reader.entries))),
-    ]);
+    await io
+      .store(path, async () => new TextEncoder().encode(JSON.stringify(reader.entries)))
+      .catch(logged('Caching a listing'));
   return reader;
 }
 

@@ -1,3 +1,4 @@
+import { logged } from '@/src/shared/log';
 import { RecentMap } from '@/src/shared/RecentMap';
 
 import type { EngineIo } from '../io';
@@ -32,7 +33,7 @@ export function createOpenDocuments(io: EngineIo) {
 
   async function closeIfUnused(held: Held) {
     if (held.users > 0 || open.get(held.ref.folder) === held) return;
-    await Promise.allSettled([held.book.then((book) => book.close())]);
+    await held.book.then((book) => book.close()).catch(logged('Closing a book'));
   }
 
   async function remove(held: Held) {

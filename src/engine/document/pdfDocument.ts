@@ -1,3 +1,5 @@
+import { logged } from '@/src/shared/log';
+
 import { parseImageHeader } from '../image/header';
 import type { BookSource, EngineIo } from '../io';
 import { createBookSearch } from '../pdf/bookSearch';
@@ -18,7 +20,8 @@ export async function openPdfDocument(ref: BookRef, source: BookSource, io: Engi
   const readText =
     pdf.pageCount <= SHORT_BOOK
       ? readHere
-      : (page: number, gently: boolean) => readAside(page, gently).catch(() => readHere(page));
+      : async (page: number, gently: boolean) =>
+          (await readAside(page, gently).catch(logged('Reading text in a worker'))) ?? readHere(page);
 
   async function scanOf(page: number): Promise<PageImage | null> {
     const jpeg = await pdf.scannedJpeg(page);

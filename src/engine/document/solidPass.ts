@@ -1,3 +1,5 @@
+import { createLock } from '@/src/shared/slots';
+
 import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
 import type { ByteSource } from '../byteSource';
 import { memorySource, type EngineIo } from '../io';
@@ -14,7 +16,7 @@ export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, 
     return path ? [{ entry, path }] : [];
   });
   let next = 0;
-  let turn: Promise<unknown> = Promise.resolve();
+  const inTurn = createLock();
 
   async function unpack(entry: ArchiveEntry, path: string): Promise<ByteSource> {
     const bytes = await reader.read(entry);
@@ -46,9 +48,7 @@ export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, 
     let page = await io.openCached(path);
     while (!page) {
       stopIfAborted(signal);
-      const mine = turn.then(() => step(target, path));
-      turn = Promise.allSettled([mine]);
-      page = await mine;
+      page = await inTurn(() => step(target, path));
     }
     return page;
   };

@@ -20,7 +20,7 @@ export function unlockBooks(): void {
 
 function failure(error: unknown): never {
   const gone = error instanceof DOMException && error.name === 'NotFoundError';
-  throw new EngineError(gone ? 'file-gone' : 'engine-stopped', String(error));
+  throw new EngineError(gone ? 'file-gone' : 'storage-failed', String(error));
 }
 
 /** Reads through a synchronous handle. A read of a Blob takes a millisecond, and a listing makes hundreds. */

@@ -1,10 +1,13 @@
+import { logErrorsTo } from '@/src/shared/log';
+
 import { toBlob } from '../../shared/toBlob';
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
 import { jpegDataUrl } from '../image/canvas';
+import { recycle } from '../image/spareBuffer';
 import type { EngineIo } from '../io';
 import { BRIDGE_CHUNK_BYTES, type EngineCalls, type WebViewHostCalls } from '../protocol/calls';
-import { EngineError } from '../protocol/errors';
+import { EngineError, toSentError } from '../protocol/errors';
 import { fromFrame, toFrame } from '../protocol/frames';
 import { createPeer, type Message } from '../protocol/peer';
 
@@ -81,6 +84,10 @@ const io: EngineIo = {
 
   storeJpeg: (path, pixels) => write(path, toBlob(fromBase64(base64Of(jpegDataUrl(pixels))))),
 
+  deliverUntouched: (image) => image.store(),
+
+  deliverDrawn: (path, pixels) => io.storeJpeg(path, pixels).finally(() => recycle(pixels.data)),
+
   async loadAsset(name) {
     const inlined = document.getElementById(name)?.textContent;
     if (inlined) return fromBase64(inlined);
@@ -97,6 +104,7 @@ const io: EngineIo = {
 const send = (message: Message) => ReactNativeWebView.postMessage(toFrame(message));
 const app = createPeer<EngineCalls, WebViewHostCalls>(send, createHandlers(io));
 
+logErrorsTo((during, error) => send({ kind: 'log', during, error: toSentError(error) }));
 // iOS sends to the window and Android to the document, whose events the window sees as they are captured.
 addEventListener('message', ({ data }: MessageEvent<string>) => app.receive(fromFrame(data)), true);
 addEventListener('load', () => send({ kind: 'alive' }));

@@ -1,12 +1,18 @@
+import { decodeStill, eighthsFor, isStill } from '@/src/shared/decoding';
+import { logErrorsTo, logged } from '@/src/shared/log';
+import { nullIfAbsent } from '@/src/shared/opfs';
+
 import { opfsFile, opfsFolder } from '../../shared/opfs';
 import { toBlob } from '../../shared/toBlob';
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
-import { jpegBlob } from '../image/canvas';
+import { imageData, jpegBlob } from '../image/canvas';
+import { recycle } from '../image/spareBuffer';
 import type { EngineIo } from '../io';
-import { isCachePath, type EngineCalls, type WorkerHostCalls } from '../protocol/calls';
-import { EngineError } from '../protocol/errors';
+import { isCachePath, type EngineCalls } from '../protocol/calls';
+import { EngineError, toSentError } from '../protocol/errors';
 import { createPeer, type Message } from '../protocol/peer';
+import type { WorkerHostCalls } from '../protocol/workerCalls.web';
 import { openOpfsBook, unlockBooks } from './opfsBooks';
 
 /** The app puts it before this script. */
@@ -30,7 +36,10 @@ async function write(path: string, blob: Blob) {
   const stored = app.call('store', { path, blob });
   if (!isCachePath(path)) return stored;
   // A file that cannot be written is only missing from the cache later.
-  unwritten.set(path, { blob, written: Promise.allSettled([stored]).then(() => unwritten.delete(path)) });
+  unwritten.set(path, {
+    blob,
+    written: stored.catch(logged('Caching a page')).then(() => unwritten.delete(path)),
+  });
   if (unwritten.size > MAX_UNWRITTEN_FILES) await [...unwritten.values()][0]?.written;
 }
 
@@ -44,7 +53,7 @@ function cachedSource(blob: Blob): ByteSource {
         .then(
           (buffer) => new Uint8Array(buffer),
           // It was evicted meanwhile, which a second attempt mends.
-          (error) => Promise.reject(new EngineError('engine-stopped', String(error))),
+          (error) => Promise.reject(new EngineError('storage-failed', String(error))),
         ),
   };
 }
@@ -64,7 +73,7 @@ const io: EngineIo = {
   },
 
   async openCached(path) {
-    const blob = unwritten.get(path)?.blob ?? (await opfsFile(path).catch(() => null));
+    const blob = unwritten.get(path)?.blob ?? (await opfsFile(path).catch(nullIfAbsent));
     // A file here is empty until all of it is written.
     return blob?.size ? cachedSource(blob) : null;
   },
@@ -73,10 +82,29 @@ const io: EngineIo = {
 
   storeJpeg: async (path, pixels) => write(path, await jpegBlob(pixels)),
 
-  show: (picture) => void app.call('show', picture),
+  async deliverUntouched({ header, path, load, store }, scale) {
+    const eighths = eighthsFor(scale);
+    const [bitmap] = await Promise.all([
+      // The view meets the same failure, and reports it.
+      isStill(header) && decodeStill(load, header, eighths).catch(logged('Decoding a page')),
+      store(),
+    ]);
+    if (bitmap) void app.call('show', { path, eighths, bitmap });
+  },
+
+  async deliverDrawn(path, pixels) {
+    // The page is opaque, and converting it would double the time of this copy.
+    const bitmap = await createImageBitmap(imageData(pixels), {
+      premultiplyAlpha: 'none',
+      colorSpaceConversion: 'none',
+    });
+    void app.call('show', { path, eighths: null, bitmap });
+    // After the job's answer has gone. A file that is never written is only missing from the cache.
+    setTimeout(() => io.storeJpeg(path, pixels).then(() => recycle(pixels.data), logged('Caching a page')));
+  },
 
   async loadAsset(name) {
-    const response = await fetch(ASSET_URLS[name] ?? '').catch(() => null);
+    const response = await fetch(ASSET_URLS[name] ?? '').catch(logged('Loading a decoder'));
     if (!response?.ok) throw new EngineError('engine-stopped', `${name} could not be loaded`);
     return new Uint8Array(await response.arrayBuffer());
   },
@@ -84,7 +112,8 @@ const io: EngineIo = {
 
 const app = createPeer<EngineCalls, WorkerHostCalls>(send, createHandlers(io));
 
+logErrorsTo((during, error) => send({ kind: 'log', during, error: toSentError(error) }));
 addEventListener('message', ({ data }: MessageEvent<Message>) => app.receive(data));
 
 // A worker's first use of storage asks the app's thread for leave, so it is made before a book is opened.
-void Promise.allSettled([opfsFolder('')]);
+opfsFolder('').catch(logged('Opening storage'));

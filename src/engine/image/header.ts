@@ -1,19 +1,11 @@
 import { viewOf } from '../archive/readAhead';
-import type { ImageFormat } from '../protocol/calls';
+import type { ImageFormat, ImageHeader } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
 import type { Size } from '../protocol/values';
 import { isoFormat, isoSize } from './isoMedia';
 import { jpegSize } from './jpeg';
 import { isJxl, jxlSize } from './jxl';
 import { ascii, type OrientedSize } from './parsing';
-
-export interface ImageHeader {
-  format: ImageFormat;
-  /** As displayed, after the file's own orientation. */
-  size: Size;
-  /** Whether EXIF, or its like, turns or mirrors it. */
-  reoriented: boolean;
-}
 
 /** Browsers differ on whether a JPEG that is decoded smaller obeys its EXIF. */
 export const isUprightJpeg = ({ format, reoriented }: ImageHeader) => format === 'jpeg' && !reoriented;

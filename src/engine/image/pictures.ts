@@ -2,7 +2,7 @@ import { decodeReduced, eighthsFor } from '../../shared/decoding';
 import type { Page } from '../document/OpenDocument';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
-import type { DrawRequest, ImageFormat, PageView, StoredPicture } from '../protocol/calls';
+import type { DrawRequest, ImageFormat, PageTile, PageView, StoredPicture } from '../protocol/calls';
 import { stopIfAborted } from '../protocol/peer';
 import {
   isNeutral,
@@ -14,7 +14,6 @@ import {
 } from '../protocol/values';
 import type { Bitmaps } from './bitmaps';
 import { cropPixels } from './canvas';
-import { deliverDrawn, deliverUntouched } from './delivery';
 import { applyFilters } from './filters';
 import { isUprightJpeg } from './header';
 import { averageEdgeColor, findContent } from './margins';
@@ -54,9 +53,15 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       if ('image' in page && isNeutral(filters) && shownAsIs.includes(page.image.header.format)) {
         const untouchedFor = untouchedUse(page.image.header.size);
         if (untouchedFor === 'any-region' || (untouchedFor && isWholePage(region))) {
+          const { header } = page.image;
+          const { width, height } = header.size;
+          await io.deliverUntouched(
+            page.image,
+            Math.min(box.width / region.w / width, box.height / region.h / height),
+          );
           return {
             pageSize: page.size,
-            tiles: [await deliverUntouched(io, page.image, region, box)],
+            tiles: [{ path: page.image.path, rect: WHOLE_PAGE, header }],
             untouchedFor,
           };
         }
@@ -69,23 +74,19 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
           stopIfAborted(signal);
           const joins = { above: index > 0, below: index < parts.length - 1 };
           const pixels = await paintFiltered(paint, part, filters, joins);
-          const tile = {
-            path: `${path}-${index}.jpg`,
-            rect: part.rect,
-            still: { format: 'jpeg' as const, ...part.size },
-          };
-          await (parts.length === 1 ? deliverDrawn(io, tile.path, pixels) : io.storeJpeg(tile.path, pixels));
+          const tile = jpegTile(`${path}-${index}.jpg`, part.rect, part.size);
+          await (parts.length === 1 ? io.deliverDrawn(tile.path, pixels) : io.storeJpeg(tile.path, pixels));
           tiles.push(tile);
         }
       });
       return { pageSize: page.size, tiles, untouchedFor: null };
     },
 
-    async jpeg(page: Page, { region, box, filters, path }: DrawRequest): Promise<Size> {
+    async jpeg(page: Page, { region, box, filters, path }: DrawRequest): Promise<PageTile> {
       const pixels = await pixelsOf(page, region, box);
       applyFilters(pixels, filters);
       await io.storeJpeg(path, pixels);
-      return { width: pixels.width, height: pixels.height };
+      return jpegTile(path, region, pixels);
     },
 
     contentRect: async (page: Page) => findContent(await pixelsOf(page, WHOLE_PAGE, trimBox(page))),
@@ -96,6 +97,10 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       return averageEdgeColor(pixels);
     },
   };
+}
+
+function jpegTile(path: string, rect: Rect, { width, height }: Size): PageTile {
+  return { path, rect, header: { format: 'jpeg', size: { width, height }, reoriented: false } };
 }
 
 function plan(page: Page, region: Rect, box: Size): Drawing {

@@ -1,3 +1,5 @@
+import { logError } from '@/src/shared/log';
+
 import type { AssetLoader } from '../byteSource';
 import type { ImageFormat } from '../protocol/calls';
 
@@ -39,7 +41,10 @@ export async function decodeWithWasm(format: ImageFormat, blob: Blob, loadAsset:
     compiled.get(format) ??
     loadAsset(`${format}.wasm`).then((bytes) => WebAssembly.compile(bytes as Uint8Array<ArrayBuffer>));
   compiled.set(format, code);
-  code.catch(() => compiled.delete(format));
+  code.catch((error: unknown) => {
+    logError('Starting an image decoder', error);
+    compiled.delete(format);
+  });
   return decode(await code, await blob.arrayBuffer());
 }
 

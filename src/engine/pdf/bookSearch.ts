@@ -20,7 +20,10 @@ export function createBookSearch(
     const pending = readText(page, gently);
     if (characters < MAX_REMEMBERED_CHARACTERS) {
       texts.set(page, pending);
-      pending.then((text) => (characters += text.length)).catch(() => texts.delete(page));
+      pending.then(
+        (text) => (characters += text.length),
+        () => texts.delete(page),
+      );
     }
     return pending;
   }

@@ -1,3 +1,5 @@
+import { createLock } from '@/src/shared/slots';
+
 import type { AssetLoader } from '../byteSource';
 import { EngineError, type EngineErrorCode } from '../protocol/errors';
 import { PDFIUM_WASM } from './assetNames';
@@ -9,7 +11,7 @@ const MAX_HEAP_BYTES = 256 * 1024 ** 2;
 
 let compiled: WebAssembly.Module | null = null;
 let current: Pdfium | null = null;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = createLock();
 
 export async function compiledPdfium(loadAsset: AssetLoader): Promise<WebAssembly.Module> {
   return (compiled ??= await WebAssembly.compile((await loadAsset(PDFIUM_WASM)) as Uint8Array<ArrayBuffer>));
@@ -39,7 +41,7 @@ export function withPdfium<Result>(
   codeOfTrap: EngineErrorCode,
   job: (pdfium: Pdfium) => Promise<Result>,
 ): Promise<Result> {
-  const result = queue.then(async () => {
+  return inTurn(async () => {
     const pdfium = (current ??= await start(loadAsset));
     try {
       return await job(pdfium);
@@ -51,6 +53,4 @@ export function withPdfium<Result>(
       if (pdfium.inMidCall || pdfium.heapBytes > MAX_HEAP_BYTES) current = null;
     }
   });
-  queue = result.catch(() => {});
-  return result;
 }

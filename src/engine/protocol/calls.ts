@@ -1,4 +1,5 @@
 import type {
+  BookFormat,
   BookIndex,
   EmbeddedMetadata,
   ImageFilters,
@@ -38,17 +39,33 @@ export interface DrawRequest extends PageView {
   path: string;
 }
 
-export interface StoredTile {
+export interface ImageHeader {
+  format: ImageFormat;
+  /** As displayed, after the file's own orientation. */
+  size: Size;
+  /** Whether EXIF, or its like, turns or mirrors it. */
+  reoriented: boolean;
+}
+
+/** An image in the page cache. */
+export interface PageTile {
   path: string;
   /** Its place on the whole page. */
   rect: Rect;
-  /** Null for what only an image view shows rightly: a GIF, or a picture that its file turns. */
-  still: (Size & { format: ImageFormat }) | null;
+  header: ImageHeader;
 }
 
-export interface StoredPicture {
+export interface PagePicture {
+  /** The whole page's own size. */
   pageSize: Size;
-  tiles: StoredTile[];
+  /**
+   * Images that together cover at least the requested region. A page that needs no work comes back whole
+   * and untouched; a very tall one comes in slices.
+   */
+  tiles: PageTile[];
+}
+
+export interface StoredPicture extends PagePicture {
   /** The requests that an untouched page answers. Null when the picture was drawn for this one. */
   untouchedFor: 'any-region' | 'whole-page' | null;
 }
@@ -63,12 +80,13 @@ export interface SearchRequest {
 
 /** What the app asks of the engine. */
 export interface EngineCalls {
-  warmUp(params: { pdf: boolean }): void;
+  warmUp(params: { formats: BookFormat[] }): void;
   index(params: { book: BookRef }): BookIndex;
   metadata(params: { book: BookRef }): EmbeddedMetadata;
   pageSizes(params: { book: BookRef; pages: number[] }): (Size | null)[];
   picture(params: DrawRequest & { shownAsIs: readonly ImageFormat[] }): StoredPicture;
-  jpeg(params: DrawRequest): Size;
+  /** Always one JPEG, at `path`. */
+  jpeg(params: DrawRequest): PageTile;
   contentRect(params: PageRef): Rect;
   edgeColor(params: PageView): string;
   outline(params: { book: BookRef }): OutlineEntry[];
@@ -76,14 +94,6 @@ export interface EngineCalls {
   search(params: SearchRequest & { book: BookRef }): SearchBatch;
   /** Closes one book, or with null all of them. */
   close(params: { folder: string | null }): void;
-}
-
-/** What the Worker asks of the web build. It reads everything by itself. */
-export interface WorkerHostCalls {
-  /** The app can show the file as soon as it has this call, and answers once the file is written. */
-  store(params: { path: string; blob: Blob }): void;
-  /** Hands over the pixels of the JPEG at `path`: decoded at some eighths, or with null as they were drawn. */
-  show(params: { path: string; eighths: number | null; bitmap: ImageBitmap }): void;
 }
 
 /** What the WebView asks of the phone app. Only strings cross, so bytes go in chunks of base64. */

@@ -15,6 +15,8 @@ export type EngineErrorCode =
   | 'file-gone'
   | 'disk-full'
   | 'engine-stopped'
+  | 'storage-failed'
+  | 'unexpected'
   | 'cancelled';
 
 export class EngineError extends Error {
@@ -29,5 +31,21 @@ export class EngineError extends Error {
 
 /** The cause to show for anything that an engine call rejects with. */
 export function engineErrorCode(error: unknown): EngineErrorCode {
-  return error instanceof EngineError ? error.code : 'engine-stopped';
+  return error instanceof EngineError ? error.code : 'unexpected';
 }
+
+/** An error as it crosses between the engine and the app. */
+export interface SentError {
+  code: EngineErrorCode;
+  detail: string;
+  stack?: string;
+}
+
+export function toSentError(error: unknown): SentError {
+  const code = engineErrorCode(error);
+  if (!(error instanceof Error)) return { code, detail: String(error) };
+  return { code, detail: error instanceof EngineError ? error.message : String(error), stack: error.stack };
+}
+
+export const fromSentError = ({ code, detail, stack }: SentError) =>
+  Object.assign(new EngineError(code, detail), { stack });

@@ -1,9 +1,13 @@
-import { EngineError, engineErrorCode, type EngineErrorCode } from './errors';
+import { logError } from '@/src/shared/log';
+
+import { EngineError, fromSentError, toSentError, type SentError } from './errors';
 
 export type Message =
   | { kind: 'call'; id: number; method: string; body: unknown }
   | { kind: 'result'; id: number; body: unknown }
-  | { kind: 'error'; id: number; code: EngineErrorCode; detail: string }
+  | { kind: 'error'; id: number; error: SentError }
+  /** An error that the other side got past. */
+  | { kind: 'log'; during: string; error: SentError }
   | { kind: 'cancel'; id: number }
   /** The engine has started, or is still at work on a long job. */
   | { kind: 'alive' };
@@ -49,8 +53,7 @@ export function createPeer<Local, Remote>(
       const body = await handlers[method](params as ParamsOf<Local[keyof Local]>, controller.signal);
       send({ kind: 'result', id, body });
     } catch (error) {
-      const detail = error instanceof Error ? error.message : String(error);
-      send({ kind: 'error', id, code: engineErrorCode(error), detail });
+      send({ kind: 'error', id, error: toSentError(error) });
     } finally {
       answering.delete(id);
     }
@@ -80,7 +83,9 @@ export function createPeer<Local, Remote>(
         case 'result':
           return waiting.get(message.id)?.resolve(message.body);
         case 'error':
-          return waiting.get(message.id)?.reject(new EngineError(message.code, message.detail));
+          return waiting.get(message.id)?.reject(fromSentError(message.error));
+        case 'log':
+          return logError(message.during, fromSentError(message.error));
         case 'cancel':
           return answering.get(message.id)?.abort();
       }

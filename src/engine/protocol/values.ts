@@ -8,6 +8,12 @@ export interface Size {
   height: number;
 }
 
+/** The largest size of this shape that leaves `spare` of the room's width and height. */
+export function fitInside({ width, height }: Size, room: Size, spare = 0): Size {
+  const scale = Math.min((room.width - spare) / width, (room.height - spare) / height);
+  return { width: width * scale, height: height * scale };
+}
+
 /** A part of a displayed page, as fractions of it from the top left. */
 export interface Rect {
   x: number;

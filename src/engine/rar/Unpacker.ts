@@ -1,5 +1,7 @@
 import type { Unrar } from 'node-unrar-js/esm/js/unrar.js';
 
+import { createLock } from '@/src/shared/slots';
+
 import { checkReadable } from '../archive/guards';
 import type { AssetLoader, ByteSource } from '../byteSource';
 import { EngineError } from '../protocol/errors';
@@ -22,7 +24,7 @@ export class Unpacker {
   private readonly places = new Map<number, number>();
   private unrar?: Unrar;
   private pass?: { decoder: UnrarPass; next: number };
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly alone = createLock();
 
   constructor(
     private readonly source: ByteSource,
@@ -72,13 +74,13 @@ export class Unpacker {
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(work);
-    // After a failure part-way, the module's state is unknown.
-    this.queue = result.then(
-      () => {},
-      () => this.release(),
+    return this.alone(() =>
+      work().catch((error: unknown) => {
+        // After a failure part-way, the module's state is unknown.
+        this.release();
+        throw error;
+      }),
     );
-    return result;
   }
 
   private async newPass(entry: RarEntry) {

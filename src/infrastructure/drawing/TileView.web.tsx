@@ -1,43 +1,55 @@
-import { useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
-import { eighthsFor, type StillImage } from '@/src/shared/decoding';
+import { cachedBlob } from '@/src/infrastructure/engineClient/cachedBlobs.web';
+import { takeBitmap } from '@/src/infrastructure/engineClient/pageBitmaps.web';
+import { eighthsFor, isStill } from '@/src/shared/decoding';
+import { logError } from '@/src/shared/log';
 
-import { takeBitmap } from '../engineClient/pageBitmaps';
 import { releaseCanvas, showBitmap } from './canvases.web';
-import { TileImage, type TileProps } from './TileImage';
+import type { TileProps } from './contract';
 
 /** An `<img>` decodes a whole picture, and only when it is painted. A canvas gets just the pixels it shows. */
 export function TileView(props: TileProps) {
-  return props.tile.still ? <TileCanvas {...props} {...props.tile.still} /> : <TileImage {...props} />;
+  return isStill(props.tile.header) ? <TileCanvas {...props} /> : <TileImage {...props} />;
 }
 
-function TileCanvas({
-  tile: { path },
-  format,
-  width,
-  height,
-  style,
-  pixelRatio,
-  onLoad,
-  onError,
-}: TileProps & StillImage) {
+function TileImage({ tile: { path }, style, onLoad, onError }: TileProps) {
+  const [url, setUrl] = useState<string>();
+  const fail = useEffectEvent((error: unknown) => {
+    logError('Reading a cached page', error);
+    onError?.();
+  });
+  useEffect(() => {
+    let wanted = true;
+    cachedBlob(path).then(
+      (blob) => wanted && setUrl(URL.createObjectURL(blob)),
+      (error) => fail(error),
+    );
+    return () => void (wanted = false);
+  }, [path]);
+  useEffect(() => (url ? () => URL.revokeObjectURL(url) : undefined), [url]);
+  return url && <img src={url} alt="" draggable={false} {...{ style, onLoad, onError }} />;
+}
+
+function TileCanvas({ tile, style, onLoad, onError }: TileProps) {
   const frame = useRef<HTMLDivElement>(null);
-  const eighths = eighthsFor((style.width * pixelRatio) / width);
+  const eighths = eighthsFor((style.width * devicePixelRatio) / tile.header.size.width);
+  const decode = useEffectEvent(() => takeBitmap(tile, eighths));
 
   const show = useEffectEvent((bitmap: ImageBitmap | null) => {
-    if (!bitmap || !frame.current) return onError();
+    if (!bitmap || !frame.current) return onError?.();
     showBitmap(frame.current, bitmap);
-    onLoad();
+    onLoad?.();
   });
 
   useLayoutEffect(() => {
     let wanted = true;
-    const decoding = takeBitmap(path, { format, width, height }, eighths);
+    const decoding = decode();
     // At once if it can be, or the page would miss this frame.
     if (decoding instanceof ImageBitmap) show(decoding);
     else void decoding.then((bitmap) => (wanted ? show(bitmap) : bitmap?.close()));
     return () => void (wanted = false);
-  }, [path, format, width, height, eighths]);
+  }, [tile.path, eighths]);
 
   useLayoutEffect(() => {
     const element = frame.current;

@@ -1,11 +1,13 @@
-import type { StoredPicture } from '@/src/engine/protocol/calls';
+import type { PageTile, StoredPicture } from '@/src/engine/protocol/calls';
 import type { BookIndex, Rect, Size } from '@/src/engine/protocol/values';
+import { logError } from '@/src/shared/log';
 import { RecentMap } from '@/src/shared/RecentMap';
 
-const MAX_ANSWERS = 200;
+const MAX_ANSWERS = 500;
 
 export interface Answers {
   picture: StoredPicture;
+  thumbnail: PageTile;
   contentRect: Rect;
   edgeColor: string;
 }
@@ -28,15 +30,17 @@ export class BookCache {
 
   /** Text that is missing or damaged gives an empty cache. */
   static parse(text: string | null): BookCache {
+    if (text === null) return new BookCache();
     try {
-      const saved: Saved = JSON.parse(text ?? '');
+      const saved: Saved = JSON.parse(text);
       const cache = new BookCache();
       cache.index = saved.index;
       cache.sizes = [...saved.sizes];
       for (const [name, bytes] of saved.files) cache.files.set(name, bytes);
       for (const [key, answer] of saved.answers) cache.answers.set(key, answer);
       return cache;
-    } catch {
+    } catch (error) {
+      logError('Reading the page cache', error);
       return new BookCache();
     }
   }

@@ -1,5 +1,6 @@
-import type { StoredTile } from '@/src/engine/protocol/calls';
+import type { PagePicture, PageTile } from '@/src/engine/protocol/calls';
 import type {
+  BookFormat,
   BookIndex,
   EmbeddedMetadata,
   ImageFilters,
@@ -35,22 +36,10 @@ export interface PictureRequest {
   filters?: ImageFilters;
 }
 
-export type PageTile = StoredTile & { uri: string };
-
-export interface PagePicture {
-  /** The whole page's own size. */
-  pageSize: Size;
-  /**
-   * Images that together cover at least the requested region, each with its place on the whole page.
-   * A page that needs no work comes back whole and untouched; a very tall one comes in slices.
-   */
-  tiles: PageTile[];
-}
-
 /** Every call rejects only with an EngineError. */
 export interface EngineClient {
-  /** Starts the engine, and PDFium too if asked, so that the first book does not wait for it. */
-  warmUp(options?: { pdf: boolean }): void;
+  /** Starts the engine, and the decoders of these formats, so that the first book does not wait for them. */
+  warmUp(formats: BookFormat[]): void;
   index(file: BookFile, job: JobOptions): Promise<BookIndex>;
   metadata(file: BookFile, job: JobOptions): Promise<EmbeddedMetadata>;
   /** The sizes learnt so far, from the cache alone; index 0 is page 1. */
@@ -59,7 +48,7 @@ export interface EngineClient {
   pageSizes(file: BookFile, firstPage: number, lastPage: number, job: JobOptions): Promise<(Size | null)[]>;
   picture(file: BookFile, request: PictureRequest, job: JobOptions): Promise<PagePicture>;
   /** One small JPEG of the page, `width` pixels wide. */
-  thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<string>;
+  thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<PageTile>;
   /** Writes one JPEG of exactly the requested region, for a cover, sharing or text recognition. */
   saveJpeg(file: BookFile, request: PictureRequest, to: StoredPath, job: JobOptions): Promise<Size>;
   /** The page without its uniform margins. A blank page is left whole. */

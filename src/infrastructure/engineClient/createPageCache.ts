@@ -1,13 +1,15 @@
 import { CACHE_ROOT, isCachePath } from '@/src/engine/protocol/calls';
 import type { FileStore, StoredPath } from '@/src/infrastructure/files/contract';
 import { splitPath } from '@/src/infrastructure/files/paths';
+import { logged } from '@/src/shared/log';
 import { RecentMap } from '@/src/shared/RecentMap';
+import { createLock } from '@/src/shared/slots';
 
 import { BookCache } from './BookCache';
 import { planEviction } from './eviction';
 
 /** Raise it when cached pictures, listings or records change in meaning. Older folders then age out. */
-const VERSION = 1;
+const VERSION = 2;
 const LEDGER = `${CACHE_ROOT}/books.json`;
 const RECORD = 'book.json';
 const BOOKS_IN_MEMORY = 8;
@@ -29,11 +31,13 @@ export function createPageCache(disk: Disk, maxBytes: number) {
   const shown = new Set<StoredPath>();
   let ledger: RecentMap<StoredPath, number> | null = null;
   let timer: ReturnType<typeof setTimeout> | null = null;
-  let lastUpkeep: Promise<unknown> = Promise.resolve();
+  const inTurn = createLock();
 
   async function readRecord(folder: StoredPath): Promise<BookCache> {
     if (ledger && !ledger.has(folder)) return new BookCache();
-    return BookCache.parse(await disk.readText(`${folder}/${RECORD}`).catch(() => null));
+    return BookCache.parse(
+      await disk.readText(`${folder}/${RECORD}`).catch(logged('Reading the page cache', null)),
+    );
   }
 
   function book(folder: StoredPath): Promise<BookCache> {
@@ -49,15 +53,13 @@ export function createPageCache(disk: Disk, maxBytes: number) {
   }
 
   /** Changes to the disk take turns, so that no record is written into a folder that is being removed. */
-  async function upkeep(work: () => Promise<void>) {
-    await (lastUpkeep = Promise.allSettled([lastUpkeep.then(work)]));
-  }
+  const upkeep = (work: () => Promise<void>) => inTurn(work).catch(logged('Tidying the page cache'));
 
   async function readLedger(): Promise<RecentMap<StoredPath, number>> {
     const entries = await disk
       .readText(LEDGER)
       .then((text) => new RecentMap<StoredPath, number>(JSON.parse(text ?? '[]')))
-      .catch(() => new RecentMap<StoredPath, number>());
+      .catch(logged('Reading the page cache', new RecentMap<StoredPath, number>()));
     for (const name of await disk.list(CACHE_ROOT)) {
       const path = `${CACHE_ROOT}/${name}`;
       // A launch that ended before its first save leaves files that nothing accounts for.

@@ -1,5 +1,6 @@
 import { EngineError } from '@/src/engine/protocol/errors';
 import { files } from '@/src/infrastructure/files/files';
+import { logged } from '@/src/shared/log';
 
 import type { Answers } from './BookCache';
 import type { EngineClient, JobOptions } from './contract';
@@ -27,9 +28,11 @@ async function remembered<Kind extends keyof Answers>(
 }
 
 export const engineClient: EngineClient = {
-  warmUp({ pdf } = { pdf: false }) {
+  warmUp(formats) {
     // A failure here shows when the first book is opened.
-    void Promise.allSettled([supervisor.call('warmUp', { pdf }), pageCache.preload()]);
+    Promise.all([supervisor.call('warmUp', { formats }), pageCache.preload()]).catch(
+      logged('Starting the engine'),
+    );
   },
 
   async index(file, job) {

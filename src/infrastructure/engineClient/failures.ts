@@ -5,5 +5,5 @@ import { toFileError } from '@/src/infrastructure/files/failures';
 export function asEngineError(error: unknown): never {
   if (error instanceof EngineError) throw error;
   const { code, message } = toFileError(error);
-  throw new EngineError(code === 'disk-full' ? 'disk-full' : 'engine-stopped', message);
+  throw new EngineError(code === 'disk-full' ? 'disk-full' : 'storage-failed', message);
 }

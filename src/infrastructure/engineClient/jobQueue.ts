@@ -58,15 +58,18 @@ export function createJobQueue() {
     waiting[job.priority].delete(job);
     running.add(job);
     const { signal } = (job.controller = new AbortController());
-    const [outcome] = await Promise.allSettled([job.work(signal)]);
+    const outcome = await job.work(signal).then(
+      (value) => ({ value }),
+      (error: unknown) => ({ error }),
+    );
     running.delete(job);
     job.controller = null;
-    const stoppedEarly = signal.aborted && outcome.status === 'rejected' && isCancellation(outcome.reason);
+    const stoppedEarly = signal.aborted && 'error' in outcome && isCancellation(outcome.error);
     // A caller who joined a job that was already stopping gets a fresh run.
     if (!stoppedEarly) {
       for (const { resolve, reject } of job.waiters)
-        if (outcome.status === 'fulfilled') resolve(outcome.value);
-        else reject(outcome.reason);
+        if ('value' in outcome) resolve(outcome.value);
+        else reject(outcome.error);
       job.waiters.clear();
     }
     reschedule(job);

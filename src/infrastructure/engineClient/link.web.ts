@@ -1,10 +1,12 @@
-import type { EngineCalls, WorkerHostCalls } from '@/src/engine/protocol/calls';
+import type { EngineCalls } from '@/src/engine/protocol/calls';
 import { createPeer, type Handlers, type Message } from '@/src/engine/protocol/peer';
+import type { WorkerHostCalls } from '@/src/engine/protocol/workerCalls.web';
+import { logError } from '@/src/shared/log';
 
 import { ENGINE_ASSETS, engineAsset } from './assets';
-import { storeBlob } from './cachedFiles';
+import { storeBlob } from './cachedBlobs.web';
 import { asEngineError } from './failures';
-import { keepBitmap } from './pageBitmaps';
+import { keepBitmap } from './pageBitmaps.web';
 import { pageCache } from './pageCache';
 import type { EngineLink, LinkEvents } from './supervisor';
 
@@ -42,6 +44,7 @@ export function openLink({ onMessage, onDeath }: LinkEvents): EngineLink {
     };
     worker.onerror = (event) => {
       event.preventDefault();
+      logError('Running the engine', event.message);
       onDeath();
     };
   });

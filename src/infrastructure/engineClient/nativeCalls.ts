@@ -12,7 +12,7 @@ import { splitPath, temporaryPath } from '@/src/infrastructure/files/paths';
 
 import { engineAsset } from './assets';
 import { asEngineError } from './failures';
-import { pageCache, pictureUri } from './pageCache';
+import { isCached, pageCache } from './pageCache';
 
 /** Android's ranged read takes a 32-bit position, and clamps a larger one without a word. */
 const MAX_READ_POSITION = 2 ** 31 - 1;
@@ -86,7 +86,7 @@ export const nativeCalls: Handlers<WebViewHostCalls> = {
     return { base64: await readBase64(uri, offset, length) };
   },
 
-  cachedSize: async ({ path }) => ((await pictureUri(path)) ? pageCache.fileBytes(path) : null),
+  cachedSize: async ({ path }) => ((await isCached(path)) ? pageCache.fileBytes(path) : null),
 
   async store({ path, offset, size, base64 }) {
     if (offset === 0) await retryingWithRoom(() => prepareToWrite(path, size));

@@ -1,11 +1,11 @@
 /** Decoded pages on their way to a canvas. */
-import type { Size } from '@/src/engine/protocol/values';
+import type { PageTile } from '@/src/engine/protocol/calls';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
-import { decodeStill, eighthsFor, type StillImage } from '@/src/shared/decoding';
+import { decodeStill } from '@/src/shared/decoding';
+import { logged } from '@/src/shared/log';
 import { RecentMap } from '@/src/shared/RecentMap';
 
-import { cachedBlob } from './cachedFiles';
-import type { PagePicture } from './contract';
+import { cachedBlob } from './cachedBlobs.web';
 
 type Decoding = ImageBitmap | Promise<ImageBitmap | null>;
 
@@ -34,18 +34,11 @@ export function keepBitmap(path: StoredPath, eighths: number | null, bitmap: Dec
 export const isDrawn = (path: StoredPath): boolean => waiting.has(keyOf(path, null));
 
 /** A cached picture at some eighths of its size, for the caller to own. Null if it is gone or damaged. */
-export function takeBitmap(path: StoredPath, image: StillImage, eighths: number): Decoding {
+export function takeBitmap({ path, header }: PageTile, eighths: number): Decoding {
   const load = async () => new Uint8Array(await (await cachedBlob(path)).arrayBuffer());
   return (
     take(keyOf(path, null)) ??
     take(keyOf(path, eighths)) ??
-    decodeStill(load, image, eighths).catch(() => null)
+    decodeStill(load, header, eighths).catch(logged('Decoding a page', null))
   );
-}
-
-/** Starts to decode a picture for the view that is about to fit it into `box`. */
-export function decodeAhead({ tiles: [tile, another] }: PagePicture, box: Size): void {
-  if (!tile?.still || another || isDrawn(tile.path)) return;
-  const eighths = eighthsFor(Math.min(box.width / tile.still.width, box.height / tile.still.height));
-  keepBitmap(tile.path, eighths, takeBitmap(tile.path, tile.still, eighths));
 }

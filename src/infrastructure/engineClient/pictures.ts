@@ -1,15 +1,15 @@
-import type { PageView, StoredPicture } from '@/src/engine/protocol/calls';
+import type { PagePicture, PageTile, PageView, StoredPicture } from '@/src/engine/protocol/calls';
 import { isNeutral, isWholePage, NEUTRAL_FILTERS, WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
 import { temporaryPath } from '@/src/infrastructure/files/paths';
 import { newId } from '@/src/infrastructure/store/id';
 
 import { SHOWN_AS_IS } from './cachedFiles';
-import type { BookFile, JobOptions, PagePicture, PictureRequest } from './contract';
+import type { BookFile, JobOptions, PictureRequest } from './contract';
 import { bookRef, cachedOrScheduled, queue, schedule, supervisor } from './jobs';
-import { isDrawn } from './pageBitmaps';
-import { pageCache, pictureUri } from './pageCache';
+import { isCached, pageCache } from './pageCache';
 
 /** Keeps a strip's thumbnail within one texture. */
 const MAX_THUMBNAIL_HEIGHT = 4096;
@@ -28,11 +28,9 @@ export function viewKey({ page, region: { x, y, w, h }, filters }: PageView, box
   return [page, x, y, w, h, box?.width, box?.height, ...look].join();
 }
 
-async function withUris({ pageSize, tiles }: StoredPicture): Promise<PagePicture | null> {
-  // Pixels that the app already holds need no file, and their path names them.
-  const uris = await Promise.all(tiles.map(async ({ path }) => (isDrawn(path) ? path : pictureUri(path))));
-  const found = tiles.flatMap((tile, index) => (uris[index] ? [{ ...tile, uri: uris[index] }] : []));
-  return found.length === tiles.length ? { pageSize, tiles: found } : null;
+async function ifCached({ pageSize, tiles }: StoredPicture): Promise<PagePicture | null> {
+  const found = await Promise.all(tiles.map(({ path }) => isCached(path)));
+  return found.every(Boolean) ? { pageSize, tiles } : null;
 }
 
 async function cachedPicture(view: PageView, box: Size): Promise<PagePicture | null> {
@@ -40,7 +38,7 @@ async function cachedPicture(view: PageView, box: Size): Promise<PagePicture | n
   const untouched = isNeutral(view.filters) ? cache.answer('picture', `${view.page}`) : undefined;
   const fits = untouched && (untouched.untouchedFor === 'any-region' || isWholePage(view.region));
   const stored = fits ? untouched : cache.answer('picture', viewKey(view, box));
-  return stored ? withUris(stored) : null;
+  return stored ? ifCached(stored) : null;
 }
 
 const shownLately: string[] = [];
@@ -68,21 +66,28 @@ export function picture(file: BookFile, request: PictureRequest, job: JobOptions
       cache.setPageSize(view.page, stored.pageSize);
       cache.setAnswer('picture', stored.untouchedFor ? `${view.page}` : key, stored);
     });
-    return withUris(stored);
+    return ifCached(stored);
   };
 
   return cachedOrScheduled(['picture', view.book, key], job, () => cachedPicture(view, box), draw);
 }
 
-export function thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<string> {
+export function thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<PageTile> {
   const view = pageView(file, { page });
   const box = { width: Math.round(width), height: MAX_THUMBNAIL_HEIGHT };
-  const path = `${view.book.folder}/${page}-w${box.width}.jpg`;
-  const draw = async (signal: AbortSignal) => {
-    await supervisor.call('jpeg', { ...view, box, path }, signal);
-    return pictureUri(path);
+  const { folder } = view.book;
+  const key = `${page}-w${box.width}`;
+  const path = `${folder}/${key}.jpg`;
+  const lookUp = async () => {
+    const tile = (await pageCache.book(folder)).answer('thumbnail', key);
+    return tile && (await isCached(path)) ? tile : null;
   };
-  return cachedOrScheduled(['thumbnail', path], job, () => pictureUri(path), draw);
+  const draw = async (signal: AbortSignal) => {
+    const tile = await supervisor.call('jpeg', { ...view, box, path }, signal);
+    await pageCache.update(folder, (cache) => cache.setAnswer('thumbnail', key, tile));
+    return lookUp();
+  };
+  return cachedOrScheduled(['thumbnail', path], job, lookUp, draw);
 }
 
 export function saveJpeg(
@@ -95,11 +100,11 @@ export function saveJpeg(
   return schedule(['saveJpeg', view, request.box, to], job, async (signal) => {
     const path = temporaryPath();
     try {
-      const size = await supervisor.call('jpeg', { ...view, box: request.box, path }, signal);
+      const { header } = await supervisor.call('jpeg', { ...view, box: request.box, path }, signal);
       await files.move(path, to);
-      return size;
+      return header.size;
     } catch (error) {
-      await Promise.allSettled([files.remove(path)]);
+      await discardFile(path);
       throw error;
     }
   });

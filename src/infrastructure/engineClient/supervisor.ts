@@ -1,6 +1,8 @@
 import type { EngineCalls } from '@/src/engine/protocol/calls';
 import { EngineError, engineErrorCode } from '@/src/engine/protocol/errors';
 import { stopIfAborted, type Caller, type Peer } from '@/src/engine/protocol/peer';
+import { logError, logged } from '@/src/shared/log';
+import { createLock } from '@/src/shared/slots';
 
 /** How long a working engine may say nothing. A WASM decoder may need much of it for a very large page. */
 export const SILENCE_LIMIT_SECONDS = 30;
@@ -22,7 +24,7 @@ export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, i
   let callsInFlight = 0;
   let silentSeconds = 0;
   let watchdog: ReturnType<typeof setInterval> | undefined;
-  let lastRetry: Promise<unknown> = Promise.resolve();
+  const inTurn = createLock();
 
   function start(): EngineLink {
     silentSeconds = 0;
@@ -55,6 +57,7 @@ export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, i
     try {
       return await used.peer.call(method, params, signal);
     } catch (error) {
+      logError(`The engine's ${method}`, error);
       if (hasStopped(error)) stop(used);
       throw error;
     } finally {
@@ -64,16 +67,15 @@ export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, i
 
   const call: Caller<EngineCalls> = (method, params, signal) =>
     attempt(method, params, signal).catch((error: unknown) => {
-      if (!hasStopped(error)) throw error;
+      // A cached file may vanish while it is read, which a second attempt mends too.
+      if (!hasStopped(error) && engineErrorCode(error) !== 'storage-failed') throw error;
       // One at a time, so that the job that killed the engine takes no other with it again.
-      const retry = lastRetry.then(() => attempt(method, params, signal));
-      lastRetry = Promise.allSettled([retry]);
-      return retry;
+      return inTurn(() => attempt(method, params, signal));
     });
 
   /** Closes one book, or with null all of them. An engine that is not running has none open. */
   async function close(folder: string | null) {
-    if (link) await Promise.allSettled([attempt('close', { folder })]);
+    if (link) await attempt('close', { folder }).catch(logged('Closing a book'));
   }
 
   return {

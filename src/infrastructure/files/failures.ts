@@ -1,3 +1,5 @@
+import { logged } from '@/src/shared/log';
+
 import { FileError, type CopyOptions, type FileStore } from './contract';
 
 const DISK_FULL = /ENOSPC|no space left|enough space|out of space|is full|quota/i;
@@ -38,7 +40,7 @@ export function withFileErrors(store: FileStore): FileStore {
         stopIfCancelled(options);
         return await store.copyIn(file, to, options);
       } catch (error) {
-        await Promise.allSettled([store.remove(to)]);
+        await store.remove(to).catch(logged('Removing a partial copy'));
         throw toFileError(error);
       }
     },

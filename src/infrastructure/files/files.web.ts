@@ -1,4 +1,5 @@
-import { opfsFile, opfsFolder, opfsHandle } from '@/src/shared/opfs';
+import { logged } from '@/src/shared/log';
+import { nullIfAbsent, opfsFile, opfsFolder, opfsHandle } from '@/src/shared/opfs';
 
 import { FileError, type FileStore, type StoredPath } from './contract';
 import { checkCopiedSize, stopIfCancelled, withFileErrors } from './failures';
@@ -15,11 +16,6 @@ const SLICE_BYTES = 32 * 1024 * 1024;
 
 const objectUrls = new Map<StoredPath, { version: string; url: string }>();
 
-function nullIfAbsent(error: unknown): null {
-  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-  throw error;
-}
-
 function revokeUrl(path: StoredPath) {
   const known = objectUrls.get(path);
   if (known) URL.revokeObjectURL(known.url);
@@ -33,7 +29,7 @@ async function write(path: StoredPath, fill: (stream: FileSystemWritableFileStre
     await fill(stream);
     await stream.close();
   } catch (error) {
-    await Promise.allSettled([stream.abort()]);
+    await stream.abort().catch(logged('Abandoning a write'));
     throw error;
   }
   return handle;

@@ -1,6 +1,7 @@
 import { createStore, get, set } from 'idb-keyval';
 
 import { newId } from '@/src/infrastructure/store/id';
+import { logged } from '@/src/shared/log';
 
 import type { FolderAccess, GrantedFile, GrantedFolder } from './folderContract';
 
@@ -33,7 +34,7 @@ export const folderAccess: FolderAccess = {
   available: 'showDirectoryPicker' in window,
 
   async pick() {
-    const handle = await window.showDirectoryPicker?.(READ).catch(() => undefined);
+    const handle = await window.showDirectoryPicker?.(READ).catch(logged('Picking a folder'));
     if (!handle) return null;
     const location = newId();
     await set(location, handle, handles);

@@ -1,3 +1,5 @@
+import { delay } from '@/src/shared/delay';
+
 const BURST_MS = 6;
 
 /** For long loops on the app's thread: await the result at each step, and it gives way every few milliseconds. */
@@ -6,7 +8,7 @@ export function createPacer(onPause?: () => void) {
   return async () => {
     if (performance.now() - burstStart < BURST_MS) return;
     onPause?.();
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await delay(0);
     burstStart = performance.now();
   };
 }

@@ -1,5 +1,6 @@
 import { Directory, Paths, type File } from 'expo-file-system';
 
+import { delay } from '@/src/shared/delay';
 import { formatOfName } from '@/src/shared/fileName';
 
 import { MANAGED_FOLDER } from '../files/location';
@@ -41,6 +42,6 @@ export async function takeDesktopFiles(deliver: Deliver): Promise<void> {
         if (kept[index] && file.exists) file.delete();
       });
     }
-    await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+    await delay(SETTLE_MS);
   }
 }

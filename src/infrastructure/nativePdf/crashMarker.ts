@@ -5,6 +5,8 @@
 import { File } from 'expo-file-system';
 import { AppState } from 'react-native';
 
+import { logError } from '@/src/shared/log';
+
 import { nativeUri } from '../files/location';
 
 const DANGER_MS = 1500;
@@ -23,7 +25,8 @@ export function markDanger(): void {
   endDanger?.();
   try {
     marker().create({ overwrite: true });
-  } catch {
+  } catch (error) {
+    logError('Marking a PDF view', error);
     // With a full disk a crash could not be remembered, so none is risked from here on.
     trusted = false;
     return;

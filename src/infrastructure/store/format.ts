@@ -1,4 +1,6 @@
-export const FORMAT = 1;
+import { logError } from '@/src/shared/log';
+
+export const FORMAT = 2;
 
 /** Holds the format and every key in use, so that a value or a whole store that vanishes is noticed. */
 export const INDEX_KEY = 'index';
@@ -8,6 +10,15 @@ export const REMOVED = 'removed';
 
 export type Fields = Record<string, unknown>;
 export type Slices = Record<string, Fields>;
+
+/**
+ * One step towards a format. It leaves alone whatever is converted already, so that it can be repeated after
+ * a kill, and gives back the very same value for each field that it does not change.
+ */
+export interface Migration {
+  to: number;
+  convert(slices: Slices): Slices;
+}
 
 export interface KeyValues {
   readAll(): Promise<Map<string, string>>;
@@ -23,9 +34,11 @@ export function splitKey(key: string): { slice: string; field: string } {
 
 /** Undefined for anything that is not JSON. */
 export function parseJson(text: string | null | undefined): unknown {
+  if (typeof text !== 'string' || text === REMOVED) return undefined;
   try {
-    return JSON.parse(text ?? '');
-  } catch {
+    return JSON.parse(text);
+  } catch (error) {
+    logError('Reading a stored value', error);
     return undefined;
   }
 }

@@ -2,18 +2,20 @@ import { combineReducers, configureStore, type Reducer, type Store } from '@redu
 import { persistReducer, persistStore, type PersistConfig, type Persistor } from 'redux-persist';
 
 import { toFileError } from '@/src/infrastructure/files/failures';
+import { logged } from '@/src/shared/log';
 
 import { FORMAT, type Slices } from './format';
 import { onLeaving } from './lifecycle';
-import { loadLibrary, type StoredLayout } from './load';
+import { loadLibrary } from './load';
 import { createSnapshotKeeper } from './snapshotKeeper';
 import type { AppDispatch, RootState } from './state';
 import { storageStatusChanged, storageStatusReducer, type StorageStatus } from './statusSlice';
+import type { StoredSchema } from './upgrade';
 import { Writer } from './writer';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
-export interface StoreDefinition extends Pick<StoredLayout, 'rowShapes'> {
+export interface StoreDefinition extends StoredSchema {
   /** Each top-level field of these slices is stored as one value. */
   stored: Record<string, Reducer>;
   /** These last only as long as the app runs. */
@@ -31,6 +33,10 @@ export async function flushStorage(): Promise<void> {
   await opened.writer.flush();
 }
 
+/** For work that goes on either way: the store shows a failed write, and retries it. */
+export const saveIfPossible = (): Promise<boolean> =>
+  flushStorage().then(() => true, logged('Saving the library', false));
+
 /**
  * The library is read before redux-persist starts, since on a failed or slow read it would carry on with
  * an empty state and store that. It then hands each changed state to the writer, unserialised.
@@ -38,11 +44,11 @@ export async function flushStorage(): Promise<void> {
 export async function openStore({
   stored,
   passing,
-  rowShapes,
   unsnapshotted,
+  ...schema
 }: StoreDefinition): Promise<AppStore> {
   const initial: Slices = combineReducers(stored)(undefined, { type: 'storage/opening' });
-  const loaded = await loadLibrary({ initial, rowShapes });
+  const loaded = await loadLibrary({ initial, ...schema });
   const snapshots = createSnapshotKeeper(loaded.texts, unsnapshotted);
 
   const showFailure = (writeFailure: StorageStatus['writeFailure']) => {
@@ -86,6 +92,6 @@ export async function openStore({
   });
 
   store.dispatch(storageStatusChanged({ repair: loaded.repair }));
-  onLeaving(() => void Promise.allSettled([flushStorage()]).then(snapshots.take));
+  onLeaving(() => void saveIfPossible().then(snapshots.take));
   return store;
 }

@@ -1,3 +1,6 @@
+import { logError } from '@/src/shared/log';
+import { createLock } from '@/src/shared/slots';
+
 import { REMOVED, splitKey } from './format';
 import { writeSnapshot } from './snapshots';
 
@@ -8,14 +11,15 @@ export function createSnapshotKeeper(texts: Map<string, string>, leftOut: readon
   const isKept = (key: string) => !leftOut.includes(splitKey(key).slice);
   let stale = false;
   let idle: ReturnType<typeof setTimeout> | undefined;
-  let queue = Promise.resolve();
+  const inTurn = createLock();
 
   async function write() {
     if (!stale) return;
     stale = false;
     try {
       await writeSnapshot([...texts].filter(([key, text]) => isKept(key) && text !== REMOVED));
-    } catch {
+    } catch (error) {
+      logError('Taking a snapshot', error);
       // The store itself is intact, and the older snapshots stand until the next try.
       stale = true;
     }
@@ -23,7 +27,7 @@ export function createSnapshotKeeper(texts: Map<string, string>, leftOut: readon
 
   function take() {
     clearTimeout(idle);
-    return (queue = queue.then(write));
+    return inTurn(write);
   }
 
   function noteSaved(keys: readonly string[]) {

@@ -35,13 +35,13 @@ export async function writeSnapshot(texts: readonly [key: string, json: string][
   for (const generation of older.slice(GENERATIONS - 1)) await files.remove(pathOf(generation));
 }
 
-/** The values of the newest snapshot that is whole, or null. A damaged one is set aside. */
-export async function readSnapshot(): Promise<Fields | null> {
+/** The newest snapshot that is whole, or null. A damaged one is set aside. */
+export async function readSnapshot(): Promise<{ format: number; values: Fields } | null> {
   for (const generation of await newestFirst()) {
     const { data } = snapshotSchema.safeParse(parseJson(await files.readText(pathOf(generation))));
     if (data) {
       refuseNewerFormat(data.format);
-      return data.values;
+      return data;
     }
     await files.move(pathOf(generation), `${FOLDERS.damaged}/snapshot-${newId()}.json`);
   }

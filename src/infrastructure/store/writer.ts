@@ -1,3 +1,6 @@
+import { logged } from '@/src/shared/log';
+import { createLock } from '@/src/shared/slots';
+
 import { FORMAT, INDEX_KEY, keyOf, REMOVED, type Slices } from './format';
 import { keyValues } from './keyValues';
 import type { LoadedLibrary } from './load';
@@ -18,8 +21,8 @@ export class Writer {
   private readonly unsaved: Map<string, unknown>;
   private indexedKeys: Set<string>;
   private staged: Slices;
-  private running: Promise<void> | null = null;
-  private next: Promise<void> | null = null;
+  private readonly inTurn = createLock();
+  private writing = false;
   private pause: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -40,56 +43,53 @@ export class Writer {
         if (fields[field] !== before?.[field]) this.unsaved.set(keyOf(slice, field), fields[field]);
     }
     this.staged = slices;
-    if (!this.running && this.pause === undefined) this.writeUnattended();
+    if (!this.writing && this.pause === undefined) this.writeUnattended();
   }
 
   /** Resolves once everything staged so far is stored. Callers that arrive during a write share the next one. */
   flush(): Promise<void> {
-    if (this.unsaved.size === 0) return this.running ?? Promise.resolve();
-    if (!this.running) return this.start();
-    return (this.next ??= Promise.allSettled([this.running]).then(() => {
-      this.next = null;
-      return this.flush();
-    }));
+    return this.inTurn(() => (this.unsaved.size > 0 || this.indexIsBehind ? this.writeUnsaved() : undefined));
+  }
+
+  private get indexIsBehind(): boolean {
+    return [...this.texts.keys()].some((key) => !this.indexedKeys.has(key));
   }
 
   private writeUnattended() {
     this.pause = undefined;
-    // A failure is reported through onFailed and retried.
-    void Promise.allSettled([this.flush()]);
+    // A failure is shown through onFailed, and retried.
+    this.flush().catch(logged('Saving the library'));
   }
 
-  private async start() {
+  private async writeUnsaved() {
     clearTimeout(this.pause);
     const batch = [...this.unsaved];
     this.unsaved.clear();
-    return (this.running = this.write(batch).then(
-      (keys) => {
-        this.rest(BATCH_MS);
-        this.events.onSaved(keys);
-      },
-      (error: unknown) => {
-        for (const [key, value] of batch) if (!this.unsaved.has(key)) this.unsaved.set(key, value);
-        this.rest(RETRY_MS);
-        this.events.onFailed(error);
-        throw error;
-      },
-    ));
+    this.writing = true;
+    const keys = await this.write(batch).catch((error: unknown) => {
+      for (const [key, value] of batch) if (!this.unsaved.has(key)) this.unsaved.set(key, value);
+      this.rest(RETRY_MS);
+      this.events.onFailed(error);
+      throw error;
+    });
+    this.rest(BATCH_MS);
+    this.events.onSaved(keys);
   }
 
   private rest(milliseconds: number) {
-    this.running = null;
+    this.writing = false;
     this.pause = setTimeout(() => this.writeUnattended(), milliseconds);
   }
 
   private async write(batch: [string, unknown][]): Promise<string[]> {
     const pairs = batch.map(([key, value]): [string, string] => [key, JSON.stringify(value) ?? REMOVED]);
-    await keyValues.write(pairs);
+    if (pairs.length > 0) await keyValues.write(pairs);
     for (const [key, text] of pairs) this.texts.set(key, text);
 
-    // The index comes second, as iOS does not write a batch atomically: it must never name an unwritten key.
-    const keys = [...this.texts.keys()];
-    if (keys.some((key) => !this.indexedKeys.has(key))) {
+    // The index comes second, as iOS does not write a batch atomically: it must never name an unwritten key,
+    // or a format that a value has not reached.
+    if (this.indexIsBehind) {
+      const keys = [...this.texts.keys()];
       await keyValues.write([[INDEX_KEY, JSON.stringify({ format: FORMAT, keys })]]);
       this.indexedKeys = new Set(keys);
     }

@@ -7,6 +7,7 @@ import type { TestBook } from '@/tests/support/books';
 import { pagesInPicture, readPicture } from '@/tests/support/colors';
 import type { WindowSize } from '@/tests/support/windows';
 
+import { Finger } from './finger';
 import { saveScreenshots } from './screenshots';
 
 type BookFile = Pick<TestBook, 'name' | 'path'>;
@@ -18,7 +19,12 @@ const EDGE_TAPS = { left: 0.05, middle: 0.5, right: 0.95 };
 
 /** The web build, driven as a person would drive it. */
 export class App {
-  constructor(readonly page: Page) {}
+  /** For tests that set `hasTouch`. */
+  readonly finger: Finger;
+
+  constructor(readonly page: Page) {
+    this.finger = new Finger(page);
+  }
 
   async launch() {
     await this.page.goto('/');
@@ -92,6 +98,14 @@ export class App {
   /** Presses the topmost control with this label. */
   async press(label: string | RegExp) {
     await this.control(label).last().click();
+  }
+
+  tap(label: string | RegExp) {
+    return this.control(label).last().tap();
+  }
+
+  holdCover(cover = this.cover()) {
+    return this.finger.hold(cover, this.page.getByTestId('book-menu'));
   }
 
   /** Opens a book, and waits until one of its pages is drawn. */

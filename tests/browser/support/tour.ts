@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 
@@ -8,14 +8,22 @@ const LONG_NAME = `${'The Very Long Voyage of the Lighthouse Keeper, '.repeat(3)
 
 type Visit = (screen: string) => Promise<void>;
 
-/** Opens a sheet, visits it, and closes it with Esc. */
-async function visitSheet({ page }: App, visit: Visit, name: string, open: () => Promise<unknown>) {
+/** Taps the dimmed area, or Close on a panel that leaves the screen in use. */
+async function dismiss(app: App, sheet: Locator) {
+  if ((await sheet.getAttribute('aria-modal')) !== 'true') return app.tap('Close');
+  const { x, y } = await sheet.boundingBox();
+  await app.finger.tap([x < 5 && y < 150 ? app.page.viewportSize().width - 3 : 3, 3]);
+}
+
+/** Opens a sheet, visits it and dismisses it, all by touch. */
+async function visitSheet(app: App, visit: Visit, name: string, open: () => Promise<unknown>) {
+  const { page } = app;
   const sheets = page.locator('[role=dialog], [role=alertdialog]');
   const before = await sheets.count();
   await open();
   await expect(sheets).toHaveCount(before + 1);
   await visit(name);
-  await page.keyboard.press('Escape');
+  await dismiss(app, sheets.last());
   await expect(sheets).toHaveCount(before);
 }
 
@@ -30,24 +38,26 @@ async function library(app: App, visit: Visit) {
   await visit('empty library');
   const books = [SKY_HARBOR, VELVET_SIGNAL, { ...fixture('zip-stored'), name: LONG_NAME }];
   await app.import([...books, fixture('password-pdf')], '1 failed');
-  await sheet('import failures', () => app.press('Details'));
+  await sheet('import failures', () => app.tap('Details'));
   await visit('library');
-  await sheet('sort', () => app.press('Sort'));
-  await sheet('grid size', () => app.press('Grid size'));
-  if (await app.control('Side Menu').isVisible()) await sheet('side menu', () => app.press('Side Menu'));
+  await sheet('sort', () => app.tap('Sort'));
+  await sheet('grid size', () => app.tap('Grid size'));
+  if (await app.control('Side Menu').isVisible()) await sheet('side menu', () => app.tap('Side Menu'));
   await page.getByTestId('library-search').fill('no such book');
   await visit('no results');
   await findBook(app, 'Lighthouse');
-  await sheet('book menu', () => app.cover().click({ button: 'right' }));
-  await sheet('delete', () => app.chooseFromMenu('Delete'));
+  await sheet('book menu', () => app.holdCover());
+  await sheet('delete', () => app.holdCover().then(() => app.tap('Delete')));
 
   await app.chooseFromMenu('Info/Edit');
   await visit('book detail');
-  await sheet('cover', () => app.press('Edit cover'));
+  await sheet('cover', () => app.tap('Edit cover'));
   await app.press('Edit cover');
   await app.press(/^Crop by hand/);
   await expect(page.getByTestId('crop-area')).toBeVisible();
   await visit('crop');
+  await dismiss(app, page.getByTestId('crop-sheet'));
+  await expect(page.getByTestId('cover-sheet')).toBeVisible();
   await app.restart();
 
   await app.press('Select');
@@ -55,7 +65,7 @@ async function library(app: App, visit: Visit) {
   await visit('select');
   await app.press('Batch Edit');
   await visit('batch edit');
-  await sheet('batch reader settings', () => app.press(/^Reader settings/));
+  await sheet('batch reader settings', () => app.tap(/^Reader settings/));
 }
 
 async function settings(app: App, visit: Visit) {
@@ -70,7 +80,7 @@ async function settings(app: App, visit: Visit) {
   await app.press('Back');
   await app.press(/^Extraction Rules/);
   await visit('rules');
-  await visitSheet(app, visit, 'rule', () => app.press('Add rule'));
+  await visitSheet(app, visit, 'rule', () => app.tap('Add rule'));
   await app.press('Back');
 
   await app.press('Library');
@@ -88,7 +98,7 @@ async function reader(app: App, visit: Visit) {
   const panel = (name: string) =>
     visitSheet(app, visit, name, async () => {
       await app.showChrome();
-      await page.getByTestId(name).click();
+      await page.getByTestId(name).tap();
     });
   await app.import([QUIET_FERRY, fixture('truncated-cbz')], '1 failed');
   await findBook(app, 'truncated');
@@ -102,8 +112,9 @@ async function reader(app: App, visit: Visit) {
   await app.showChrome();
   await page.getByTestId('reader-bookmark').click();
   await visit('reader');
-  await visitSheet(app, visit, 'bookmark', () => app.press('Add note'));
-  for (const name of ['settings', 'thumbnails', 'toc', 'annotations']) await panel(`reader-${name}`);
+  await visitSheet(app, visit, 'bookmark', () => app.tap('Add note'));
+  for (const name of ['settings', 'thumbnails', 'toc', 'annotations', 'search'])
+    await panel(`reader-${name}`);
 
   await page.keyboard.press('f');
   await page.getByTestId('book-search').fill('albatross');

@@ -37,7 +37,7 @@ test('the last pages of a 5 GB ZIP64 book arrive untouched, and a stored one nev
   const engine = await launchEngine();
   const file = placeBook({ path });
   const isUntouched = async (page) =>
-    bytesAt((await engine.picture(file, { page, box: BOX }, JOB)).tiles[0].uri).equals(pages[page - 1]);
+    bytesAt((await engine.picture(file, { page, box: BOX }, JOB)).tiles[0]).equals(pages[page - 1]);
 
   expect(size).toBeGreaterThan(5 * 1024 ** 3);
   expect(await engine.index(file, JOB)).toEqual({ format: 'cbz', pageCount: 3 });
@@ -110,7 +110,7 @@ test('a purged or damaged cache is rebuilt, and a full disk or a lost book is na
   await expectPage(engine, solid, solidFile, 9);
   device.disk.purgeCache();
   const { tiles } = await expectPage(engine, solid, solidFile, 9);
-  fs.truncateSync(device.pathOf(tiles[0].uri), 100);
+  fs.truncateSync(onDisk(tiles[0].path), 100);
   await expectPage(engine, solid, solidFile, 9);
 
   device.disk.freeBytes = 100;
@@ -138,7 +138,7 @@ test('draws slices, regions, filters, margins, edge colours and JPEG files', asy
     { page: 2, box: { width: 1170, height: 30_000 } },
     JOB,
   );
-  const slices = await Promise.all(strip.tiles.map(({ uri }) => sharp(bytesAt(uri)).metadata()));
+  const slices = await Promise.all(strip.tiles.map((tile) => sharp(bytesAt(tile)).metadata()));
   expect(slices.map(({ width, height }) => [width, height])).toEqual([
     ...Array(9).fill([800, 2048]),
     [800, 1568],
@@ -172,7 +172,7 @@ test("a scan's JPEG is handed over as it lies in the PDF", async () => {
   const book = fixture('pdf-scanned');
   const engine = await launchEngine();
   const { tiles } = await expectPage(engine, book, placeBook(book), 2);
-  expect(fs.readFileSync(book.path).includes(bytesAt(tiles[0].uri))).toBe(true);
+  expect(fs.readFileSync(book.path).includes(bytesAt(tiles[0]))).toBe(true);
 });
 
 test('a WebView that decodes no AVIF, JPEG XL or HEIF still draws them', async () => {

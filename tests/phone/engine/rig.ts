@@ -29,12 +29,13 @@ export function placeBook({ path: source }: { path: string }) {
 
 export const scratchFile = () => path.join(device.disk.newFolder(), 'book');
 
-export const bytesAt = (uri: string) => fs.readFileSync(device.pathOf(uri));
+export const bytesAt = (tile: { path: string }) => fs.readFileSync(onDisk(tile.path));
 
 /** The colour that a picture's tiles show at a point of the page. */
 export async function colorAt({ tiles }, x: number, y: number) {
-  const { uri, rect } = tiles.findLast((tile) => tile.rect.y <= y);
-  return (await readPicture(bytesAt(uri))).colorAt((x - rect.x) / rect.w, (y - rect.y) / rect.h);
+  const tile = tiles.findLast(({ rect }) => rect.y <= y);
+  const { rect } = tile;
+  return (await readPicture(bytesAt(tile))).colorAt((x - rect.x) / rect.w, (y - rect.y) / rect.h);
 }
 
 export async function expectPage(engine, book, file, page: number) {

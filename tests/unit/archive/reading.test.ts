@@ -1,9 +1,9 @@
 import { openArchive } from '@/src/engine/archive/openArchive';
 import { listPages } from '@/src/engine/archive/pages';
-import { warmUpArchives } from '@/src/engine/archive/warmUpArchives';
 import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import { unpackRar4Name } from '@/src/engine/rar/rar4Name';
+import { warmUpUnrar } from '@/src/engine/rar/unrarModule';
 
 import { digest, loadAsset, memorySource, noise, open, pack } from './support';
 
@@ -75,7 +75,7 @@ test.each(['zip stored', 'rar stored'])('%s lists many small entries in a few re
 });
 
 test('after a warm-up, the first compressed page does not load UnRAR', async () => {
-  await warmUpArchives(loadAsset);
+  await warmUpUnrar(loadAsset);
   const load = jest.fn();
   const reader = await openArchive(memorySource(pack('rar compressed', files)), 'cbr', load);
   expect(await readAll(reader, [1])).toEqual([digests[1]]);

@@ -24,6 +24,7 @@ function setUp(bytes, size = bytes.length) {
       storeRange: async (range) => void traffic.ranges.push(range),
     }),
     openCached: async (path) => (cache.has(path) ? memorySource(cache.get(path)) : null),
+    deliverUntouched: (image) => image.store(),
     async store(path, load) {
       if (cache.has(path)) return;
       cache.set(path, Buffer.from(await load()));
@@ -86,7 +87,13 @@ test('a stored page is a range of the book', async () => {
   const { tiles, pageSize } = await picture(2);
   const [{ offset, length }] = traffic.ranges;
   expect([tiles, traffic.stored]).toEqual([
-    [{ path: 'cache/2.page', rect: WHOLE_PAGE, still: { format: 'jpeg', ...pageSize } }],
+    [
+      {
+        path: 'cache/2.page',
+        rect: WHOLE_PAGE,
+        header: { format: 'jpeg', size: pageSize, reoriented: false },
+      },
+    ],
     [],
   ]);
   expect(await sharp(bytesOf('zip-stored').subarray(offset, offset + length)).metadata()).toMatchObject(

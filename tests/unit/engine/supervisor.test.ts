@@ -2,6 +2,7 @@ import { EngineError } from '@/src/engine/protocol/errors';
 import { fromFrame, toFrame } from '@/src/engine/protocol/frames';
 import { createPeer } from '@/src/engine/protocol/peer';
 import { createSupervisor, SILENCE_LIMIT_SECONDS } from '@/src/infrastructure/engineClient/supervisor';
+import { logErrorsTo } from '@/src/shared/log';
 
 const LIMIT_MS = SILENCE_LIMIT_SECONDS * 1000;
 const never = () => new Promise(() => {});
@@ -91,4 +92,21 @@ test('a memory warning ends an idle engine, and spares a working one', async () 
   ask({ long: true });
   supervisor.releaseMemory();
   expect(lives.map(({ terminated }) => terminated)).toEqual([true, false]);
+});
+
+test('a bug in the engine is reported as one, once, and leaves the engine running', async () => {
+  const seen = { links: 0, calls: 0, log: [] };
+  logErrorsTo((_during, error) => seen.log.push(error.message));
+  const supervisor = createSupervisor(
+    () => {
+      seen.links++;
+      const peer = createPeer((message) => engine.receive(message), {});
+      const engine = createPeer(peer.receive, { index: async ({ book }) => seen.calls++ + book.size });
+      return { peer, terminate() {} };
+    },
+    () => true,
+  );
+  await expect(supervisor.call('index', {})).rejects.toMatchObject({ code: 'unexpected' });
+  await supervisor.call('index', { book: { size: 1 } });
+  expect(seen).toEqual({ links: 1, calls: 2, log: [expect.stringMatching(/^TypeError/)] });
 });

@@ -47,7 +47,7 @@ function library() {
   );
   dispatch(changeReaderSettings(['a'], { sizing: 'fitWidth', filters: { gamma: 2 } }));
   const books = () => IDS.map((id) => selectBook(getState(), id));
-  const settings = () => IDS.map((id) => selectReaderSettings(getState(), id));
+  const settings = () => IDS.map((id) => selectReaderSettings(getState(), selectBook(getState(), id)));
   return { dispatch, getState, books, settings };
 }
 

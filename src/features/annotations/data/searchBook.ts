@@ -1,6 +1,7 @@
 import type { SearchHit } from '@/src/engine/protocol/values';
 import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
+import { logged } from '@/src/shared/log';
 
 export interface SearchProgress {
   hits: SearchHit[];
@@ -21,7 +22,9 @@ const MAX_PREPARED_PAGE_BYTES = 100_000;
 export function prepareSearch(file: BookFile, pageCount: number, signal: AbortSignal): void {
   if (file.size / pageCount > MAX_PREPARED_PAGE_BYTES) return;
   // The search itself will meet any failure again, and show it.
-  searchBook(file, pageCount, '', { priority: 'background', signal }, () => {}).catch(() => {});
+  searchBook(file, pageCount, '', { priority: 'background', signal }, () => {}).catch(
+    logged('Reading text ahead of a search'),
+  );
 }
 
 /** Reports the matches so far as they come, and resolves when the search is over. */
@@ -35,7 +38,7 @@ export async function searchBook(
   const searchAfter = (page: number) => {
     const batch = engineClient.search(file, query, page + 1, Math.min(page + PAGES_PER_JOB, pageCount), job);
     // The batch asked for ahead may never be awaited.
-    batch.catch(() => {});
+    batch.catch(logged('Searching ahead'));
     return batch;
   };
   const hits: SearchHit[] = [];

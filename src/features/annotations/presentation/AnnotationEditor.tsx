@@ -12,10 +12,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
 import { t } from '@/src/infrastructure/localization';
 import { formatNumber } from '@/src/infrastructure/localization/format';
-import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { removeAnnotation, saveAnnotation } from '../data/editAnnotations';
+import { removeAnnotation, saveAnnotation, selectAnnotation } from '../data/editAnnotations';
 import {
   HIGHLIGHT_COLORS,
   isHighlight,
@@ -44,13 +44,17 @@ interface AnnotationEditorProps {
   onClose: () => void;
 }
 
-export function AnnotationEditor({ annotation, isNew = false, onClose }: AnnotationEditorProps) {
+/** It follows the stored note in every field that the user has not touched. */
+export function AnnotationEditor({ annotation: opened, isNew = false, onClose }: AnnotationEditorProps) {
   const dispatch = useAppDispatch();
+  const annotation = useAppSelector((state) => selectAnnotation(state, opened.id)) ?? opened;
+  const stored = { title: '', color: '', ...annotation };
   const kind = isHighlight(annotation) ? 'highlights' : 'bookmarks';
   const { control, handleSubmit, getValues } = useForm({
     resolver,
     mode: 'onChange',
-    defaultValues: { title: '', color: '', ...annotation },
+    values: stored,
+    resetOptions: { keepDirtyValues: true },
   });
 
   const save = handleSubmit(({ title, note, color }) => {
@@ -70,9 +74,8 @@ export function AnnotationEditor({ annotation, isNew = false, onClose }: Annotat
     onClose();
   };
   const leave = async () => {
-    const { title, note } = getValues();
-    const typed = note !== annotation.note || (!isHighlight(annotation) && title !== annotation.title);
-    if (!typed || (await confirmDiscard())) onClose();
+    const changed = (['title', 'note', 'color'] as const).some((field) => getValues(field) !== stored[field]);
+    if (!changed || (await confirmDiscard())) onClose();
   };
 
   return (

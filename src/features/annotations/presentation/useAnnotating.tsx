@@ -7,6 +7,7 @@ import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+import { logged } from '@/src/shared/log';
 
 import { bookmarks, highlights } from '../data/annotationSlices';
 import { newAnnotation, saveAnnotation } from '../data/editAnnotations';
@@ -36,7 +37,12 @@ export function useAnnotating({ book, file, pages, lift, goTo }: OpenPages) {
   );
   const selecting = useSelection(file, pages);
   const search = useBookSearch(file, book.pageCount);
-  const [editing, setEditing] = useState<{ annotation: Bookmark | Highlight; isNew?: boolean } | null>(null);
+  // A toast can open an editor over another, whose text must stay.
+  const [editors, setEditors] = useState<{ annotation: Bookmark | Highlight; isNew?: boolean }[]>([]);
+  const setEditing = (editor: (typeof editors)[number]) =>
+    setEditors((open) =>
+      open.some(({ annotation }) => annotation.id === editor.annotation.id) ? open : [...open, editor],
+    );
   const { selection } = selecting;
 
   function addBookmark() {
@@ -53,7 +59,9 @@ export function useAnnotating({ book, file, pages, lift, goTo }: OpenPages) {
     const hit = search.hits[index];
     if (!hit) return;
     search.setCurrent(index);
-    const text = await engineClient.pageText(file, hit.page, { priority: 'screen' }).catch(() => null);
+    const text = await engineClient
+      .pageText(file, hit.page, { priority: 'screen' })
+      .catch(logged('Finding a match on its page', null));
     goTo(hit.page, text ? lineRects(text, hit)[0] : undefined);
   }
 
@@ -91,7 +99,13 @@ export function useAnnotating({ book, file, pages, lift, goTo }: OpenPages) {
           }}
         />
       )}
-      {editing && <AnnotationEditor {...editing} onClose={() => setEditing(null)} />}
+      {editors.map((editor) => (
+        <AnnotationEditor
+          key={editor.annotation.id}
+          {...editor}
+          onClose={() => setEditors((open) => open.filter((other) => other !== editor))}
+        />
+      ))}
     </>
   );
 

@@ -40,3 +40,6 @@ export const booksReducer: Reducer<Table<Book>> = (table = {}, action) => {
 
 export const selectBook = (state: RootState, id: string) => getRow(state.books, id);
 export const selectAllBooks = createSelector((state: RootState) => state.books, allRows<Book>);
+
+export const selectBooks = (state: RootState, ids: readonly string[]): Book[] =>
+  ids.flatMap((id) => selectBook(state, id) ?? []);

@@ -3,9 +3,11 @@ import { WHOLE_PAGE, type Size } from '@/src/engine/protocol/values';
 import type { Direction } from '@/src/features/settings/domain/readerSettings';
 import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
-import { files } from '@/src/infrastructure/files/files';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppDispatch, AppThunk, RootState } from '@/src/infrastructure/store/state';
+import { delay } from '@/src/shared/delay';
+import { createLock } from '@/src/shared/slots';
 
 import { fileOf, type Book } from '../domain/book';
 import { autoCrop, coverRecipe, isMarginColor, isWide, needsCover, widestMargin } from '../domain/cover';
@@ -17,7 +19,7 @@ import { selectReaderSettings } from './readerSettingsSlice';
 const COVER_PIXELS: Size = { width: 480, height: 720 };
 
 /** These may not happen again, so the cover is tried the next time that it is wanted. */
-const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'disk-full'];
+const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'storage-failed', 'disk-full'];
 const unreadable = new WeakSet<Book>();
 
 async function withoutMargins(file: BookFile, job: JobOptions) {
@@ -42,11 +44,8 @@ async function findAutoCrop(book: Book, file: BookFile, direction: Direction, jo
 export function selectNeedsCover(state: RootState, bookId: string): boolean {
   const book = selectBook(state, bookId);
   if (!book || unreadable.has(book)) return false;
-  return needsCover(book, selectCover(state, bookId), selectReaderSettings(state, bookId).direction);
+  return needsCover(book, selectCover(state, bookId), selectReaderSettings(state, book).direction);
 }
-
-// A leftover picture costs a few kilobytes, which is no reason to fail.
-const discard = (path: string) => files.remove(path).catch(() => undefined);
 
 const drawCover =
   (bookId: string, job: JobOptions): AppThunk<Promise<void>> =>
@@ -54,7 +53,7 @@ const drawCover =
     const book = selectBook(getState(), bookId);
     const file = book && fileOf(book);
     if (!file || job.signal?.aborted || !selectNeedsCover(getState(), bookId)) return;
-    const { direction } = selectReaderSettings(getState(), bookId);
+    const { direction } = selectReaderSettings(getState(), book);
     // Image caches go by path, so a new picture needs a new one.
     const path = `${coverFolder(bookId)}/${newId()}.jpg`;
     try {
@@ -71,7 +70,7 @@ const drawCover =
           priority: job.priority,
         },
       );
-      if (!selectBook(getState(), bookId)) return await discard(coverFolder(bookId));
+      if (!selectBook(getState(), bookId)) return await discardFile(coverFolder(bookId));
       const previous = selectCover(getState(), bookId);
       dispatch(
         coverMade({
@@ -82,14 +81,14 @@ const drawCover =
           direction: wraparound ? direction : null,
         }),
       );
-      if (previous) await discard(previous.path);
+      if (previous) await discardFile(previous.path);
     } catch (error) {
       if (!PASSING_FAILURES.includes(engineErrorCode(error))) unreadable.add(book);
-      await discard(path);
+      await discardFile(path);
     }
   };
 
-let lastInLine: Promise<void> = Promise.resolve();
+const inTurn = createLock();
 
 /**
  * Makes a book's cover, if it lacks one. Books go one at a time, so each cover appears as soon as it can
@@ -98,7 +97,7 @@ let lastInLine: Promise<void> = Promise.resolve();
 export const makeCover =
   (bookId: string, job: JobOptions): AppThunk<Promise<void>> =>
   (dispatch) =>
-    (lastInLine = lastInLine.then(() => dispatch(drawCover(bookId, job))));
+    inTurn(() => dispatch(drawCover(bookId, job)));
 
 async function makeEach(
   dispatch: AppDispatch,
@@ -125,7 +124,7 @@ export const makeRemainingCovers =
     for (const shard of Object.values(getState().books)) {
       await makeEach(dispatch, getState, Object.keys(shard), { priority: 'background', signal });
       if (signal.aborted) return;
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await delay(0);
     }
   };
 
@@ -143,5 +142,5 @@ export const recheckCover =
     if (!cover || !book?.localPath || book.customCover !== null || rechecked.has(bookId)) return;
     rechecked.add(bookId);
     dispatch(coverLost(bookId));
-    void discard(cover.path);
+    void discardFile(cover.path);
   };

@@ -1,5 +1,6 @@
 import { files } from '@/src/infrastructure/files/files';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { logged } from '@/src/shared/log';
 
 import type { Book } from '../domain/book';
 import { booksChanged, selectBook, type BookChange } from './booksSlice';
@@ -15,7 +16,7 @@ export const markMissing =
   (bookId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const path = selectBook(getState(), bookId)?.localPath;
-    if (!path || (await files.size(path).catch(() => undefined)) !== null) return;
+    if (!path || (await files.size(path).catch(logged('Looking for a file'))) !== null) return;
     const book = selectBook(getState(), bookId);
     if (book?.localPath === path) dispatch(booksChanged([fileLost(book)]));
   };

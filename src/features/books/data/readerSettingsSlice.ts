@@ -1,19 +1,18 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
 import {
-  changeSettings,
-  type ReaderSettings,
+  namesIn,
+  pickSettings,
   type ReaderSettingsChange,
 } from '@/src/features/settings/domain/readerSettings';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { getRow, withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
-import { booksRemoved } from './booksSlice';
-
-export interface BookSettings extends ReaderSettings {
-  bookId: string;
-}
+import type { Book } from '../domain/book';
+import { choicesIn, settingsFrom, withChoices, type BookSettings } from '../domain/bookSettings';
+import { booksRemoved, selectBooks } from './booksSlice';
 
 declare module '@/src/infrastructure/store/state' {
   interface RootState {
@@ -39,31 +38,43 @@ export const readerSettingsReducer: Reducer<Table<BookSettings>> = (table = {}, 
 export const selectOwnReaderSettings = (state: RootState, bookId: string) =>
   getRow(state.readerSettings, bookId);
 
-/** A book follows the defaults until it is first opened or given its own. */
-export const selectReaderSettings = (state: RootState, bookId: string): ReaderSettings =>
-  selectOwnReaderSettings(state, bookId) ?? state.appSettings.defaultReader;
+const firstSettings = new WeakMap<Book, { sources: unknown[]; settings: BookSettings }>();
+
+/** From its first opening a book keeps its own. The same sources give the same object. */
+export function selectReaderSettings(state: RootState, book: Book): BookSettings {
+  const own = selectOwnReaderSettings(state, book.id);
+  if (own && book.openedAt !== null) return own;
+  const { defaultReader } = state.appSettings;
+  const sources = [own, defaultReader];
+  const known = firstSettings.get(book);
+  if (known && shallowEqual(known.sources, sources)) return known.settings;
+  const settings = settingsFrom(book, defaultReader, choicesIn(own));
+  firstSettings.set(book, { sources, settings });
+  return settings;
+}
 
 export const changeReaderSettings =
   (bookIds: readonly string[], change: ReaderSettingsChange): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
-    const rows = bookIds.map((bookId) => ({
-      ...changeSettings(selectReaderSettings(state, bookId), change),
-      bookId,
-    }));
+    const rows = selectBooks(state, bookIds).map((book) =>
+      withChoices(selectReaderSettings(state, book), change),
+    );
     dispatch(readerSettingsSaved(rows));
   };
 
 export const resetReaderSettings =
-  (bookId: string): AppThunk =>
+  (book: Book): AppThunk =>
   (dispatch, getState) =>
-    dispatch(changeReaderSettings([bookId], getState().appSettings.defaultReader));
+    void dispatch(readerSettingsSaved([settingsFrom(book, getState().appSettings.defaultReader, {})]));
 
+/** The adjuster, and what the file declares, belong to this one book. */
 export const makeReaderSettingsDefault =
-  (bookId: string): AppThunk =>
+  (book: Book): AppThunk =>
   (dispatch, getState) => {
-    const own = selectOwnReaderSettings(getState(), bookId);
-    if (!own) return;
-    const { bookId: _bookId, ...defaultReader } = own;
-    dispatch(appSettingsChanged({ defaultReader }));
+    const own = selectReaderSettings(getState(), book);
+    const defaults = getState().appSettings.defaultReader;
+    const declared = namesIn(book.declared).filter((name) => !own.chosen.includes(name));
+    const kept = pickSettings(defaults, ['spreadAdjuster', ...declared]);
+    dispatch(appSettingsChanged({ defaultReader: { ...defaults, ...pickSettings(own), ...kept } }));
   };

@@ -1,6 +1,6 @@
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { files } from '@/src/infrastructure/files/files';
-import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 
 import { fileOf, type Book } from '../domain/book';
@@ -11,9 +11,6 @@ import { removalsEnded, removalsPlanned, type Removal } from './removalsSlice';
 
 /** Files go this many at a time, and the library shows each step. */
 const STEP = 100;
-
-/** Removing books is how a user makes room, so it goes on when the disk is too full to store the intent. */
-const saveIfPossible = () => Promise.allSettled([flushStorage()]);
 
 /** A download that is not open, and that the user has not since imported by hand. */
 export function selectIsEvictable(state: RootState, book: Book): boolean {
@@ -52,8 +49,7 @@ const finishDeleting =
     const done: Removal[] = [];
     for (const step of inSteps(removals)) done.push(...(await removeAllFiles(step)));
     // The intent must outlast the records on disk, or a kill could leave some of them behind.
-    const [saved] = await saveIfPossible();
-    if (saved.status === 'fulfilled') dispatch(removalsEnded(idsOf(done)));
+    if (await saveIfPossible()) dispatch(removalsEnded(idsOf(done)));
   };
 
 /** The file goes before the record changes, so that a new import of it cannot land in the way. */
@@ -98,6 +94,7 @@ const remove =
     });
     if (removals.length === 0) return;
     dispatch(removalsPlanned(removals));
+    // Removing books is how a user makes room, so it goes on when the disk is too full to store the intent.
     await saveIfPossible();
     await dispatch(finishRemovals(removals));
   };

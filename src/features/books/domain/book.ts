@@ -1,4 +1,5 @@
 import type { BookFormat, Rect } from '@/src/engine/protocol/values';
+import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 
 export type StorageState = 'local' | 'cloudOnly' | 'downloading' | 'ghost' | 'missing';
 
@@ -34,6 +35,10 @@ export interface Book extends BookMetadata {
   pageCount: number;
   /** Fields that the user has set, which nothing automatic overwrites. */
   editedFields: (keyof BookMetadata)[];
+  /** The reader settings that the file declares, or that its pages call for. */
+  declared: Partial<ReaderSettings>;
+  /** The edition of `examineBook` that last looked into the file. */
+  examinedBy: number;
   status: ReadingStatus;
   coverCrop: Rect | null;
   coverAuto: boolean;
@@ -48,8 +53,15 @@ export interface Book extends BookMetadata {
 
 type NewBookFacts = Pick<Book, 'id' | 'title' | 'fileName' | 'format' | 'fileSize' | 'addedAt'>;
 
+/** The fields that a stored record may lack. */
+export const LATER_BOOK_FIELDS = {
+  declared: {},
+  examinedBy: 1,
+} satisfies Partial<Book>;
+
 export function createBook(facts: NewBookFacts & Partial<Book>): Book {
   return {
+    ...LATER_BOOK_FIELDS,
     author: [],
     genre: null,
     publisher: null,

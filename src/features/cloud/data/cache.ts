@@ -6,6 +6,7 @@ import type { Book } from '@/src/features/books/domain/book';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { isOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+import { logged } from '@/src/shared/log';
 
 import type { CloudFolder } from '../domain/cloudFolder';
 import { chooseEvictions, isDownload, MEGABYTE, stillInCloud, totalSize } from '../domain/eviction';
@@ -22,7 +23,9 @@ const evict =
   (folder: Pick<CloudFolder, 'list'>, choose: (replaceable: Book[]) => Book[]): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     // Offline, a provider lists what it remembers. A folder that cannot be read vouches for no file.
-    const listing = (await isOffline()) ? [] : await folder.list().catch(() => []);
+    const listing = (await isOffline())
+      ? []
+      : await folder.list().catch(logged('Listing the cloud folder', []));
     const state = getState();
     const evictable = selectAllBooks(state).filter((book) => selectIsEvictable(state, book));
     await dispatch(evictDownloads(choose(stillInCloud(evictable, listing)).map(({ id }) => id)));

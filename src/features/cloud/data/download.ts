@@ -1,10 +1,11 @@
 import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
 import type { StorageState } from '@/src/features/books/domain/book';
-import { discard } from '@/src/features/importing/data/stage';
 import { FileError } from '@/src/infrastructure/files/contract';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { isOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { logged } from '@/src/shared/log';
 
 import { GrantLapsedError, type CloudFolder } from '../domain/cloudFolder';
 import { trimCache } from './cache';
@@ -27,7 +28,9 @@ async function explain(error: unknown, folder: CloudFolder, cloudPath: string): 
   if (error instanceof GrantLapsedError) return 'lapsed';
   if (toFileError(error).code === 'disk-full') return 'disk-full';
   if (await isOffline()) return 'offline';
-  return (await folder.exists(cloudPath).catch(() => true)) ? 'refused' : 'gone';
+  return (await folder.exists(cloudPath).catch(logged('Looking for a cloud file', true)))
+    ? 'refused'
+    : 'gone';
 }
 
 const transfer =
@@ -50,7 +53,7 @@ const transfer =
       void dispatch(trimCache(folder, keptId));
       return 'done';
     } catch (error) {
-      if (copy) await discard(copy.path);
+      if (copy) await discardFile(copy.path);
       const result = signal.aborted ? 'cancelled' : await explain(error, folder, cloudPath);
       dispatch(moveState(bookId, 'downloading', result === 'gone' ? 'missing' : 'cloudOnly'));
       if (result === 'lapsed') dispatch(scanStatusSet('lapsed'));

@@ -5,14 +5,15 @@ import { readerSettingsSaved, selectOwnReaderSettings } from '@/src/features/boo
 import type { Book } from '@/src/features/books/domain/book';
 import { examineBook } from '@/src/features/importing/data/examine';
 import { identifyFile } from '@/src/features/importing/data/identify';
-import { discard } from '@/src/features/importing/data/stage';
 import { leaveOutOfBackups } from '@/src/infrastructure/files/backup';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
 import { downloadPath, FOLDERS, splitPath } from '@/src/infrastructure/files/paths';
-import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { flushStorage, saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { withoutExtension } from '@/src/shared/fileName';
+import { logged } from '@/src/shared/log';
 
 import { mergeRecords } from '../domain/merge';
 import { pathsClaimed } from './claimsSlice';
@@ -56,8 +57,8 @@ const merge =
     dispatch(booksChanged([{ id, changes }]));
     cloudEvents.emit('merged', dropped.id, id);
     dispatch(booksRemoved([dropped.id]));
-    await discard(coverFolder(dropped.id));
-    if (twinHasFile && downloaded.localPath !== null) await discard(downloaded.localPath);
+    await discardFile(coverFolder(dropped.id));
+    if (twinHasFile && downloaded.localPath !== null) await discardFile(downloaded.localPath);
     return id;
   };
 
@@ -77,10 +78,10 @@ export const keepDownload =
     const format = identity.format ?? 'pdf';
     const localPath = downloadPath(bookId, format);
     if (copy.path !== localPath) await files.move(copy.path, localPath);
-    await Promise.allSettled([leaveOutOfBackups(FOLDERS.downloads)]);
+    await leaveOutOfBackups(FOLDERS.downloads).catch(logged('Leaving downloads out of backups'));
 
     const book = waitingBook();
-    if (!book) return discard(localPath).then(() => null);
+    if (!book) return discardFile(localPath).then(() => null);
     const pageCount = book.fileHash === fileHash ? book.pageCount : 0;
     const file = { localPath, fileHash, format, pageCount, fileSize: copy.size, importedDirectly: false };
     const twin = selectAllBooks(getState()).find(
@@ -90,7 +91,7 @@ export const keepDownload =
     const keptId = twin ? await dispatch(merge(book, twin, file)) : bookId;
 
     // The store reports and retries a failed write, and until then the next launch would find the file.
-    await Promise.allSettled([flushStorage()]);
+    await saveIfPossible();
     if (selectBook(getState(), keptId)?.pageCount === 0) void dispatch(examineBook(keptId));
     return keptId;
   };

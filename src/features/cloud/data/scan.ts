@@ -7,6 +7,8 @@ import { isOffline } from '@/src/infrastructure/network/connection';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
+import { logError } from '@/src/shared/log';
+import { createLock } from '@/src/shared/slots';
 
 import { GrantLapsedError, type CloudFile, type CloudFolder } from '../domain/cloudFolder';
 import { reconcile } from '../domain/reconcile';
@@ -62,6 +64,7 @@ const scanOnce =
       await dispatch(trimCache({ list: async () => listing }));
       return added.length;
     } catch (error) {
+      logError('Scanning the cloud folder', error);
       dispatch(scanStatusSet(error instanceof GrantLapsedError ? 'lapsed' : 'failed'));
       return null;
     } finally {
@@ -69,7 +72,7 @@ const scanOnce =
     }
   };
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const inTurn = createLock();
 
 /**
  * Brings the library in line with the cloud folder, after any scan that is running. Resolves to the number
@@ -79,9 +82,5 @@ export const scanCloud =
   (folder: CloudFolder): AppThunk<Promise<number | null>> =>
   (dispatch, getState) => {
     const grant = getState().cloud.folder;
-    const scan = lastInLine.then(() =>
-      getState().cloud.folder === grant ? dispatch(scanOnce(folder)) : null,
-    );
-    lastInLine = scan;
-    return scan;
+    return inTurn(() => (getState().cloud.folder === grant ? dispatch(scanOnce(folder)) : null));
   };

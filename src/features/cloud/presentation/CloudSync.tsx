@@ -29,7 +29,7 @@ const tellFailure =
     const retry = { label: t('common.retry'), onPress: () => void dispatch(download(bookId)) };
     if (failure === 'lapsed') dispatch(offerReconnect());
     else if (failure === 'refused') showToast(t('cloud.failedToast', { title }), retry);
-    else showToast(t(`cloud.failure.${failure}.title`), failure === 'gone' ? undefined : retry);
+    else showToast(t(`cloud.failure.${failure}.title`), failure !== 'gone' && retry);
   };
 
 const scanInBackground = (): AppThunk<Promise<void>> => async (dispatch, getState) => {

@@ -4,6 +4,7 @@ import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlic
 import { folderAccess } from '@/src/infrastructure/files/folderAccess';
 import { t } from '@/src/infrastructure/localization';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+import { logError } from '@/src/shared/log';
 
 import { clearCache, removeDownload, trimCache } from '../data/cache';
 import { folderGranted } from '../data/cloudSlice';
@@ -71,7 +72,8 @@ export const confirmAndClearCache = (): AppThunk<Promise<void>> => async (dispat
   try {
     const count = await dispatch(clearCache(folderOf(getState())));
     showToast(count > 0 ? t('cloud.clearedExcept', { count }) : t('cloud.cleared'));
-  } catch {
+  } catch (error) {
+    logError('Clearing the cache', error);
     showToast(t('cloud.clearFailed'));
   }
 };

@@ -1,4 +1,6 @@
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { delay } from '@/src/shared/delay';
+import { createLock } from '@/src/shared/slots';
 
 const REST_PER_WORK = 3;
 const MAX_REST_MS = 1000;
@@ -10,14 +12,15 @@ const MAX_REST_MS = 1000;
  */
 export function batched<Item, Result>(handle: (items: Item[]) => AppThunk<Promise<Result[]>>) {
   let gathering: { items: Item[]; results: Promise<Result[]> } | null = null;
-  let previous: Promise<unknown> = Promise.resolve();
+  const inTurn = createLock();
   let restUntil = 0;
 
   return (item: Item): AppThunk<Promise<Result>> =>
     async (dispatch) => {
       async function run(items: Item[]) {
         const rest = Math.min(restUntil - performance.now(), MAX_REST_MS);
-        if (rest > 0) await new Promise((resolve) => setTimeout(resolve, rest));
+        // Even with no rest, what arrives in the same moment joins the batch.
+        await (rest > 0 ? delay(rest) : null);
         gathering = null;
         const start = performance.now();
         try {
@@ -30,8 +33,7 @@ export function batched<Item, Result>(handle: (items: Item[]) => AppThunk<Promis
 
       if (!gathering) {
         const items: Item[] = [];
-        gathering = { items, results: previous.then(() => run(items)) };
-        previous = Promise.allSettled([gathering.results]);
+        gathering = { items, results: inTurn(() => run(items)) };
       }
       const { items, results } = gathering;
       const index = items.push(item) - 1;

@@ -6,15 +6,15 @@ import {
   selectBook,
   type BookChange,
 } from '@/src/features/books/data/booksSlice';
-import { changeReaderSettings, selectOwnReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
 import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticChanges } from '@/src/features/metadata/domain/fields';
 import { automaticMetadata, readsRightToLeft } from '@/src/features/metadata/domain/sources';
 import type { JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
-import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { logged } from '@/src/shared/log';
 import { createSlots } from '@/src/shared/slots';
 
 import { batched } from './batched';
@@ -35,7 +35,9 @@ async function readBook(book: Book | undefined, job: JobOptions): Promise<Findin
   if (!file) return null;
   const { format, pageCount } = await engineClient.index(file, job);
   // Damaged metadata does not spoil a book whose pages are there.
-  const embedded = isNew(book) ? await engineClient.metadata(file, job).catch(() => undefined) : undefined;
+  const embedded = isNew(book)
+    ? await engineClient.metadata(file, job).catch(logged('Reading metadata'))
+    : undefined;
   return { bookId: book.id, hash: file.hash, format, pageCount, embedded };
 }
 
@@ -44,27 +46,26 @@ const record =
   (dispatch, getState) => {
     const state = getState();
     const changed: BookChange[] = [];
-    const rightToLeft: string[] = [];
     for (const { bookId: id, hash, format, pageCount, embedded } of batch) {
       const book = selectBook(state, id);
       if (book?.fileHash !== hash) continue;
       const metadata =
         embedded &&
         automaticChanges(book, automaticMetadata(book.fileName, selectRules(state), { format, embedded }));
+      const declared =
+        embedded && readsRightToLeft(embedded) ? ({ direction: 'rtl' } as const) : book.declared;
       changed.push({
         id,
-        changes: { ...metadata, format, pageCount, lastPage: Math.min(book.lastPage, pageCount) },
+        changes: { ...metadata, declared, format, pageCount, lastPage: Math.min(book.lastPage, pageCount) },
       });
-      if (embedded && readsRightToLeft(embedded) && !selectOwnReaderSettings(state, id)) rightToLeft.push(id);
     }
-    if (rightToLeft.length > 0) dispatch(changeReaderSettings(rightToLeft, { direction: 'rtl' }));
     dispatch(booksChanged(changed));
   };
 
 const recordInBatch = batched((batch: Findings[]) => async (dispatch) => {
   dispatch(record(batch));
   // The store reports and retries a failed write, and a book with no page count is examined again at launch.
-  await Promise.allSettled([flushStorage()]);
+  await saveIfPossible();
   return [];
 });
 
@@ -77,7 +78,7 @@ export const examineBook =
   async (dispatch, getState) => {
     const currentBook = () => selectBook(getState(), bookId);
     try {
-      const found = await inEngineSlot(rank, () => readBook(currentBook(), { priority: 'background' }));
+      const found = await inEngineSlot(() => readBook(currentBook(), { priority: 'background' }), rank);
       if (found) await dispatch(recordInBatch(found));
       return null;
     } catch (error) {

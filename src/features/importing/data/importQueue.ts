@@ -1,15 +1,17 @@
 import { EngineError } from '@/src/engine/protocol/errors';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { stopIfCancelled, toFileError } from '@/src/infrastructure/files/failures';
 import type { IncomingFile } from '@/src/infrastructure/incoming/contract';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppThunk } from '@/src/infrastructure/store/state';
-import { createSlots } from '@/src/shared/slots';
+import { logError } from '@/src/shared/log';
+import { createLock, createSlots } from '@/src/shared/slots';
 
 import type { ImportOutcome } from '../domain/outcome';
 import { examineBook } from './examine';
 import { joinRun, type Ticket } from './importRun';
 import { register, type Registered } from './register';
-import { discard, stageFile, type StagedFile } from './stage';
+import { stageFile, type StagedFile } from './stage';
 
 export interface Relink {
   bookId: string;
@@ -34,6 +36,7 @@ async function copy(
     const onProgress = (bytes: number) => copying(file.size ? Math.min(bytes / file.size, ALMOST_COPIED) : 0);
     return await stageFile(file, { signal, onProgress });
   } catch (error) {
+    logError('Copying a file in', error);
     const cause = error instanceof EngineError ? error.code : toFileError(error).code;
     return cause === 'cancelled' ? CANCELLED : { result: 'failed', bookId: null, cause };
   } finally {
@@ -45,11 +48,11 @@ const admit =
   (file: StagedFile, ticket: Ticket, rank: number, relink?: Relink): AppThunk<Promise<Registered>> =>
   async (dispatch) => {
     if (relink && !(await relink.accepts(file))) {
-      await discard(file.path);
+      await discardFile(file.path);
       return CANCELLED;
     }
     const registered = await dispatch(register({ ...file, id: relink?.bookId ?? newId() }));
-    if (registered.bookId === null) await discard(file.path);
+    if (registered.bookId === null) await discardFile(file.path);
     if (registered.bookId === null || registered.result === 'duplicate') return registered;
     // After Cancel the book is still examined, but nobody waits for it.
     const cause = await Promise.race([dispatch(examineBook(registered.bookId, rank)), ticket.cancelled]);
@@ -64,14 +67,13 @@ export const importFiles =
   (sources: readonly IncomingFile[], relink?: Relink): AppThunk<Promise<ImportOutcome[]>> =>
   (dispatch) => {
     const rank = ++requests;
-    let previous: Promise<unknown> = Promise.resolve();
+    const inOrder = createLock();
     return Promise.all(
       sources.map(async (source) => {
         const ticket = joinRun(source.name);
         // Copies overlap but are recorded in the order given, so the first of two equal files is the one kept.
-        const turn = Promise.all([inCopySlot(rank, () => copy(source, ticket)), previous]);
-        previous = turn.then(() => null);
-        const [copied] = await turn;
+        const copying = inCopySlot(() => copy(source, ticket), rank);
+        const copied = await inOrder(() => copying);
         const outcome =
           'result' in copied
             ? { name: source.name, ...copied }

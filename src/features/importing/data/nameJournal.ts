@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
+import { logged } from '@/src/shared/log';
 
 /**
  * Book files are named by id, so a kill between placing a file and saving its record would lose its name.
@@ -17,7 +18,7 @@ function readLastLaunch(): Promise<Record<StoredPath, string>> {
   return (lastLaunch ??= files
     .readText(JOURNAL_PATH)
     .then((text) => journalSchema.parse(JSON.parse(text ?? '{}')))
-    .catch(() => ({})));
+    .catch(logged('Reading the name journal', {})));
 }
 
 export async function rememberNames(names: readonly (readonly [StoredPath, string])[]) {

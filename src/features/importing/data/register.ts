@@ -9,16 +9,18 @@ import { createBook, isFileAbsent, type Book } from '@/src/features/books/domain
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticMetadata } from '@/src/features/metadata/domain/sources';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { files } from '@/src/infrastructure/files/files';
 import { bookPath } from '@/src/infrastructure/files/paths';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+import { logError, logged } from '@/src/shared/log';
 
 import type { ImportOutcome } from '../domain/outcome';
 import { batched } from './batched';
 import { namesSaved, rememberNames } from './nameJournal';
-import { discard, type StagedFile } from './stage';
+import type { StagedFile } from './stage';
 
 export interface Arrival extends StagedFile {
   /** The book that gets the file unless another has its hash: a new id, or that of a book to relink. */
@@ -45,7 +47,7 @@ function attachment(book: Book, { fileHash, fileName, fileSize, format }: Arriva
 async function place(arrival: Arrival, known: Book | undefined, state: RootState, records: Records) {
   const { path, ...facts } = arrival;
   if (known && (await hasItsFile(known))) {
-    if (known.localPath !== path) await discard(path);
+    if (known.localPath !== path) await discardFile(path);
     // Imported by hand, a cloud download is no longer the cache's to evict.
     if (!known.importedDirectly) records.changed.push({ id: known.id, changes: { importedDirectly: true } });
     return { result: 'duplicate', bookId: known.id, cause: null } satisfies Registered;
@@ -71,9 +73,9 @@ const registerAll =
     const byHash = new Map(matches.map((book) => [book.fileHash, book]));
     const fresh = arrivals.filter(({ fileHash }) => !byHash.has(fileHash));
     // A name is worth less than its book, so the import goes on without the journal.
-    await Promise.allSettled([
-      rememberNames(fresh.map(({ id, format, fileName }) => [bookPath(id, format), fileName])),
-    ]);
+    await rememberNames(fresh.map(({ id, format, fileName }) => [bookPath(id, format), fileName])).catch(
+      logged('Writing the name journal'),
+    );
 
     // A cloud book that was never downloaded has no hash to be known by.
     const unhashed = selectAllBooks(state).filter((book) => book.fileHash === '' && isFileAbsent(book));
@@ -86,7 +88,7 @@ const registerAll =
     ): Promise<Registered> {
       const twin = await first;
       if (twin) {
-        await discard(arrival.path);
+        await discardFile(arrival.path);
         return twin.result === 'failed' ? twin : { ...twin, result: 'duplicate' };
       }
       const known =
@@ -118,7 +120,8 @@ const registerAll =
       await flushStorage();
       namesSaved();
       return results;
-    } catch {
+    } catch (error) {
+      logError('Saving imported books', error);
       return results.map((registered) =>
         registered.result === 'imported'
           ? { ...registered, result: 'failed', cause: 'not-saved' }

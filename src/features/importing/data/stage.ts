@@ -2,6 +2,7 @@ import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import type { Book } from '@/src/features/books/domain/book';
 import type { CopyOptions, OutsideFile, StoredPath } from '@/src/infrastructure/files/contract';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
 import { temporaryPath } from '@/src/infrastructure/files/paths';
 import { t } from '@/src/infrastructure/localization';
@@ -20,11 +21,6 @@ function refuseOversized({ name, size }: OutsideFile) {
   if (size > LIMITS.archiveBytes) throw new EngineError('archive-too-large');
 }
 
-/** A leftover is swept at the next launch, so failing to remove it now is no failure of the import. */
-export async function discard(path: StoredPath) {
-  await Promise.allSettled([files.remove(path)]);
-}
-
 /** Copies a file in under a temporary name. A failure leaves nothing behind. */
 export async function stageFile(file: OutsideFile, options: CopyOptions): Promise<StagedFile> {
   refuseOversized(file);
@@ -36,7 +32,7 @@ export async function stageFile(file: OutsideFile, options: CopyOptions): Promis
     const fileName = file.name.trim() || `${t('importing.unnamed')}.${format}`;
     return { path, fileName, fileSize, fileHash, format };
   } catch (error) {
-    await discard(path);
+    await discardFile(path);
     throw error;
   }
 }

@@ -38,7 +38,7 @@ export function ImportStatus() {
       const details = { label: t('importing.details'), onPress: () => setFailures(failed), stay: true };
       shown = false;
       setProgress(null);
-      showToast(summaryOf(outcomes), failed.length > 0 ? details : undefined);
+      showToast(summaryOf(outcomes), failed.length > 0 && details);
     }
     importEvents.on('progress', follow).on('finished', report);
     return () => void importEvents.off('progress', follow).off('finished', report);

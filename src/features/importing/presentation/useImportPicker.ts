@@ -3,6 +3,7 @@ import type { OutsideFile } from '@/src/infrastructure/files/contract';
 import { t } from '@/src/infrastructure/localization';
 import { pickFiles } from '@/src/infrastructure/pickers/pickFiles';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { logError } from '@/src/shared/log';
 
 import { importFiles } from '../data/importQueue';
 
@@ -10,7 +11,8 @@ import { importFiles } from '../data/importQueue';
 export async function askForFiles(options: { multiple: boolean }): Promise<OutsideFile[]> {
   try {
     return await pickFiles(options);
-  } catch {
+  } catch (error) {
+    logError('Picking files', error);
     showToast(t('importing.pickerFailed'));
     return [];
   }

@@ -36,7 +36,7 @@ export function LibraryScreen() {
           onClose={closeSheet}
         />
         <View style={styles.main}>
-          <LibraryHeader shelf={shelf} picking={selection} onOpen={openSheet} />
+          <LibraryHeader shelf={shelf} picking={picking} onOpen={openSheet} />
           {shelf.all.length === 0 ? (
             <EmptyLibrary />
           ) : (

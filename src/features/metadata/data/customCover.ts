@@ -4,9 +4,10 @@ import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
 import { coverFolder } from '@/src/features/books/data/coversSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import type { OutsideFile } from '@/src/infrastructure/files/contract';
+import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
 import { newId } from '@/src/infrastructure/store/id';
-import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
 type CoverChoice = Partial<Pick<Book, 'coverAuto' | 'coverCrop' | 'customCover'>>;
@@ -17,7 +18,7 @@ export const chooseCover =
   async (dispatch, getState) => {
     const replaced = selectBook(getState(), id)?.customCover;
     dispatch(booksChanged([{ id, changes: { customCover: null, ...choice } }]));
-    if (replaced) await Promise.allSettled([flushStorage().then(() => files.remove(replaced))]);
+    if (replaced && (await saveIfPossible())) await discardFile(replaced);
   };
 
 /** Rejects, and changes nothing, if the picture cannot be copied or shown. */

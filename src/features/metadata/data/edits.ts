@@ -1,14 +1,14 @@
-import { booksChanged, selectBook, type BookChange } from '@/src/features/books/data/booksSlice';
+import { booksChanged, selectBook, selectBooks, type BookChange } from '@/src/features/books/data/booksSlice';
 import {
   changeReaderSettings,
   readerSettingsCleared,
   readerSettingsSaved,
   selectOwnReaderSettings,
-  type BookSettings,
 } from '@/src/features/books/data/readerSettingsSlice';
 import type { Book } from '@/src/features/books/domain/book';
+import type { BookSettings } from '@/src/features/books/domain/bookSettings';
 import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
-import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
+import type { AppThunk } from '@/src/infrastructure/store/state';
 import { createCell } from '@/src/shared/cell';
 
 import { changesFor, undoChanges, type BookEdit } from '../domain/bookEdit';
@@ -31,9 +31,6 @@ interface BatchRecord {
 
 /** What the last batch edit of this launch changed, until it is undone. */
 export const lastBatch = createCell<BatchRecord | null>(null);
-
-export const selectBooks = (state: RootState, ids: readonly string[]): Book[] =>
-  ids.flatMap((id) => selectBook(state, id) ?? []);
 
 export const editBooks =
   (ids: readonly string[], edit: BookEdit): AppThunk<Revision[]> =>

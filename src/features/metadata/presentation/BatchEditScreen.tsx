@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Row';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { showToast } from '@/components/ui/Toast';
+import { selectBooks } from '@/src/features/books/data/booksSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 
-import { batchEdit, selectBooks } from '../data/edits';
+import { batchEdit } from '../data/edits';
 import { selectRules } from '../data/rulesSlice';
 import { sharedValues } from '../domain/bookEdit';
 import { formTextOf } from '../domain/formSchema';

@@ -1,6 +1,10 @@
 import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
 import { bookOpened } from '@/src/features/books/data/historySlice';
-import { changeReaderSettings, selectOwnReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
+import {
+  readerSettingsSaved,
+  selectOwnReaderSettings,
+  selectReaderSettings,
+} from '@/src/features/books/data/readerSettingsSlice';
 import { sessionSet } from '@/src/features/books/data/sessionSlice';
 import type { Place } from '@/src/features/books/domain/place';
 import type { AppThunk } from '@/src/infrastructure/store/state';
@@ -14,10 +18,11 @@ export const beginSession =
     const at = new Date().toISOString();
     const status = book.status === 'unread' ? 'reading' : book.status;
     const { current } = state.session;
+    const settings = selectReaderSettings(state, book);
+    if (settings !== selectOwnReaderSettings(state, bookId)) dispatch(readerSettingsSaved([settings]));
     dispatch(booksChanged([{ id: bookId, changes: { openedAt: at, status } }]));
     dispatch(bookOpened({ bookId, at }));
     dispatch(sessionSet({ bookId, ...place, onTrial: current?.bookId === bookId && current.onTrial }));
-    if (!selectOwnReaderSettings(state, bookId)) dispatch(changeReaderSettings([bookId], {}));
   };
 
 export const moveTo = (bookId: string, place: Place) => sessionSet({ bookId, ...place, onTrial: false });

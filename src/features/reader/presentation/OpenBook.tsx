@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { PANEL_WIDTH } from '@/components/ui/Sheet';
+import { PANEL_WIDTH } from '@/components/ui/overlayRoom';
 import type { Rect } from '@/src/engine/protocol/values';
 import { MatchBar } from '@/src/features/annotations/presentation/search/MatchBar';
 import { useAnnotating } from '@/src/features/annotations/presentation/useAnnotating';
@@ -36,7 +36,7 @@ export function OpenBook({ book, file, startPage, startSpot }: OpenBookProps) {
   const focused = useIsFocused();
   const colors = usePalette();
   const { width, height, roomForPanel, landscape } = useWindowClass();
-  const settings = useAppSelector((state) => selectReaderSettings(state, book.id));
+  const settings = useAppSelector((state) => selectReaderSettings(state, book));
   const { pages, ...reading } = useSession(book, startPage);
   const viewer = useRef<ViewerHandle>(null);
   const [chromeShown, setChromeShown] = useState(false);

@@ -52,6 +52,18 @@ export function changeSettings(settings: ReaderSettings, change: ReaderSettingsC
   return { ...settings, ...change, filters };
 }
 
+export type SettingName = keyof ReaderSettings;
+
+const SETTING_NAMES = Object.keys(DEFAULT_READER_SETTINGS) as SettingName[];
+
+export const namesIn = (change: ReaderSettingsChange) => SETTING_NAMES.filter((name) => name in change);
+
+export const pickSettings = (settings: ReaderSettings, names = SETTING_NAMES): Partial<ReaderSettings> =>
+  Object.fromEntries(names.map((name) => [name, settings[name]]));
+
+export const differingSettings = (a: ReaderSettings, b: ReaderSettings) =>
+  SETTING_NAMES.filter((name) => a[name] !== b[name] && JSON.stringify(a[name]) !== JSON.stringify(b[name]));
+
 /** Accepts a colour as people type it: with or without the #, in three digits or six. */
 export function parseHexColor(text: string): string | null {
   const digits = /^#?([\da-f]{3}|[\da-f]{6})$/i.exec(text.trim())?.[1]?.toLowerCase();

@@ -6,6 +6,7 @@ import { FileError, type StoredPath } from '@/src/infrastructure/files/contract'
 import { files } from '@/src/infrastructure/files/files';
 import type { OutgoingFile } from '@/src/infrastructure/sharing/contract';
 import { newId } from '@/src/infrastructure/store/id';
+import { logged } from '@/src/shared/log';
 
 const MIME_TYPES: Record<BookFormat, string> = {
   pdf: 'application/pdf',
@@ -26,7 +27,7 @@ let earlierExportsRemoved: Promise<void> | undefined;
 
 /** The page as a JPEG. It lasts until the next launch, as its reader never says when it is done. */
 export async function exportPage(file: BookFile, page: number): Promise<StoredPath> {
-  await (earlierExportsRemoved ??= files.remove(EXPORT_FOLDER).catch(() => {}));
+  await (earlierExportsRemoved ??= files.remove(EXPORT_FOLDER).catch(logged('Removing exported pages')));
   const path = `${EXPORT_FOLDER}/${newId()}.jpg`;
   await engineClient.saveJpeg(file, { page, box: EXPORT_BOX }, path, { priority: 'screen' });
   return path;

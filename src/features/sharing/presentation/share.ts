@@ -5,10 +5,12 @@ import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { t } from '@/src/infrastructure/localization';
 import { shareFile } from '@/src/infrastructure/sharing/share';
+import { logError } from '@/src/shared/log';
 
 import { exportPage, outgoingBook } from '../data/outgoing';
 
 export function showShareFailure(error: unknown): void {
+  logError('Sharing', error);
   const diskFull = toFileError(error).code === 'disk-full';
   const cause =
     error instanceof EngineError
@@ -20,7 +22,7 @@ export function showShareFailure(error: unknown): void {
 let sharing = false;
 
 // A second tap while the copy is made would remove the first one's file from under it.
-async function shareOnce(share: () => Promise<void>): Promise<void> {
+export async function shareOnce(share: () => Promise<void>): Promise<void> {
   if (sharing) return;
   sharing = true;
   await share().catch(showShareFailure);

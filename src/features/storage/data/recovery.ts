@@ -9,6 +9,7 @@ import { files } from '@/src/infrastructure/files/files';
 import { FOLDERS, temporaryPrefix } from '@/src/infrastructure/files/paths';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
+import { logged } from '@/src/shared/log';
 
 /** Each file is hashed from a megabyte held in memory. */
 const ADOPTED_AT_ONCE = 32;
@@ -44,7 +45,11 @@ const matchFilesToRecords = (): AppThunk<Promise<void>> => async (dispatch, getS
   };
   const strays = [...present].filter((path) => !claimed.has(path));
   for (let start = 0; start < strays.length; start += ADOPTED_AT_ONCE)
-    await Promise.allSettled(strays.slice(start, start + ADOPTED_AT_ONCE).map(adopt));
+    await Promise.all(
+      strays
+        .slice(start, start + ADOPTED_AT_ONCE)
+        .map((path) => adopt(path).catch(logged('Adopting a file'))),
+    );
 };
 
 /** Ends the downloads, merges and removals that the last launch left half done. */
@@ -62,5 +67,8 @@ export const recoverRecords = (): AppThunk<Promise<void>> => async (dispatch, ge
 
 /** Brings files and records back into step. Whatever fails here is still there to be found at the next launch. */
 export const recoverFiles = (): AppThunk<Promise<void>> => async (dispatch) => {
-  await Promise.allSettled([sweepTemporaryFiles(), dispatch(matchFilesToRecords())]);
+  await Promise.all([
+    sweepTemporaryFiles().catch(logged('Sweeping temporary files')),
+    dispatch(matchFilesToRecords()).catch(logged('Matching files to records')),
+  ]);
 };

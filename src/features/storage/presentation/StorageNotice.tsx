@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/src/infrastructure/localization';
-import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { storageStatusChanged } from '@/src/infrastructure/store/statusSlice';
 import { shadow, space } from '@/src/infrastructure/theme/scales';
@@ -39,7 +39,7 @@ function UnsavedNotice({ message }: { message: string }) {
 
   async function retry() {
     setRetrying(true);
-    await Promise.allSettled([flushStorage()]);
+    await saveIfPossible();
     setRetrying(false);
   }
 

@@ -18,6 +18,11 @@ export const common = {
   discard: 'Discard',
   keepEditing: 'Keep editing',
   cantOpen: "Can't open this file",
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your library and your place are safe. The error is in the log, which Settings can share.',
+    back: 'Back to the library',
+  },
 };
 
 export const tabs = {
@@ -49,5 +54,7 @@ export const cause = {
   'file-gone': 'The file is no longer on this device.',
   'disk-full': 'This device is out of storage. Free some space and try again.',
   'engine-stopped': 'The page engine stopped unexpectedly.',
+  'storage-failed': 'This device’s storage did not answer. Try again.',
+  unexpected: 'The app met an error of its own. It is in the log, which Settings can share.',
   cancelled: 'It was cancelled.',
 };

@@ -46,6 +46,7 @@ export const reader = {
   form: {
     title: 'Reader settings',
     reset: 'Reset to defaults',
+    wasReset: 'This book’s settings were reset',
     makeDefault: 'Make default',
     madeDefault: 'New books will open with these settings',
     groups: { turning: 'Turning', pages: 'Pages', picture: 'Picture' },

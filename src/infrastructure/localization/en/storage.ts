@@ -21,6 +21,12 @@ export const storage = {
     'disk-full': 'This device is out of storage. Keep the app open and free some space; saving will resume.',
     other: 'The device refused to store them. Keep the app open while it tries again.',
   },
+  log: {
+    share: 'Share error log',
+    note: 'The latest errors, without the text of books or notes',
+    empty: 'The error log is empty',
+    fileName: 'Reader errors.txt',
+  },
   restored: {
     title: 'Your library was restored',
     message:

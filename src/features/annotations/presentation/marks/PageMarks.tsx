@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PageText, Rect, SearchHit, Size } from '@/src/engine/protocol/values';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
+import { logged } from '@/src/shared/log';
 
 import { rectOf, type Highlight } from '../../domain/annotation';
 import { gripAt, lineRects } from '../../domain/selection';
@@ -74,7 +75,9 @@ function Matches({
   useEffect(() => {
     const job = new AbortController();
     // Without its boxes the page is merely left unmarked; the list still shows the match.
-    engineClient.pageText(file, page, { priority: 'neighbour', signal: job.signal }).then(setText, () => {});
+    engineClient
+      .pageText(file, page, { priority: 'neighbour', signal: job.signal })
+      .then(setText, logged('Marking matches'));
     return () => job.abort();
   }, [file, page]);
   return (

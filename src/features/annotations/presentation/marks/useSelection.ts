@@ -7,6 +7,7 @@ import type { PageText } from '@/src/engine/protocol/values';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
+import { logged } from '@/src/shared/log';
 
 import { letterAround, letterAt, spanning, wordAround, wordAt, type TextRange } from '../../domain/selection';
 
@@ -28,7 +29,7 @@ export function useSelection(file: BookFile, pages: readonly number[]) {
       (text) => {
         const word = wordAt(text, x, y);
         setSelection(word && { page, text, anchor: word, range: word });
-        if (word) selectionAsync().catch(() => {});
+        if (word) selectionAsync().catch(logged('Haptics'));
         else if (text.text.trim() === '') showToast(t('annotations.selection.noText'));
       },
       (error: unknown) => showToast(t(`cause.${engineErrorCode(error)}`)),

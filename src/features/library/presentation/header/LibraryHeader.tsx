@@ -100,7 +100,7 @@ export function LibraryHeader({ shelf, picking, onOpen }: LibraryHeaderProps) {
     </Text>
   );
   const shelfActions = picking.ids ? (
-    <SelectionActions shelf={shelf} picking={selection} />
+    <SelectionActions shelf={shelf} picking={picking} />
   ) : (
     <SortButton sort={sort} flush={!summaryInline} onPress={() => onOpen('sort')} />
   );

@@ -37,7 +37,7 @@ export function ReaderSettingsRow(props: PendingSettings) {
 }
 
 function SettingsSheet({ books, change, onChange, onClose }: PendingSettings & { onClose: () => void }) {
-  const all = useAppSelector((state) => books.map(({ id }) => selectReaderSettings(state, id)), shallowEqual);
+  const all = useAppSelector((state) => books.map((book) => selectReaderSettings(state, book)), shallowEqual);
   const shared = sharedSettings(all);
   return (
     <Sheet

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import type { PagePicture } from '@/src/engine/protocol/calls';
 import type { Rect, Size } from '@/src/engine/protocol/values';
-import type { PagePicture } from '@/src/infrastructure/engineClient/contract';
+import { TileView } from '@/src/infrastructure/drawing/TileView';
 import { shadow, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
@@ -60,13 +60,7 @@ export function CropCanvas({ picture, size: { width, height }, rect, onChange }:
   return (
     <View style={{ width: width + TOUCH_TARGET, height: height + TOUCH_TARGET }}>
       {picture.tiles.map((tile) => (
-        <Image
-          key={tile.uri}
-          source={{ uri: tile.uri }}
-          accessibilityLabel=""
-          cachePolicy="none"
-          style={[styles.placed, frameOf(tile.rect)]}
-        />
+        <TileView key={tile.path} tile={tile} style={{ position: 'absolute', ...frameOf(tile.rect) }} />
       ))}
       {outside.map((part, side) => (
         <View key={side} style={[styles.placed, styles.dimmed, frameOf(part)]} />

@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
+import type { PagePicture } from '@/src/engine/protocol/calls';
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
-import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
-import type { BookFile, PagePicture } from '@/src/infrastructure/engineClient/contract';
+import { fitInside, WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
+import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { t } from '@/src/infrastructure/localization';
 import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
@@ -47,15 +48,6 @@ function useFirstPage({ path, size, hash }: BookFile) {
   return page;
 }
 
-/** The page fitted into the stage, with room for the handles that overhang its corners. */
-function fitted(page: Size, stage: Size): Size {
-  const scale = Math.min(
-    (stage.width - TOUCH_TARGET) / page.width,
-    (stage.height - TOUCH_TARGET) / page.height,
-  );
-  return { width: page.width * scale, height: page.height * scale };
-}
-
 export function CropSheet({ file, initial, onApply, onClose }: CropSheetProps) {
   const { picture, failure } = useFirstPage(file);
   const [rect, setRect] = useState(initial ?? WHOLE_PAGE);
@@ -79,7 +71,8 @@ export function CropSheet({ file, initial, onApply, onClose }: CropSheetProps) {
         ) : picture && stage ? (
           <CropCanvas
             picture={picture}
-            size={fitted(picture.pageSize, stage)}
+            // The handles overhang the page's corners.
+            size={fitInside(picture.pageSize, stage, TOUCH_TARGET)}
             rect={rect}
             onChange={setRect}
           />

@@ -6,7 +6,7 @@ import { confirmDiscard } from '@/components/ui/Dialog';
 import { showToast } from '@/components/ui/Toast';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
-import { flushStorage } from '@/src/infrastructure/store/persistence';
+import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 
 /** The ways out of a screen with a form. Going back with unsaved edits asks first. */
 export function useLeaving(dirty: boolean) {
@@ -31,13 +31,13 @@ export function useLeaving(dirty: boolean) {
     // The toast that tells of a failure would lie behind the keyboard.
     Keyboard.dismiss();
     setSaving(true);
-    const [{ status }] = await Promise.allSettled([flushStorage()]);
-    if (status === 'fulfilled') leave();
+    const saved = await saveIfPossible();
+    if (saved) leave();
     else {
       setSaving(false);
       showToast(t('metadata.notSaved'));
     }
-    return status === 'fulfilled';
+    return saved;
   }
 
   return { back, leave, leaveWhenStored, saving };

@@ -1,6 +1,7 @@
 import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
 import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
+import { logError, logged } from '@/src/shared/log';
 
 import { UNKNOWN_PAGE_SIZE, type PageFacts } from '../../domain/fitting';
 import { standsAlone } from '../../domain/spreads';
@@ -39,7 +40,9 @@ export class PageMeasures implements PageFacts {
   async findContent(page: number, job: JobOptions): Promise<void> {
     if (this.contents.has(page)) return;
     // A page that cannot be read is left whole here, and reports its cause when it is drawn.
-    const content = await engineClient.contentRect(this.file, page, job).catch(() => WHOLE_PAGE);
+    const content = await engineClient
+      .contentRect(this.file, page, job)
+      .catch(logged('Finding margins', WHOLE_PAGE));
     if (job.signal?.aborted) return;
     this.contents.set(page, content);
     this.onChange([page]);
@@ -47,7 +50,7 @@ export class PageMeasures implements PageFacts {
 
   /** Learns every size in the background, as one wide page shifts all the pairs after it. */
   async survey(pageCount: number, signal: AbortSignal): Promise<void> {
-    const known = await engineClient.knownPageSizes(this.file).catch(() => []);
+    const known = await engineClient.knownPageSizes(this.file).catch(logged('Recalling page sizes', []));
     const recalled = known.flatMap((size, index) => (size ? this.keep(index + 1, size) : []));
     this.findLoners(recalled);
     this.recalled = true;
@@ -63,7 +66,8 @@ export class PageMeasures implements PageFacts {
         });
         this.onChange(this.store(first, sizes));
       }
-    } catch {
+    } catch (error) {
+      logError('Surveying page sizes', error);
       // The survey only gets ahead of the reader: each page's picture brings its size too.
     }
   }

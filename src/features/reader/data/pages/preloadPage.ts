@@ -2,9 +2,10 @@ import { PixelRatio } from 'react-native';
 
 import { WHOLE_PAGE, type BookFormat, type Size } from '@/src/engine/protocol/values';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
+import { decodeAhead } from '@/src/infrastructure/drawing/decodeAhead';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
-import { decodeAhead } from '@/src/infrastructure/engineClient/pageBitmaps';
+import { logged } from '@/src/shared/log';
 
 import { pictureBox } from '../../domain/fitting';
 import { pairsPages } from '../../domain/spreads';
@@ -31,5 +32,5 @@ export function preloadPage({ file, format, page, settings, viewport }: Opening)
         .picture(file, pictureRequest(page, box, settings.filters), job)
         .then((picture) => decodeAhead(picture, box));
   // The viewer meets the same failure, and shows it.
-  work.catch(() => {});
+  work.catch(logged('Preloading a page'));
 }

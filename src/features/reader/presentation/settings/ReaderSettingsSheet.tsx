@@ -2,14 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
+import { offerUndo } from '@/components/ui/Toast';
 import {
   changeReaderSettings,
   makeReaderSettingsDefault,
+  readerSettingsSaved,
   resetReaderSettings,
   selectReaderSettings,
 } from '@/src/features/books/data/readerSettingsSlice';
 import type { Book } from '@/src/features/books/domain/book';
+import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
 import { ReaderSettingsForm } from '@/src/features/settings/presentation/readerForm/ReaderSettingsForm';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
@@ -17,10 +19,15 @@ import { space } from '@/src/infrastructure/theme/scales';
 
 export function ReaderSettingsSheet({ book, onClose }: { book: Book; onClose: () => void }) {
   const dispatch = useAppDispatch();
-  const settings = useAppSelector((state) => selectReaderSettings(state, book.id));
+  const settings = useAppSelector((state) => selectReaderSettings(state, book));
+  const defaultReader = useAppSelector((state) => state.appSettings.defaultReader);
   const makeDefault = () => {
-    dispatch(makeReaderSettingsDefault(book.id));
-    showToast(t('reader.form.madeDefault'));
+    dispatch(makeReaderSettingsDefault(book));
+    offerUndo(t('reader.form.madeDefault'), () => dispatch(appSettingsChanged({ defaultReader })));
+  };
+  const reset = () => {
+    dispatch(resetReaderSettings(book));
+    offerUndo(t('reader.form.wasReset'), () => dispatch(readerSettingsSaved([settings])));
   };
   return (
     <Sheet peek beside title={t('reader.form.title')} onClose={onClose}>
@@ -34,7 +41,7 @@ export function ReaderSettingsSheet({ book, onClose }: { book: Book; onClose: ()
           small
           variant="secondary"
           label={t('reader.form.reset')}
-          onPress={() => dispatch(resetReaderSettings(book.id))}
+          onPress={reset}
           style={styles.button}
         />
         <Button

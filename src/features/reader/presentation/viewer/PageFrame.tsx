@@ -61,7 +61,7 @@ export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: Pa
   const tiles = picture ? tilesNear(picture, whole, near) : [];
   const [loaded, setLoaded] = useState<string[]>([]);
   const [shown, setShown] = useState(false);
-  if (!shown && leaf.measured && tiles.length > 0 && tiles.every(({ uri }) => loaded.includes(uri)))
+  if (!shown && leaf.measured && tiles.length > 0 && tiles.every(({ path }) => loaded.includes(path)))
     setShown(true);
 
   const ready = shown || failure !== null;
@@ -93,7 +93,7 @@ export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: Pa
               height: whole.height + lap.height,
             }}
             pixelRatio={room.pixelRatio}
-            onLoad={(uri) => shown || setLoaded((before) => [...before, uri])}
+            onLoad={(path) => shown || setLoaded((before) => [...before, path])}
             onError={onUnloadable}
           />
           {zoom && shown && <ZoomDetail source={source} frame={frame} strip={leaf.strip} pose={zoom} />}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { PagePicture, PageTile } from '@/src/engine/protocol/calls';
 import { TileView } from '@/src/infrastructure/drawing/TileView';
-import type { PagePicture, PageTile } from '@/src/infrastructure/engineClient/contract';
 
 import { PAPER } from '../../domain/background';
 import { overlap, partOf, snap, type Box } from '../../domain/geometry';
@@ -27,7 +27,7 @@ interface TilesProps {
   pixelRatio: number;
   /** A phone decodes an image for its layout, so a zoomed one is laid out large and scaled back. */
   magnified?: number;
-  onLoad?(uri: string): void;
+  onLoad?(path: string): void;
   onError(): void;
 }
 
@@ -48,9 +48,8 @@ export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError 
           key={`${tile.rect.x} ${tile.rect.y}`}
           tile={tile}
           style={positioned(boxOfTile(tile))}
-          pixelRatio={pixelRatio}
           fit={magnified === 1 && tiles.length === 1 ? 'cover' : 'fill'}
-          onLoad={() => onLoad?.(tile.uri)}
+          onLoad={() => onLoad?.(tile.path)}
           onError={onError}
         />
       ))}

@@ -35,7 +35,7 @@ export function ZoomDetail({ source, frame, strip, pose }: ZoomDetailProps) {
   const [loaded, setLoaded] = useState<string>();
   if (!picture || failure) return null;
   // The unzoomed picture would show through a half-transparent page, and darken it.
-  const seeThrough = picture.tiles.some(({ uri, still }) => uri === loaded && still?.format !== 'jpeg');
+  const seeThrough = picture.tiles.some(({ path, header }) => path === loaded && header.format !== 'jpeg');
   return (
     <>
       {seeThrough && <Paper />}

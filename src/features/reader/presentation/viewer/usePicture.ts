@@ -1,12 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { PagePicture } from '@/src/engine/protocol/calls';
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
-import type {
-  BookFile,
-  JobPriority,
-  PagePicture,
-  PictureRequest,
-} from '@/src/infrastructure/engineClient/contract';
+import type { BookFile, JobPriority, PictureRequest } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 
 interface Order {
