@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { DialogHost } from '@/components/ui/Dialog';
 import { PortalHost } from '@/components/ui/Portal';
+import { ProgressHost } from '@/components/ui/ProgressCard';
 import { ToastHost } from '@/components/ui/Toast';
 import { CloudSync } from '@/src/features/cloud/presentation/CloudSync';
 import { ImportStatus } from '@/src/features/importing/presentation/ImportStatus';
@@ -19,6 +20,10 @@ import { PaletteContext } from '@/src/infrastructure/theme/theme';
 import { useColorChoice } from '@/src/infrastructure/theme/useColorChoice';
 
 import { StackNavigator } from './StackNavigator';
+
+function ProgressOutsideBooks() {
+  return useAppSelector((state) => state.session.current === null) && <ProgressHost />;
+}
 
 /** Everything that needs the stored library: the screens, and what works or floats beside them. */
 export function Shell() {
@@ -48,6 +53,7 @@ export function Shell() {
           <StackNavigator />
           <ImportStatus />
           <CloudSync />
+          <ProgressOutsideBooks />
           <PortalHost />
           <StorageNotice />
           <ToastHost />

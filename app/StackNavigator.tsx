@@ -7,6 +7,7 @@ import { BookDetailRoute } from './routes/BookDetailRoute';
 import { DefaultReaderRoute } from './routes/DefaultReaderRoute';
 import { ReaderRoute } from './routes/ReaderRoute';
 import { RulesRoute } from './routes/RulesRoute';
+import { SeriesRoute } from './routes/SeriesRoute';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -24,6 +25,7 @@ export function StackNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Reader" component={ReaderRoute} options={READER_OPTIONS} />
+      <Stack.Screen name="Series" component={SeriesRoute} />
       <Stack.Screen name="BookDetail" component={BookDetailRoute} />
       <Stack.Screen name="BatchEdit" component={BatchEditRoute} />
       <Stack.Screen name="Rules" component={RulesRoute} />

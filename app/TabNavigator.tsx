@@ -27,12 +27,12 @@ function itemOf(routeName: string) {
 }
 
 function TabBar({ state, navigation }: BottomTabBarProps) {
-  const pickFiles = useImportPicker();
+  const { importPickedFiles } = useImportPicker();
   const action = {
     icon: 'add',
     label: t('tabs.import'),
     testID: 'import-button',
-    onPress: () => pickFiles(),
+    onPress: importPickedFiles,
   } as const;
   return (
     <CurvedTabBar

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -13,12 +13,10 @@ interface SearchBarProps extends Omit<InputProps, 'style' | 'onFocus' | 'onBlur'
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  /** A button inside the bar's far end. */
-  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchBar({ label, trailing, style, ...props }: SearchBarProps) {
+export function SearchBar({ label, style, ...props }: SearchBarProps) {
   const colors = usePalette();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
@@ -45,7 +43,6 @@ export function SearchBar({ label, trailing, style, ...props }: SearchBarProps) 
           onPress={() => props.onChangeText('')}
         />
       )}
-      {trailing}
     </View>
   );
 }

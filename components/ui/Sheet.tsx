@@ -41,6 +41,8 @@ export interface SheetProps extends PropsWithChildren {
   drawer?: boolean;
   /** Where it would be a panel, it is a card only as tall as its content. */
   compact?: boolean;
+  /** That card stands in the middle of the window, as it belongs to no button of the toolbar. */
+  centred?: boolean;
   testID?: string;
 }
 
@@ -69,6 +71,7 @@ function SheetLayer({
   beside,
   drawer,
   compact,
+  centred,
   testID,
   children,
 }: SheetProps) {
@@ -77,8 +80,8 @@ function SheetLayer({
   const { wide, short, landscape, roomForPanel, height } = useWindowClass();
   const edge = drawer ? 'left' : wide || (short && landscape) ? 'right' : 'bottom';
   const modal = !(beside && roomForPanel);
-  const top = Math.max(insets.top, useRoomForToast(edge));
-  const entrance = useEntrance(edge);
+  const top = Math.max(insets.top, useRoomForToast(centred ? 'bottom' : edge));
+  const entrance = useEntrance(centred ? 'bottom' : edge);
   const scope = useFocusScope(modal);
   useDismiss(onClose, { modal });
 
@@ -114,9 +117,11 @@ function SheetLayer({
         behavior="padding"
         // A prop, because an animated view's styles are inlined on the web, where only classes can express it.
         pointerEvents="box-none"
-        style={[styles.anchor, shape === 'bottom' && styles.low]}
+        style={[styles.anchor, shape === 'bottom' ? styles.low : centred && styles.middle]}
       >
-        <Animated.View style={[styles[shape], clearOfEdges.frame, entrance]}>
+        <Animated.View
+          style={[styles[shape], clearOfEdges.frame, centred && shape === 'card' && styles.centred, entrance]}
+        >
           <Animated.View
             style={[styles.surface, edge === 'bottom' && styles.rounded, clearOfEdges.surface, pulledStyle]}
           >
@@ -155,6 +160,8 @@ function SheetLayer({
 const useStyles = themedStyles((colors) => ({
   layer: { ...StyleSheet.absoluteFill, ...clipped, pointerEvents: 'box-none' },
   anchor: { flex: 1 },
+  middle: { justifyContent: 'center' },
+  centred: { alignSelf: 'center' },
   low: { justifyContent: 'flex-end' },
   bottom: { flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 640 },
   left: { flex: 1, alignSelf: 'flex-start', width: 340, maxWidth: '88%' },

@@ -19,13 +19,12 @@ import { useTabBarMetrics } from './useBottomClearance';
 interface ToastAction {
   label: string;
   onPress: () => void;
-  /** The toast waits to be acted on or closed, for a user who may have walked away. */
-  stay?: boolean;
 }
 
 interface Notice {
   message: string;
   actions: ToastAction[];
+  lasting: boolean;
 }
 
 const SHOWN_MS = 5000;
@@ -33,21 +32,25 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 
 const current = createCell<Notice | null>(null);
 
+const showing =
+  (lasting: boolean) =>
+  (message: string, ...actions: (ToastAction | false)[]): void =>
+    current.set({ message, lasting, actions: actions.filter((action) => action !== false) });
+
 /** Replaces the toast on screen, if there is one. */
-export function showToast(message: string, ...actions: (ToastAction | false)[]): void {
-  current.set({ message, actions: actions.filter((action) => action !== false) });
-}
+export const showToast = showing(false);
+
+/** It waits to be acted on or closed, for a user who may have walked away. */
+export const showLastingToast = showing(true);
 
 export const offerUndo = (message: string, undo: () => void) =>
   showToast(message, { label: t('common.undo'), onPress: undo });
-
-const stays = (notice: Notice | null) => notice?.actions.some(({ stay }) => stay) ?? false;
 
 /** Clears the screen for reading. The returned function brings back a toast that was waiting for an answer. */
 export function setToastAside(): () => void {
   const waiting = current.get();
   current.set(null);
-  return () => current.set(stays(waiting) ? waiting : current.get());
+  return () => current.set(waiting?.lasting ? waiting : current.get());
 }
 
 export function ToastHost() {
@@ -55,7 +58,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.message);
-    if (stays(notice)) return;
+    if (notice.lasting) return;
     const timer = setTimeout(
       () => current.set(null),
       notice.actions.length > 0 ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
@@ -107,7 +110,7 @@ function Toast({ notice }: { notice: Notice }) {
               }}
             />
           ))}
-          {stays(notice) && (
+          {notice.lasting && (
             <IconButton
               icon="close"
               tone="muted"

@@ -48,6 +48,9 @@ export function createHandlers(io: EngineIo): Handlers<EngineCalls> {
     },
     jpeg: (request, signal) => withPage(request, signal, (page) => pictures.jpeg(page, request)),
     contentRect: (request, signal) => withPage(request, signal, pictures.contentRect),
+    artworkRect: (request, signal) => withPage(request, signal, pictures.artworkRect),
+    unpackBook: ({ book, position, path }) =>
+      documents.using(book, async (open) => open.unpackBook?.(position, path)),
     edgeColor: (request, signal) => withPage(request, signal, (page) => pictures.edgeColor(page, request)),
     outline: ({ book }) => documents.using(book, async ({ pdf }) => pdf?.outline() ?? []),
     pageText: ({ book, page }) =>

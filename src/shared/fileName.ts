@@ -18,3 +18,6 @@ export function formatOfName(fileName: string): BookFormat | null {
   if (fileName.startsWith('.')) return null;
   return FORMATS.get(EXTENSION.exec(fileName)?.[1]?.toLowerCase() ?? '') ?? null;
 }
+
+/** Folder names joined for a book's record, or null if there are none. */
+export const folderOf = (...names: (string | null | undefined)[]) => names.filter(Boolean).join('/') || null;

@@ -14,7 +14,7 @@ export interface PageImage {
 }
 
 export type Page = { size: Size } & (
-  { image: PageImage } | { render(region: Rect, size: Size): Promise<RgbaPixels> }
+  { image: PageImage } | { render(region: Rect, size: Size): Promise<RgbaPixels>; isScan(): Promise<boolean> }
 );
 
 /** An open book of any format. */
@@ -26,6 +26,7 @@ export interface OpenDocument {
   metadata(): Promise<EmbeddedMetadata>;
   pageSize(page: number, signal: AbortSignal): Promise<Size>;
   page(page: number, signal: AbortSignal): Promise<Page>;
+  unpackBook?(position: number, path: string): Promise<void>;
   close(): Promise<void>;
 }
 

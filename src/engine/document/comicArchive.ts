@@ -3,11 +3,12 @@ import { logged } from '@/src/shared/log';
 import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
 import { readComicInfo } from '../archive/comicInfo';
 import { openArchive } from '../archive/openArchive';
-import { listPages } from '../archive/pages';
+import { listInnerBooks, listPages } from '../archive/pages';
 import { readImageHeader } from '../image/header';
 import { readAll, type BookSource, type EngineIo } from '../io';
 import type { BookRef } from '../protocol/calls';
 import { EngineError } from '../protocol/errors';
+import { LIMITS } from '../protocol/limits';
 import { originalPath, type OpenDocument, type PageImage } from './OpenDocument';
 import { createSolidPass } from './solidPass';
 
@@ -23,6 +24,7 @@ export async function openComicArchive(
 ): Promise<OpenDocument> {
   const reader = await openListed(ref, format, source, io);
   const pages = listPages(reader.entries);
+  const innerBooks = listInnerBooks(reader.entries);
   const openSolidPage = reader.solid
     ? createSolidPass(reader, new Map(pages.map((entry, index) => [entry, originalPath(ref, index + 1)])), io)
     : null;
@@ -50,7 +52,11 @@ export async function openComicArchive(
   }
 
   return {
-    index: { format, pageCount: pages.length },
+    index: {
+      format,
+      pageCount: pages.length,
+      ...(innerBooks.length > 0 && { innerBooks: innerBooks.map(({ name, size }) => ({ name, size })) }),
+    },
     pdf: null,
     search: null,
     metadata: async () => ({ title: null, author: null, comicInfo: await readComicInfo(reader) }),
@@ -58,6 +64,13 @@ export async function openComicArchive(
     async page(page, signal) {
       const image = await imageOf(page, signal);
       return { size: image.header.size, image };
+    },
+    async unpackBook(position, path) {
+      const entry = innerBooks[position];
+      if (!entry?.size) throw new EngineError('empty');
+      const range = await reader.storedRange(entry);
+      if (!range && entry.size > LIMITS.pageBytes) throw new EngineError('inner-book-too-large');
+      await (range ? source.storeRange(range, path) : io.store(path, () => reader.read(entry)));
     },
     close: async () => reader.close(),
   };

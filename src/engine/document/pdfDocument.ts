@@ -46,7 +46,13 @@ export async function openPdfDocument(ref: BookRef, source: BookSource, io: Engi
     async page(page) {
       const size = await pdf.pageSize(page);
       const image = await scanOf(page);
-      return image ? { size, image } : { size, render: (region, pixels) => pdf.render(page, region, pixels) };
+      return image
+        ? { size, image }
+        : {
+            size,
+            render: (region, pixels) => pdf.render(page, region, pixels),
+            isScan: () => pdf.isScan(page),
+          };
     },
     close: () => pdf.close(),
   };

@@ -1,8 +1,7 @@
 import { decodeStill, eighthsFor, isStill } from '@/src/shared/decoding';
 import { logErrorsTo, logged } from '@/src/shared/log';
-import { nullIfAbsent } from '@/src/shared/opfs';
 
-import { opfsFile, opfsFolder } from '../../shared/opfs';
+import { nullIfAbsent, opfsFile, opfsFolder } from '../../shared/opfs';
 import { toBlob } from '../../shared/toBlob';
 import type { ByteSource } from '../byteSource';
 import { createHandlers } from '../handlers';
@@ -68,7 +67,13 @@ const io: EngineIo = {
         if (performance.now() - lastSentAt > HEARTBEAT_MS) send({ kind: 'alive' });
         return read(offset, length);
       },
-      storeRange: async ({ offset, length }, to) => write(to, toBlob(await read(offset, length))),
+      storeRange: async ({ offset, length }, to) =>
+        write(
+          to,
+          isCachePath(to)
+            ? toBlob(await read(offset, length))
+            : (await opfsFile(path)).slice(offset, offset + length),
+        ),
     };
   },
 

@@ -12,6 +12,7 @@ import {
   type Rect,
   type Size,
 } from '../protocol/values';
+import { findArtwork } from './artwork';
 import type { Bitmaps } from './bitmaps';
 import { cropPixels } from './canvas';
 import { applyFilters } from './filters';
@@ -90,6 +91,12 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
     },
 
     contentRect: async (page: Page) => findContent(await pixelsOf(page, WHOLE_PAGE, trimBox(page))),
+
+    // A typeset page's margins are its design, and its crop box has already removed any others.
+    artworkRect: async (page: Page) =>
+      'render' in page && !(await page.isScan())
+        ? WHOLE_PAGE
+        : findArtwork(await pixelsOf(page, WHOLE_PAGE, EDGE_BOX)),
 
     async edgeColor(page: Page, { region, filters }: PageView): Promise<string> {
       const pixels = await pixelsOf(page, region, EDGE_BOX);

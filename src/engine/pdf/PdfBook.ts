@@ -20,6 +20,8 @@ export interface PdfBook {
   render(page: number, region: Rect, size: Size): Promise<RgbaPixels>;
   /** The page's JPEG, when the page shows that image and nothing else. */
   scannedJpeg(page: number): Promise<ScannedJpeg | null>;
+  /** Whether the page shows pictures and nothing else. */
+  isScan(page: number): Promise<boolean>;
   outline(): Promise<OutlineEntry[]>;
   text(page: number): Promise<PageText>;
   /** Without boxes, and empty for a page that cannot be read. */

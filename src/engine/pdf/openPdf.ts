@@ -6,6 +6,7 @@ import { WHOLE_PAGE, type Rect, type Size } from '../protocol/values';
 import { BlockCache } from './BlockCache';
 import { readInfoField, readOutline } from './documentFacts';
 import { flatPageObjects } from './flatPageTree';
+import { IMAGE_OBJECT, visibleObjects } from './pageObjects';
 import { readPageText } from './pageText';
 import type { PdfBook } from './PdfBook';
 import { PdfDocument } from './PdfDocument';
@@ -56,6 +57,14 @@ class PdfiumBook implements PdfBook {
 
   scannedJpeg(page: number) {
     return this.withPage(page, readScannedJpeg);
+  }
+
+  isScan(page: number) {
+    return this.withPage(page, async ({ pdfium }, handle) =>
+      visibleObjects(pdfium, handle).every(
+        (object) => pdfium.api.FPDFPageObj_GetType(object) === IMAGE_OBJECT,
+      ),
+    );
   }
 
   text(page: number) {

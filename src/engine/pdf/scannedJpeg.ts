@@ -1,12 +1,11 @@
 import type { ByteRange } from '../byteSource';
 import { latin1 } from './BlockCache';
 import { displayedRect, visibleBox } from './pageGeometry';
-import { IMAGE_OBJECT, imageSize, pageObjects, TEXT_OBJECT } from './pageObjects';
+import { IMAGE_OBJECT, imageSize, visibleObjects } from './pageObjects';
 import type { ScannedJpeg } from './PdfBook';
 import type { PdfDocument } from './PdfDocument';
 import type { Pdfium } from './Pdfium';
 
-const INVISIBLE_TEXT = 3;
 const LINK_ANNOTATION = 2;
 /** DeviceGray, DeviceRGB, CalGray, CalRGB and ICCBased. */
 const PLAIN_COLOR_SPACES = [1, 2, 4, 5, 7];
@@ -20,14 +19,10 @@ const COMMENT_MARKER = 0xfe;
 const ALTERING_ENTRY =
   /\/(S?Mask|OC|ColorTransform)\b|\/ImageMask\s*true|\/Decode\b(?!\s*\[(\s*0(\.0*)?\s+1(\.0*)?)+\s*\])|#/;
 
-/** The page's one visible object, if that is an image. Recognised text under a scan is invisible. */
+/** The page's one visible object, if that is an image. */
 function soleImage(pdfium: Pdfium, page: number): number | null {
   const { api } = pdfium;
-  const [image, other] = pageObjects(pdfium, page).filter(
-    (object) =>
-      api.FPDFPageObj_GetType(object) !== TEXT_OBJECT ||
-      api.FPDFTextObj_GetTextRenderMode(object) !== INVISIBLE_TEXT,
-  );
+  const [image, other] = visibleObjects(pdfium, page);
   return image && !other && api.FPDFPageObj_GetType(image) === IMAGE_OBJECT ? image : null;
 }
 

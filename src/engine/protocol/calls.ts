@@ -88,6 +88,9 @@ export interface EngineCalls {
   /** Always one JPEG, at `path`. */
   jpeg(params: DrawRequest): PageTile;
   contentRect(params: PageRef): Rect;
+  artworkRect(params: PageRef): Rect;
+  /** Writes one of the index's inner books to `path`. */
+  unpackBook(params: { book: BookRef; position: number; path: string }): void;
   edgeColor(params: PageView): string;
   outline(params: { book: BookRef }): OutlineEntry[];
   pageText(params: PageRef): PageText;

@@ -4,6 +4,8 @@ export type EngineErrorCode =
   | 'corrupt'
   | 'password'
   | 'no-images'
+  | 'holds-books'
+  | 'inner-book-too-large'
   | 'multi-volume'
   | 'unsupported-compression'
   | 'pdf-too-large'

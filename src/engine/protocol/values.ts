@@ -51,6 +51,8 @@ export function isNeutral({ brightness, contrast, gamma, grayscale, sharpen }: I
 export interface BookIndex {
   format: BookFormat;
   pageCount: number;
+  /** Set for an archive of books, whose pictures, if any, are only their covers. */
+  innerBooks?: { name: string; size: number }[];
 }
 
 export interface EmbeddedMetadata {

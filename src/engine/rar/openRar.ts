@@ -48,12 +48,10 @@ export async function openRar(
           ? source.read(entry.dataOffset, Math.min(length, entry.size))
           : unpacker.start(entry, length),
       ),
-    storedRange: (entry) =>
-      withEntry(entry, async () =>
-        entry.method === 'stored' && entry.packedSize === entry.size
-          ? { offset: entry.dataOffset, length: entry.size }
-          : null,
-      ),
+    async storedRange({ refusal, method, size, packedSize, dataOffset }) {
+      if (refusal) throw new EngineError(refusal);
+      return method === 'stored' && packedSize === size ? { offset: dataOffset, length: size } : null;
+    },
     close: () => unpacker.release(),
   };
 }

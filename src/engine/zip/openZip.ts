@@ -4,7 +4,8 @@ import type { ArchiveReader } from '../archive/ArchiveReader';
 import { checkReadable, failingAs, verified } from '../archive/guards';
 import { readAhead, viewOf } from '../archive/readAhead';
 import type { ByteRange, ByteSource } from '../byteSource';
-import { listZip, METHOD, type ZipEntry, zipFiles } from './directory';
+import { EngineError } from '../protocol/errors';
+import { listZip, METHOD, zipFiles, type ZipEntry } from './directory';
 import { inflate } from './inflate';
 
 const LOCAL_SIGNATURE = 0x04034b50;
@@ -59,7 +60,7 @@ export async function openZip(
     readStart: (entry, length) => failingAs('bad-page', () => unpack(entry, Math.min(length, entry.size))),
     storedRange: (entry) =>
       failingAs('bad-page', async () => {
-        checkReadable(entry);
+        if (entry.refusal) throw new EngineError(entry.refusal);
         const asItIs = entry.method === METHOD.stored && entry.packedSize === entry.size;
         return asItIs ? packedRange(readAhead(source, 0), entry) : null;
       }),

@@ -53,6 +53,10 @@ export interface EngineClient {
   saveJpeg(file: BookFile, request: PictureRequest, to: StoredPath, job: JobOptions): Promise<Size>;
   /** The page without its uniform margins. A blank page is left whole. */
   contentRect(file: BookFile, page: number, job: JobOptions): Promise<Rect>;
+  /** The same for a cover: dust does not count as content, and a typeset page is left whole. */
+  artworkRect(file: BookFile, page: number, job: JobOptions): Promise<Rect>;
+  /** Writes one of the index's inner books to a file. */
+  unpackBook(file: BookFile, position: number, to: StoredPath, job: JobOptions): Promise<void>;
   /** The average colour of the outer 2% of the picture, as #rrggbb. */
   edgeColor(file: BookFile, request: Omit<PictureRequest, 'box'>, job: JobOptions): Promise<string>;
   outline(file: BookFile, job: JobOptions): Promise<OutlineEntry[]>;

@@ -95,9 +95,9 @@ export function createPageCache(disk: Disk, maxBytes: number) {
     return new Set(changed.keys());
   }
 
-  async function saveWithin(limit: number, changed: Set<StoredPath>) {
+  async function saveWithinLimit(changed: Set<StoredPath>) {
     const books = new Map((ledger ??= await readLedger()));
-    const allowances = planEviction(books, limit, changed);
+    const allowances = planEviction(books, maxBytes, changed);
     for (const folder of new Set([...allowances.keys(), ...changed])) {
       const allowance = allowances.get(folder) ?? Infinity;
       if (allowance === 0) {
@@ -124,7 +124,7 @@ export function createPageCache(disk: Disk, maxBytes: number) {
     timer = null;
     await upkeep(async () => {
       const changed = await takeChanges();
-      if (changed.size > 0) await saveWithin(maxBytes, changed);
+      if (changed.size > 0) await saveWithinLimit(changed);
       unloadAllBut(BOOKS_IN_MEMORY);
     });
   }
@@ -155,9 +155,6 @@ export function createPageCache(disk: Disk, maxBytes: number) {
       const { folder, name } = splitPath(path);
       if (isCachePath(path)) await update(folder, (cache) => cache.files.set(name, bytes));
     },
-
-    /** Gives nearly all of the cache back to a full disk. */
-    shrink: () => upkeep(async () => saveWithin(maxBytes / 32, await takeChanges())),
 
     forget: (folder: StoredPath) => upkeep(() => removeBook(folder)),
 

@@ -79,6 +79,10 @@ export const engineClient: EngineClient = {
     );
   },
 
+  artworkRect: (file, page, job) => ask('artworkRect', { book: bookRef(file), page }, job),
+
+  unpackBook: (file, position, path, job) => ask('unpackBook', { book: bookRef(file), position, path }, job),
+
   edgeColor(file, request, job) {
     const view = pageView(file, request);
     return remembered(view.book.folder, 'edgeColor', viewKey(view), job, () => ask('edgeColor', view, job));

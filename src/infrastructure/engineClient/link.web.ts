@@ -7,14 +7,16 @@ import { ENGINE_ASSETS, engineAsset } from './assets';
 import { storeBlob } from './cachedBlobs.web';
 import { asEngineError } from './failures';
 import { keepBitmap } from './pageBitmaps.web';
-import { pageCache } from './pageCache';
+import { makingRoom, pageCache } from './pageCache';
 import type { EngineLink, LinkEvents } from './supervisor';
 
 const assetUrl = (name: string) => new URL(engineAsset(name).uri, location.href).href;
 
 const handlers: Handlers<WorkerHostCalls> = {
   async store({ path, blob }) {
-    await Promise.all([storeBlob(path, blob), pageCache.addFile(path, blob.size)]).catch(asEngineError);
+    await Promise.all([makingRoom(() => storeBlob(path, blob)), pageCache.addFile(path, blob.size)]).catch(
+      asEngineError,
+    );
   },
   show: async ({ path, eighths, bitmap }) => keepBitmap(path, eighths, bitmap),
 };

@@ -1,9 +1,9 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
 import { isCachePath, type WebViewHostCalls } from '@/src/engine/protocol/calls';
-import { EngineError, engineErrorCode } from '@/src/engine/protocol/errors';
+import { EngineError } from '@/src/engine/protocol/errors';
 import type { Handlers } from '@/src/engine/protocol/peer';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
@@ -12,7 +12,7 @@ import { splitPath, temporaryPath } from '@/src/infrastructure/files/paths';
 
 import { engineAsset } from './assets';
 import { asEngineError } from './failures';
-import { isCached, pageCache } from './pageCache';
+import { isCached, makingRoom, pageCache } from './pageCache';
 
 /** Android's ranged read takes a 32-bit position, and clamps a larger one without a word. */
 const MAX_READ_POSITION = 2 ** 31 - 1;
@@ -31,20 +31,11 @@ export async function localAssetUri(name: string): Promise<string> {
 
 /** Checks for room first: on a full disk iOS crashes in an append, and cuts a range copy short unannounced. */
 async function prepareToWrite(path: StoredPath, bytes: number) {
-  // iOS gives null when it cannot tell.
-  if ((Paths.availableDiskSpace ?? Infinity) < bytes) throw new EngineError('disk-full');
+  if ((await files.freeBytes()) < bytes) throw new EngineError('disk-full');
   new Directory(nativeUri(splitPath(path).folder)).create({ intermediates: true, idempotent: true });
 }
 
-async function retryingWithRoom(write: () => Promise<void>) {
-  try {
-    await write().catch(asEngineError);
-  } catch (error) {
-    if (engineErrorCode(error) !== 'disk-full') throw error;
-    await pageCache.shrink();
-    await write().catch(asEngineError);
-  }
-}
+const retryingWithRoom = (write: () => Promise<void>) => makingRoom(write).catch(asEngineError);
 
 function copyRange(from: StoredPath, offset: number, length: number, to: StoredPath) {
   return retryingWithRoom(async () => {

@@ -1,3 +1,5 @@
+import { engineErrorCode } from '@/src/engine/protocol/errors';
+import { toFileError } from '@/src/infrastructure/files/failures';
 import { files } from '@/src/infrastructure/files/files';
 import { logged } from '@/src/shared/log';
 
@@ -11,4 +13,15 @@ export const pageCache = createPageCache({ ...files, remove: removeCached }, PAG
 /** False for a file that has vanished or was cut short. */
 export async function isCached(path: string): Promise<boolean> {
   return isCachedWhole(path, await pageCache.fileBytes(path)).catch(logged('Checking the page cache', false));
+}
+
+/** On a full disk the page cache gives way, and the write is tried once more. */
+export async function makingRoom<Result>(write: () => Promise<Result>): Promise<Result> {
+  try {
+    return await write();
+  } catch (error) {
+    if (engineErrorCode(error) !== 'disk-full' && toFileError(error).code !== 'disk-full') throw error;
+    await pageCache.clear();
+    return write();
+  }
 }

@@ -43,8 +43,14 @@ export interface FileStore {
   move(from: StoredPath, to: StoredPath): Promise<void>;
   readText(path: StoredPath): Promise<string | null>;
   writeText(path: StoredPath, text: string): Promise<void>;
-  /** The first `length` bytes, or the whole of a shorter file. */
-  readStart(path: StoredPath, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Shorter than `length` only at the end of the file. */
+  readBytes(path: StoredPath, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Writes a file piece by piece, so that it need not fit in memory. */
+  writeBytes(
+    path: StoredPath,
+    fill: (append: (bytes: Uint8Array<ArrayBuffer>) => Promise<void>) => Promise<void>,
+  ): Promise<void>;
+  freeBytes(): Promise<number>;
   /** Copies, checks the size and returns it. A failure leaves nothing at `to`. */
   copyIn(file: OutsideFile, to: StoredPath, options?: CopyOptions): Promise<number>;
   /** A URI that images and the share sheet accept. */

@@ -14,6 +14,16 @@ export function stopIfCancelled({ signal }: CopyOptions) {
   if (signal?.aborted) throw new FileError('cancelled');
 }
 
+/** Rejects as soon as the copy is cancelled, though native work that cannot be stopped runs on. */
+export function unlessCancelled<Result>(work: Promise<Result>, { signal }: CopyOptions): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const cancel = () => reject(new FileError('cancelled'));
+    if (signal?.aborted) cancel();
+    signal?.addEventListener('abort', cancel);
+    work.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
+  });
+}
+
 export function checkCopiedSize(copied: number, expected: number | null) {
   if (expected !== null && copied !== expected)
     throw new FileError('incomplete', `Copied ${copied} of ${expected} bytes`);
@@ -33,7 +43,9 @@ export function withFileErrors(store: FileStore): FileStore {
     move: guarded(store.move),
     readText: guarded(store.readText),
     writeText: guarded(store.writeText),
-    readStart: guarded(store.readStart),
+    readBytes: guarded(store.readBytes),
+    writeBytes: guarded(store.writeBytes),
+    freeBytes: guarded(store.freeBytes),
     uri: guarded(store.uri),
     async copyIn(file, to, options = {}) {
       try {
@@ -41,7 +53,10 @@ export function withFileErrors(store: FileStore): FileStore {
         return await store.copyIn(file, to, options);
       } catch (error) {
         await store.remove(to).catch(logged('Removing a partial copy'));
-        throw toFileError(error);
+        const failure = toFileError(error);
+        // Systems have many words for a full disk, in many languages.
+        const fits = failure.code === 'cancelled' || (file.size ?? 0) < (await store.freeBytes());
+        throw fits ? failure : new FileError('disk-full', failure.message);
       }
     },
   };

@@ -1,4 +1,4 @@
-import { Directory, File, FileMode } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 
 import { FileError, type FileStore, type StoredPath } from './contract';
@@ -37,9 +37,20 @@ export const files: FileStore = withFileErrors({
 
   writeText: async (path, text) => writeAsStringAsync(writableFileAt(path).uri, text),
 
-  async readStart(path, length) {
+  // iOS gives null when it cannot tell.
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
+
+  async writeBytes(path, fill) {
+    const file = writableFileAt(path);
+    file.create({ overwrite: true });
+    const handle = file.open(FileMode.WriteOnly);
+    await fill(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+  },
+
+  async readBytes(path, offset, length) {
     const handle = fileAt(path).open(FileMode.ReadOnly);
     try {
+      handle.offset = offset;
       return handle.readBytes(length);
     } finally {
       handle.close();

@@ -64,8 +64,17 @@ export const files: FileStore = withFileErrors({
     await write(path, (stream) => stream.write(text));
   },
 
-  readStart: async (path, length) =>
-    new Uint8Array(await (await opfsFile(path)).slice(0, length).arrayBuffer()),
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+
+  async writeBytes(path, fill) {
+    await write(path, (stream) => fill((bytes) => stream.write(bytes)));
+  },
+
+  readBytes: async (path, offset, length) =>
+    new Uint8Array(await (await opfsFile(path)).slice(offset, offset + length).arrayBuffer()),
 
   async copyIn({ source, size }, to, options = {}) {
     if (typeof source === 'string') throw new FileError('unreadable', 'A browser reads files as blobs');

@@ -1,8 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
 
-import { t } from '@/src/infrastructure/localization';
-
 import type { FolderAccess, GrantedFile, GrantedFolder } from './folderContract';
 import { createPacer } from './pacer';
 
@@ -65,9 +63,10 @@ export const folderAccess: FolderAccess = {
   // Backing out rejects, and so does a folder that the system will not hand over.
   pick: () =>
     Directory.pickDirectoryAsync().then(
-      ({ uri }) => ({ location: uri, name: hasOpaqueIds(uri) ? t('cloud.unnamedFolder') : lastName(uri) }),
+      ({ uri }) => ({ location: uri, name: hasOpaqueIds(uri) ? '' : lastName(uri) }),
       () => null,
     ),
+  pickOnce: () => folderAccess.pick().then((grant) => grant && folderAccess.open(grant)),
   // Android lists a folder that it may not read as empty, so this check must come first.
   open: async ({ location: uri, name }) => (new Directory(uri).exists ? grantedFolder({ name, uri }) : null),
 };

@@ -1,7 +1,7 @@
 import { createStore, get, set } from 'idb-keyval';
 
 import { newId } from '@/src/infrastructure/store/id';
-import { logged } from '@/src/shared/log';
+import { logError } from '@/src/shared/log';
 
 import type { FolderAccess, GrantedFile, GrantedFolder } from './folderContract';
 
@@ -30,11 +30,20 @@ const grantedFolder = (handle: FileSystemDirectoryHandle): GrantedFolder => ({
     ),
 });
 
+function nullIfBackedOut(error: unknown): null {
+  if (!(error instanceof DOMException && error.name === 'AbortError')) logError('Picking a folder', error);
+  return null;
+}
+
+const pickHandle = async () => window.showDirectoryPicker?.(READ).catch(nullIfBackedOut);
+
 export const folderAccess: FolderAccess = {
   available: 'showDirectoryPicker' in window,
 
+  pickOnce: () => pickHandle().then((handle) => (handle ? grantedFolder(handle) : null)),
+
   async pick() {
-    const handle = await window.showDirectoryPicker?.(READ).catch(logged('Picking a folder'));
+    const handle = await pickHandle();
     if (!handle) return null;
     const location = newId();
     await set(location, handle, handles);

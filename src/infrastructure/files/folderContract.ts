@@ -4,6 +4,7 @@ import type { OutsideFile } from './contract';
 export interface FolderGrant {
   /** The folder's URI on a phone; in a browser, the key of its stored handle. */
   location: string;
+  /** Empty where the system does not tell. */
   name: string;
 }
 
@@ -24,6 +25,8 @@ export interface FolderAccess {
   available: boolean;
   /** Null when the user backs out. */
   pick(): Promise<FolderGrant | null>;
+  /** For reading now, with no grant to keep. Null when the user backs out. */
+  pickOnce(): Promise<GrantedFolder | null>;
   /** Null once the grant has lapsed or the folder is gone. */
   open(grant: FolderGrant): Promise<GrantedFolder | null>;
 }

@@ -1,27 +1,20 @@
 import { FileMode, type File } from 'expo-file-system';
 import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 
-import { FileError, type CopyOptions } from './contract';
-import { stopIfCancelled } from './failures';
+import { logged } from '@/src/shared/log';
+
+import type { CopyOptions } from './contract';
+import { stopIfCancelled, unlessCancelled } from './failures';
 import { createPacer } from './pacer';
 
 const CHUNK_BYTES = 1024 * 1024;
 const POLL_MS = 200;
 
-/** Rejects as soon as the copy is cancelled, though native work that cannot be stopped runs on. */
-function unlessCancelled<Result>(work: Promise<Result>, { signal }: CopyOptions): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const cancel = () => reject(new FileError('cancelled'));
-    signal?.addEventListener('abort', cancel);
-    work.then(resolve, reject).finally(() => signal?.removeEventListener('abort', cancel));
-  });
-}
-
 /** For file:// sources. iOS's own copy has no progress or cancel, and stalls the queue that pages use. */
 export async function copyInChunks(source: File, target: File, options: CopyOptions) {
   // The first read of a file that is still in the cloud waits for its download, so it must be asynchronous.
   const firstByte = readAsStringAsync(source.uri, { encoding: 'base64', position: 0, length: 1 });
-  await unlessCancelled(Promise.allSettled([firstByte]), options);
+  await unlessCancelled(firstByte.catch(logged('Waking a cloud file')), options);
 
   target.create({ overwrite: true });
   const input = source.open(FileMode.ReadOnly);

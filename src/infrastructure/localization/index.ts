@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 
+import { orderNamesAs } from '@/src/shared/nameOrder';
+
 import { annotations } from './en/annotations';
 import { cloud } from './en/cloud';
 import { cause, common, tabs } from './en/common';
@@ -36,6 +38,8 @@ type Paths<Tree> = {
 export type MessageKey = Paths<typeof en>;
 
 export const locale = getLocales()[0].languageTag;
+
+orderNamesAs(locale);
 
 const i18n = new I18n({ en }, { locale, defaultLocale: 'en', enableFallback: true });
 

@@ -3,7 +3,7 @@ import { createNavigationContainerRef, type NavigatorScreenParams } from '@react
 import type { Rect } from '@/src/engine/protocol/values';
 
 export type TabRoutes = {
-  Library: undefined;
+  Library: { imported?: { bookIds: string[]; asSeries: boolean } } | undefined;
   History: undefined;
   Notes: undefined;
   Settings: undefined;
@@ -13,6 +13,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** Without a page, the book opens where it was left. A spot of that page is brought into view. */
   Reader: { bookId: string; page?: number; spot?: Rect };
+  Series: { name: string };
   BookDetail: { bookId: string };
   BatchEdit: { bookIds: string[] };
   Rules: undefined;

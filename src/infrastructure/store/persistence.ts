@@ -4,12 +4,12 @@ import { persistReducer, persistStore, type PersistConfig, type Persistor } from
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { logged } from '@/src/shared/log';
 
-import { FORMAT, type Slices } from './format';
+import { FORMAT, splitKey, type Slices } from './format';
 import { onLeaving } from './lifecycle';
 import { loadLibrary } from './load';
 import { createSnapshotKeeper } from './snapshotKeeper';
 import type { AppDispatch, RootState } from './state';
-import { storageStatusChanged, storageStatusReducer, type StorageStatus } from './statusSlice';
+import { storageStatusChanged, storageStatusReducer } from './statusSlice';
 import type { StoredSchema } from './upgrade';
 import { Writer } from './writer';
 
@@ -49,18 +49,21 @@ export async function openStore({
 }: StoreDefinition): Promise<AppStore> {
   const initial: Slices = combineReducers(stored)(undefined, { type: 'storage/opening' });
   const loaded = await loadLibrary({ initial, ...schema });
-  const snapshots = createSnapshotKeeper(loaded.texts, unsnapshotted);
+  const isLasting = (key: string) => !unsnapshotted.includes(splitKey(key).slice);
+  const snapshots = createSnapshotKeeper(loaded.texts, isLasting);
 
-  const showFailure = (writeFailure: StorageStatus['writeFailure']) => {
-    if (store.getState().storageStatus.writeFailure !== writeFailure)
-      store.dispatch(storageStatusChanged({ writeFailure }));
-  };
   const writer = new Writer(loaded, {
     onSaved(keys) {
       snapshots.noteSaved(keys);
-      showFailure(null);
+      if (store.getState().storageStatus.writeFailure)
+        store.dispatch(storageStatusChanged({ writeFailure: null }));
     },
-    onFailed: (error) => showFailure(toFileError(error).code === 'disk-full' ? 'disk-full' : 'other'),
+    onFailed(error, changedKeys) {
+      const writeFailure = toFileError(error).code === 'disk-full' ? 'disk-full' : 'other';
+      const unsavedChanges: number =
+        store.getState().storageStatus.unsavedChanges + Number(changedKeys.some(isLasting));
+      store.dispatch(storageStatusChanged({ writeFailure, unsavedChanges }));
+    },
   });
 
   const slices = Object.entries(initial).map(([name, fields]) => [

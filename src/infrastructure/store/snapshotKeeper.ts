@@ -1,14 +1,13 @@
 import { logError } from '@/src/shared/log';
 import { createLock } from '@/src/shared/slots';
 
-import { REMOVED, splitKey } from './format';
+import { REMOVED } from './format';
 import { writeSnapshot } from './snapshots';
 
 const IDLE_MS = 15_000;
 
 /** Takes a snapshot once the store has changed and then been left alone, or when asked. */
-export function createSnapshotKeeper(texts: Map<string, string>, leftOut: readonly string[]) {
-  const isKept = (key: string) => !leftOut.includes(splitKey(key).slice);
+export function createSnapshotKeeper(texts: Map<string, string>, isKept: (key: string) => boolean) {
   let stale = false;
   let idle: ReturnType<typeof setTimeout> | undefined;
   const inTurn = createLock();

@@ -5,6 +5,8 @@ import type { Repair } from './load';
 export interface StorageStatus {
   /** Why changes are waiting to be saved. */
   writeFailure: 'disk-full' | 'other' | null;
+  /** Counts the user's changes that could not be saved, so that each is told. */
+  unsavedChanges: number;
   /** What this launch had to mend, until the user has seen it. */
   repair: Repair | null;
 }
@@ -15,7 +17,7 @@ declare module './state' {
   }
 }
 
-const initialState: StorageStatus = { writeFailure: null, repair: null };
+const initialState: StorageStatus = { writeFailure: null, unsavedChanges: 0, repair: null };
 
 const statusSlice = createSlice({
   name: 'storageStatus',

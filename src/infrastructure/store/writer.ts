@@ -11,7 +11,8 @@ const RETRY_MS = 5000;
 
 interface WriterEvents {
   onSaved(keys: string[]): void;
-  onFailed(error: unknown): void;
+  /** `changedKeys` leaves out those that are only being retried. */
+  onFailed(error: unknown, changedKeys: string[]): void;
 }
 
 /** Stores the fields that changed, found by identity, one write at a time. */
@@ -23,6 +24,7 @@ export class Writer {
   private staged: Slices;
   private readonly inTurn = createLock();
   private writing = false;
+  private failedLast = new Map<string, unknown>();
   private pause: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -69,7 +71,12 @@ export class Writer {
     const keys = await this.write(batch).catch((error: unknown) => {
       for (const [key, value] of batch) if (!this.unsaved.has(key)) this.unsaved.set(key, value);
       this.rest(RETRY_MS);
-      this.events.onFailed(error);
+      const changed = batch.filter(([key, value]) => this.failedLast.get(key) !== value);
+      this.failedLast = new Map(batch);
+      this.events.onFailed(
+        error,
+        changed.map(([key]) => key),
+      );
       throw error;
     });
     this.rest(BATCH_MS);

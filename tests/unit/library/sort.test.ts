@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { sortedBooks } from '@/src/features/library/data/sortedBooks';
-import { labelTargets } from '@/src/features/library/domain/indexLabels';
 import { bandOf, navigatorStops } from '@/src/features/library/domain/navigator';
 import { DEFAULT_SORT, sortBooks, sortKey } from '@/src/features/library/domain/sort';
 import { allRows, withoutRows, withRows } from '@/src/infrastructure/store/table';

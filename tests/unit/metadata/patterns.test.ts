@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { formatOfName, withoutExtension } from '@/src/shared/fileName';
-import { matchPattern, parsePattern, tidyName } from '@/src/features/metadata/domain/pattern';
+import { tidyName } from '@/src/features/metadata/domain/numberShapes';
+import { matchPattern, parsePattern } from '@/src/features/metadata/domain/pattern';
 import { DEFAULT_RULES, matchRules } from '@/src/features/metadata/domain/rules';
+import { formatOfName, withoutExtension } from '@/src/shared/fileName';
 
 const rule = (pattern, enabled = true) => ({ id: pattern, order: 0, pattern, enabled });
 const read = (pattern, name, format?) => matchRules(name, [rule(pattern)], format)?.fields ?? null;

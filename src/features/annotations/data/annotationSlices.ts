@@ -1,6 +1,6 @@
 import { createAction, createSelector, type Reducer } from '@reduxjs/toolkit';
 
-import { booksRemoved } from '@/src/features/books/data/booksSlice';
+import { booksMerged, booksRemoved, keptIds } from '@/src/features/books/data/booksSlice';
 import type { RootState } from '@/src/infrastructure/store/state';
 import { allRows, withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
@@ -27,6 +27,14 @@ function annotationSlice<Row extends Annotation>(
         table,
         action.payload.map((row) => [row.id, row]),
       );
+    if (booksMerged.match(action)) {
+      const heirs = keptIds(action.payload);
+      const moved = allRows(table).filter(({ bookId }) => heirs.has(bookId));
+      return withRows(
+        table,
+        moved.map((row) => [row.id, { ...row, bookId: heirs.get(row.bookId) }]),
+      );
+    }
     if (!booksRemoved.match(action)) return table;
     const bookIds = new Set(action.payload);
     const orphans = allRows(table).filter(({ bookId }) => bookIds.has(bookId));

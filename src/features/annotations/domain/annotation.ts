@@ -9,6 +9,7 @@ export interface Annotation {
   page: number;
   note: string;
   createdAt: string;
+  editedAt?: string;
 }
 
 export interface Bookmark extends Annotation {

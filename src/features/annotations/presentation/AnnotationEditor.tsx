@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
+import { offerUndo } from '@/components/ui/Toast';
 import { t } from '@/src/infrastructure/localization';
 import { formatNumber } from '@/src/infrastructure/localization/format';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
@@ -58,19 +58,13 @@ export function AnnotationEditor({ annotation: opened, isNew = false, onClose }:
   });
 
   const save = handleSubmit(({ title, note, color }) => {
-    dispatch(
-      saveAnnotation(
-        isHighlight(annotation) ? { ...annotation, note, color } : { ...annotation, note, title },
-      ),
-    );
+    const edited = { ...annotation, note, editedAt: new Date().toISOString() };
+    dispatch(saveAnnotation(isHighlight(edited) ? { ...edited, color } : { ...edited, title }));
     onClose();
   });
   const remove = () => {
     dispatch(removeAnnotation(annotation));
-    showToast(t(`annotations.list.deleted.${kind}`), {
-      label: t('common.undo'),
-      onPress: () => dispatch(saveAnnotation(annotation)),
-    });
+    offerUndo(t(`annotations.list.deleted.${kind}`), () => dispatch(saveAnnotation(annotation)));
     onClose();
   };
   const leave = async () => {

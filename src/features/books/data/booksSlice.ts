@@ -22,12 +22,29 @@ export const booksChanged = createAction<BookChange[]>('books/changed');
 /** Every slice that holds data for a book drops it on this action. */
 export const booksRemoved = createAction<string[]>('books/removed');
 
+export interface Merge {
+  /** With all that it takes from the other. */
+  kept: Book;
+  dropped: Book;
+}
+
+/** Every slice gives what it holds for the dropped book to the kept one. `booksRemoved` follows, once saved. */
+export const booksMerged = createAction<Merge[]>('books/merged');
+
+export const keptIds = (merges: readonly Merge[]) =>
+  new Map(merges.map(({ kept, dropped }) => [dropped.id, kept.id]));
+
 // Written without Immer, whose drafts and freezing would dominate a batch of thousands.
 export const booksReducer: Reducer<Table<Book>> = (table = {}, action) => {
   if (booksAdded.match(action))
     return withRows(
       table,
       action.payload.map((book) => [book.id, book]),
+    );
+  if (booksMerged.match(action))
+    return withRows(
+      table,
+      action.payload.map(({ kept }) => [kept.id, kept]),
     );
   if (booksRemoved.match(action)) return withoutRows(table, action.payload);
   if (!booksChanged.match(action)) return table;

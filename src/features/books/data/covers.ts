@@ -4,15 +4,17 @@ import type { Direction } from '@/src/features/settings/domain/readerSettings';
 import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { discardFile } from '@/src/infrastructure/files/discardFile';
+import { files } from '@/src/infrastructure/files/files';
 import { newId } from '@/src/infrastructure/store/id';
 import type { AppDispatch, AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { delay } from '@/src/shared/delay';
+import { logged } from '@/src/shared/log';
 import { createLock } from '@/src/shared/slots';
 
 import { fileOf, type Book } from '../domain/book';
 import { autoCrop, coverRecipe, isMarginColor, isWide, needsCover, widestMargin } from '../domain/cover';
-import { selectBook } from './booksSlice';
-import { coverFolder, coverLost, coverMade, selectCover } from './coversSlice';
+import { booksChanged, selectBook } from './booksSlice';
+import { coverFolder, coverLost, coversMade, selectCover } from './coversSlice';
 import { selectReaderSettings } from './readerSettingsSlice';
 
 /** Sharp in the largest cell of the grid. */
@@ -22,21 +24,22 @@ const COVER_PIXELS: Size = { width: 480, height: 720 };
 const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'storage-failed', 'disk-full'];
 const unreadable = new WeakSet<Book>();
 
-async function withoutMargins(file: BookFile, job: JobOptions) {
-  const content = await engineClient.contentRect(file, 1, job);
+async function withoutMargins(file: BookFile, page: number, job: JobOptions) {
+  const content = await engineClient.artworkRect(file, page, job);
   const region = widestMargin(content);
-  return region && isMarginColor(await engineClient.edgeColor(file, { page: 1, region }, job))
+  return region && isMarginColor(await engineClient.edgeColor(file, { page, region }, job))
     ? content
     : WHOLE_PAGE;
 }
 
-/** The part of the first page that automatic cropping takes. */
+/** The part of the cover's page that automatic cropping takes. */
 async function findAutoCrop(book: Book, file: BookFile, direction: Direction, job: JobOptions) {
-  const [size] = await engineClient.pageSizes(file, 1, 1, job);
+  const page = book.coverPage;
+  const [size] = await engineClient.pageSizes(file, page, page, job);
   if (!size) return { region: WHOLE_PAGE, wraparound: false };
-  // A PDF's margins are typeset, and its own crop box has already removed any others.
-  const content = book.format === 'pdf' ? WHOLE_PAGE : await withoutMargins(file, job);
-  const [next] = isWide(size) && book.pageCount > 1 ? await engineClient.pageSizes(file, 2, 2, job) : [];
+  const content = await withoutMargins(file, page, job);
+  const [next] =
+    isWide(size) && book.pageCount > page ? await engineClient.pageSizes(file, page + 1, page + 1, job) : [];
   const landscapeBook = next ? isWide(next) : book.format === 'pdf';
   return autoCrop({ size, content, landscapeBook }, direction);
 }
@@ -64,7 +67,7 @@ const drawCover =
       // Past cancelling from here: the engine would write the file all the same, and nothing would name it.
       const { width, height } = await engineClient.saveJpeg(
         file,
-        { page: 1, box: COVER_PIXELS, region },
+        { page: book.coverPage, box: COVER_PIXELS, region },
         path,
         {
           priority: job.priority,
@@ -73,13 +76,15 @@ const drawCover =
       if (!selectBook(getState(), bookId)) return await discardFile(coverFolder(bookId));
       const previous = selectCover(getState(), bookId);
       dispatch(
-        coverMade({
-          bookId,
-          path,
-          aspect: Number((width / height).toFixed(3)),
-          recipe: coverRecipe(book),
-          direction: wraparound ? direction : null,
-        }),
+        coversMade([
+          {
+            bookId,
+            path,
+            aspect: Number((width / height).toFixed(3)),
+            recipe: coverRecipe(book),
+            direction: wraparound ? direction : null,
+          },
+        ]),
       );
       if (previous) await discardFile(previous.path);
     } catch (error) {
@@ -113,9 +118,9 @@ async function makeEach(
 
 /** Makes the covers that these books lack. Await it before removing their files. */
 export const keepCovers =
-  (bookIds: readonly string[]): AppThunk<Promise<void>> =>
+  (bookIds: readonly string[], signal?: AbortSignal): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
-    makeEach(dispatch, getState, bookIds, { priority: 'visible' });
+    makeEach(dispatch, getState, bookIds, { priority: 'visible', signal });
 
 /** Goes through the whole library a shard at a time, leaving the thread free in between. */
 export const makeRemainingCovers =
@@ -135,11 +140,17 @@ const rechecked = new Set<string>();
  * launch. A book without its file keeps the record, as the picture cannot be replaced.
  */
 export const recheckCover =
-  (bookId: string): AppThunk =>
-  (dispatch, getState) => {
+  (bookId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
     const book = selectBook(getState(), bookId);
+    if (book?.customCover) {
+      const gone = (await files.size(book.customCover).catch(logged('Looking for a cover'))) === null;
+      if (gone && selectBook(getState(), bookId)?.customCover === book.customCover)
+        dispatch(booksChanged([{ id: bookId, changes: { customCover: null } }]));
+      return;
+    }
     const cover = selectCover(getState(), bookId);
-    if (!cover || !book?.localPath || book.customCover !== null || rechecked.has(bookId)) return;
+    if (!cover || !book?.localPath || rechecked.has(bookId)) return;
     rechecked.add(bookId);
     dispatch(coverLost(bookId));
     void discardFile(cover.path);

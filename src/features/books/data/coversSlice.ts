@@ -1,12 +1,13 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
 import type { StoredPath } from '@/src/infrastructure/files/contract';
-import { FOLDERS } from '@/src/infrastructure/files/paths';
+import { FOLDERS, splitPath } from '@/src/infrastructure/files/paths';
 import type { RootState } from '@/src/infrastructure/store/state';
 import { getRow, withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
+import type { Book } from '../domain/book';
 import type { Cover } from '../domain/cover';
-import { booksRemoved } from './booksSlice';
+import { booksMerged, booksRemoved } from './booksSlice';
 
 declare module '@/src/infrastructure/store/state' {
   interface RootState {
@@ -15,12 +16,23 @@ declare module '@/src/infrastructure/store/state' {
   }
 }
 
-export const coverMade = createAction<Cover>('covers/made');
+export const coversMade = createAction<Cover[]>('covers/made');
 /** The picture of this book's cover is gone from the disk. */
 export const coverLost = createAction<string>('covers/lost');
 
 export const coversReducer: Reducer<Table<Cover>> = (table = {}, action) => {
-  if (coverMade.match(action)) return withRows(table, [[action.payload.bookId, action.payload]]);
+  if (coversMade.match(action))
+    return withRows(
+      table,
+      action.payload.map((cover) => [cover.bookId, cover]),
+    );
+  if (booksMerged.match(action)) {
+    const inherited = action.payload.flatMap(({ kept: { id }, dropped }) => {
+      const cover = !getRow(table, id) && getRow(table, dropped.id);
+      return cover ? [[id, { ...cover, bookId: id }] as const] : [];
+    });
+    return withRows(table, inherited);
+  }
   if (coverLost.match(action)) return withoutRows(table, [action.payload]);
   if (booksRemoved.match(action)) return withoutRows(table, action.payload);
   return table;
@@ -30,3 +42,9 @@ export const selectCover = (state: RootState, bookId: string) => getRow(state.co
 
 /** Holds every cover picture of a book, and is removed with the book. */
 export const coverFolder = (bookId: string): StoredPath => `${FOLDERS.covers}/${bookId}`;
+
+/** After a merge, a book's pictures may lie in the folder of the record that it absorbed. */
+export function selectCoverFolders(state: RootState, { id, customCover }: Book): StoredPath[] {
+  const pictures = [customCover, selectCover(state, id)?.path].flatMap((path) => path ?? []);
+  return [...new Set([coverFolder(id), ...pictures.map((path) => splitPath(path).folder)])];
+}

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { booksAdded, booksRemoved } from './booksSlice';
+import { compareKeys } from '@/src/shared/text';
+
+import { booksAdded, booksMerged, booksRemoved, keptIds } from './booksSlice';
 
 export interface HistoryEntry {
   bookId: string;
@@ -20,10 +22,23 @@ declare module '@/src/infrastructure/store/state' {
 const HISTORY_LENGTH = 100;
 const initialState: HistoryState = { added: [], opened: [] };
 
+const KINDS = ['added', 'opened'] as const;
+
+function latestOfEach(entries: HistoryEntry[]): HistoryEntry[] {
+  const seen = new Set<string>();
+  return entries
+    .sort((a, b) => compareKeys(b.at, a.at))
+    .filter(({ bookId }) => !seen.has(bookId) && seen.add(bookId))
+    .slice(0, HISTORY_LENGTH);
+}
+
 const historySlice = createSlice({
   name: 'history',
   initialState,
   reducers: {
+    historyJoined(state, { payload }: PayloadAction<HistoryState>) {
+      for (const kind of KINDS) state[kind] = latestOfEach([...state[kind], ...payload[kind]]);
+    },
     bookOpened(state, { payload }: PayloadAction<{ bookId: string; at: string }>) {
       const others = state.opened.filter(({ bookId }) => bookId !== payload.bookId);
       state.opened = [{ ...payload, kind: 'opened' as const }, ...others].slice(0, HISTORY_LENGTH);
@@ -35,7 +50,14 @@ const historySlice = createSlice({
         const entries = payload
           .slice(-HISTORY_LENGTH)
           .map((book): HistoryEntry => ({ bookId: book.id, kind: 'added', at: book.addedAt }));
-        state.added = [...entries.reverse(), ...state.added].slice(0, HISTORY_LENGTH);
+        state.added = latestOfEach([...entries.reverse(), ...state.added]);
+      })
+      .addCase(booksMerged, (state, { payload }) => {
+        const heirs = keptIds(payload);
+        for (const kind of KINDS)
+          state[kind] = latestOfEach(
+            state[kind].map((entry) => ({ ...entry, bookId: heirs.get(entry.bookId) ?? entry.bookId })),
+          );
       })
       .addCase(booksRemoved, (state, { payload }) => {
         const removed = new Set(payload);
@@ -44,5 +66,5 @@ const historySlice = createSlice({
       }),
 });
 
-export const { bookOpened } = historySlice.actions;
+export const { bookOpened, historyJoined } = historySlice.actions;
 export const historyReducer = historySlice.reducer;

@@ -12,7 +12,9 @@ import { getRow, withoutRows, withRows, type Table } from '@/src/infrastructure/
 
 import type { Book } from '../domain/book';
 import { choicesIn, settingsFrom, withChoices, type BookSettings } from '../domain/bookSettings';
-import { booksRemoved, selectBooks } from './booksSlice';
+import { lastOpened } from '../domain/series';
+import { booksMerged, booksRemoved, selectBooks } from './booksSlice';
+import { selectSeriesOf } from './seriesIndex';
 
 declare module '@/src/infrastructure/store/state' {
   interface RootState {
@@ -21,8 +23,6 @@ declare module '@/src/infrastructure/store/state' {
 }
 
 export const readerSettingsSaved = createAction<BookSettings[]>('readerSettings/saved');
-/** These books follow the default settings again. */
-export const readerSettingsCleared = createAction<string[]>('readerSettings/cleared');
 
 export const readerSettingsReducer: Reducer<Table<BookSettings>> = (table = {}, action) => {
   if (readerSettingsSaved.match(action))
@@ -30,8 +30,15 @@ export const readerSettingsReducer: Reducer<Table<BookSettings>> = (table = {}, 
       table,
       action.payload.map((row) => [row.bookId, row]),
     );
-  if (readerSettingsCleared.match(action) || booksRemoved.match(action))
-    return withoutRows(table, action.payload);
+  if (booksMerged.match(action)) {
+    const joined = action.payload.flatMap(({ kept: { id }, dropped }) => {
+      const [own, other] = [getRow(table, id), getRow(table, dropped.id)];
+      const choices = { ...choicesIn(other), ...choicesIn(own) };
+      return other ? [[id, withChoices({ ...other, ...own, bookId: id }, choices)] as const] : [];
+    });
+    return withRows(table, joined);
+  }
+  if (booksRemoved.match(action)) return withoutRows(table, action.payload);
   return table;
 };
 
@@ -45,10 +52,15 @@ export function selectReaderSettings(state: RootState, book: Book): BookSettings
   const own = selectOwnReaderSettings(state, book.id);
   if (own && book.openedAt !== null) return own;
   const { defaultReader } = state.appSettings;
-  const sources = [own, defaultReader];
+  const series = selectSeriesOf(state, book);
+  const readLast = series && lastOpened(series);
+  const model = readLast && selectOwnReaderSettings(state, readLast.id);
+  const sources = [own, model, defaultReader];
   const known = firstSettings.get(book);
   if (known && shallowEqual(known.sources, sources)) return known.settings;
-  const settings = settingsFrom(book, defaultReader, choicesIn(own));
+  // Each scan has its own need of a blank page.
+  const { spreadAdjuster: _adjuster, ...inherited } = choicesIn(model);
+  const settings = settingsFrom(book, defaultReader, { ...inherited, ...choicesIn(own) });
   firstSettings.set(book, { sources, settings });
   return settings;
 }

@@ -1,5 +1,6 @@
 import { createAction, type Reducer } from '@reduxjs/toolkit';
 
+import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { withoutRows, withRows, type Table } from '@/src/infrastructure/store/table';
 
 import type { Book } from '../domain/book';
@@ -7,6 +8,7 @@ import type { Book } from '../domain/book';
 /** The intent to remove a book's file. It is stored first, so that a launch after a kill can finish the work. */
 export interface Removal extends Pick<Book, 'localPath' | 'cloudPath' | 'fileSize' | 'fileHash'> {
   bookId: string;
+  coverFolders: StoredPath[];
   outcome: 'deleted' | 'ghost' | 'cloudOnly';
 }
 

@@ -19,9 +19,9 @@ export interface Cover {
 }
 
 /** What a cover was made from. When this changes, the cover is made again. */
-export function coverRecipe({ fileHash, coverCrop, coverAuto }: Book): string {
+export function coverRecipe({ fileHash, coverPage, coverCrop, coverAuto }: Book): string {
   const crop = coverCrop ? [coverCrop.x, coverCrop.y, coverCrop.w, coverCrop.h].join() : null;
-  return `${fileHash.slice(0, 12)} ${crop ?? (coverAuto ? 'auto' : 'whole')}`;
+  return `${fileHash.slice(0, 12)} ${crop ?? (coverAuto ? 'auto' : 'whole')}${coverPage > 1 ? ` ${coverPage}` : ''}`;
 }
 
 /** A book without its file, such as a Ghost, keeps whatever cover it has. */
@@ -35,7 +35,7 @@ export function shadowDepth(pageCount: number): number {
   return clamp(pageCount / 50, 1, 8);
 }
 
-const MARGIN = { min: 0.01, max: 0.25 };
+const MARGIN = { min: 0.01, max: 0.3 };
 const DARKEST_PAPER = 200;
 const LIGHTEST_BLACK = 32;
 const WIDE_ASPECT = 1.15;

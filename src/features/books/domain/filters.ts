@@ -1,9 +1,10 @@
-import { compareKeys, foldText, naturalKey } from '@/src/shared/text';
+import { perName } from '@/src/shared/memo';
+import { compareNameKeys, nameKey } from '@/src/shared/nameOrder';
+import { foldText } from '@/src/shared/text';
 
 import { READING_STATUSES, type Book } from './book';
-import { perName } from './perBook';
 
-export const FACETS = ['status', 'genre', 'tags', 'author', 'publisher', 'format'] as const;
+export const FACETS = ['status', 'series', 'genre', 'tags', 'author', 'publisher', 'format'] as const;
 export type Facet = (typeof FACETS)[number];
 
 /** One chosen value of a facet, such as the tag "western". */
@@ -16,10 +17,14 @@ export interface CountedFilter extends Filter {
   count: number;
 }
 
+/** Listed among the statuses, for the books that won't open. */
+export const FAILED = 'failed';
+
 const NONE: readonly string[] = [];
 
 const VALUES: Record<Facet, (book: Book) => readonly string[]> = {
-  status: (book) => [book.status],
+  status: (book) => [book.failure ? FAILED : book.status],
+  series: (book) => (book.series ? [book.series] : NONE),
   genre: (book) => (book.genre ? [book.genre] : NONE),
   tags: (book) => book.tags,
   author: (book) => book.author,
@@ -28,9 +33,8 @@ const VALUES: Record<Facet, (book: Book) => readonly string[]> = {
 };
 
 /** "Sci-Fi" and "sci-fi" are one value. */
-const valueKey = perName((value) => foldText(value).trim());
-const orderKey = perName(naturalKey);
-const byName = (a: string, b: string) => compareKeys(orderKey(a), orderKey(b));
+export const valueKey = perName((value) => foldText(value).trim());
+const byName = (a: string, b: string) => compareNameKeys(nameKey(a), nameKey(b));
 
 export function isSameFilter(a: Filter, b: Filter): boolean {
   return a.facet === b.facet && valueKey(a.value) === valueKey(b.value);

@@ -1,4 +1,5 @@
 import { confirm } from '@/components/ui/Dialog';
+import { withProgress } from '@/components/ui/ProgressCard';
 import { showToast } from '@/components/ui/Toast';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, type AppThunk } from '@/src/infrastructure/store/state';
@@ -6,6 +7,7 @@ import { useAppDispatch, type AppThunk } from '@/src/infrastructure/store/state'
 import { selectBook } from '../data/booksSlice';
 import { deleteBooks, makeGhosts } from '../data/removal';
 import type { Book } from '../domain/book';
+import { fullName } from './wording';
 
 const REMOVALS = {
   delete: { run: deleteBooks, button: 'common.delete', isDone: (book?: Book) => book === undefined },
@@ -20,7 +22,7 @@ const askAndRemove =
   (kind: keyof typeof REMOVALS, books: readonly Book[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const { run, button, isDone } = REMOVALS[kind];
-    const values = { count: books.length, title: books[0]?.title ?? '' };
+    const values = { count: books.length, title: books[0] ? fullName(books[0]) : '' };
     const confirmed = await confirm({
       title: t(`library.${kind}.title`, values),
       message: t(`library.${kind}.message`, values),
@@ -29,9 +31,23 @@ const askAndRemove =
     });
     if (!confirmed) return false;
     const ids = books.map(({ id }) => id);
-    await dispatch(run(ids));
+    const stop = new AbortController();
+    await withProgress((show) => {
+      const onProgress = (done: number) =>
+        show({
+          title: t(`library.${kind}.progress`, { done, total: ids.length }),
+          fraction: done / ids.length,
+          onCancel: kind === 'ghost' ? () => stop.abort() : undefined,
+        });
+      onProgress(0);
+      return dispatch(run(ids, { signal: stop.signal, onProgress }));
+    });
     const left = ids.filter((id) => !isDone(selectBook(getState(), id))).length;
-    showToast(left === 0 ? t(`library.${kind}.done`, values) : t('library.fileKept', { count: left }));
+    const outcome = [
+      left < ids.length && t(`library.${kind}.done`, { count: ids.length - left }),
+      left > 0 && t(stop.signal.aborted ? 'library.leftAlone' : 'library.fileKept', { count: left }),
+    ];
+    showToast(outcome.filter(Boolean).join('. '));
     return left === 0;
   };
 
@@ -40,6 +56,12 @@ export function useBookActions() {
   const dispatch = useAppDispatch();
   return {
     deleteBooks: (books: readonly Book[]) => dispatch(askAndRemove('delete', books)),
-    makeGhosts: (books: readonly Book[]) => dispatch(askAndRemove('ghost', books)),
+    makeGhosts: (books: readonly Book[]) =>
+      dispatch(
+        askAndRemove(
+          'ghost',
+          books.filter(({ storageState }) => storageState !== 'ghost'),
+        ),
+      ),
   };
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
+import { selectAllBooks, selectBook, selectBooks } from '@/src/features/books/data/booksSlice';
 import { evictDownloads, selectIsEvictable } from '@/src/features/books/data/removal';
 import type { Book } from '@/src/features/books/domain/book';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
@@ -10,6 +10,7 @@ import { logged } from '@/src/shared/log';
 
 import type { CloudFolder } from '../domain/cloudFolder';
 import { chooseEvictions, isDownload, MEGABYTE, stillInCloud, totalSize } from '../domain/eviction';
+import { cloudEvents } from './cloudEvents';
 
 const selectDownloads = createSelector(selectAllBooks, (books) => books.filter(isDownload));
 
@@ -20,7 +21,7 @@ const selectExcess = (state: RootState) =>
 
 /** Evicts what `choose` picks among the downloads whose cloud files are there right now. */
 const evict =
-  (folder: Pick<CloudFolder, 'list'>, choose: (replaceable: Book[]) => Book[]): AppThunk<Promise<void>> =>
+  (folder: Pick<CloudFolder, 'list'>, choose: (replaceable: Book[]) => Book[]): AppThunk<Promise<number>> =>
   async (dispatch, getState) => {
     // Offline, a provider lists what it remembers. A folder that cannot be read vouches for no file.
     const listing = (await isOffline())
@@ -28,7 +29,9 @@ const evict =
       : await folder.list().catch(logged('Listing the cloud folder', []));
     const state = getState();
     const evictable = selectAllBooks(state).filter((book) => selectIsEvictable(state, book));
-    await dispatch(evictDownloads(choose(stillInCloud(evictable, listing)).map(({ id }) => id)));
+    const ids = choose(stillInCloud(evictable, listing)).map(({ id }) => id);
+    await dispatch(evictDownloads(ids));
+    return selectBooks(getState(), ids).filter((book) => !isDownload(book)).length;
   };
 
 /** Brings the downloads within the cache limit, as far as that is safe, sparing the one just made. */
@@ -37,7 +40,10 @@ export const trimCache =
   async (dispatch, getState) => {
     if (selectExcess(getState()) <= 0) return;
     const others = (books: Book[]) => books.filter(({ id }) => id !== sparedId);
-    await dispatch(evict(folder, (books) => chooseEvictions(others(books), selectExcess(getState()))));
+    const count = await dispatch(
+      evict(folder, (books) => chooseEvictions(others(books), selectExcess(getState()))),
+    );
+    if (count > 0) cloudEvents.emit('evicted', count);
   };
 
 /** Resolves to false if the copy had to stay. */

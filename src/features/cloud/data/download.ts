@@ -2,10 +2,10 @@ import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
 import type { StorageState } from '@/src/features/books/domain/book';
 import { FileError } from '@/src/infrastructure/files/contract';
 import { discardFile } from '@/src/infrastructure/files/discardFile';
-import { toFileError } from '@/src/infrastructure/files/failures';
+import { toFileError, unlessCancelled } from '@/src/infrastructure/files/failures';
 import { isOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk } from '@/src/infrastructure/store/state';
-import { logged } from '@/src/shared/log';
+import { logError, logged } from '@/src/shared/log';
 
 import { GrantLapsedError, type CloudFolder } from '../domain/cloudFolder';
 import { trimCache } from './cache';
@@ -40,19 +40,29 @@ const transfer =
     cloudPath: string,
     signal: AbortSignal,
   ): AppThunk<Promise<DownloadResult>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
     if (await isOffline()) return 'offline';
     dispatch(moveState(bookId, 'cloudOnly', 'downloading'));
     let copy;
     try {
-      copy = await folder.download(cloudPath, (bytes) => cloudEvents.emit('progress', bookId, bytes), signal);
+      const downloading = folder.download(
+        cloudPath,
+        (bytes) => cloudEvents.emit('progress', bookId, bytes),
+        signal,
+      );
+      // A provider may hang anywhere, and hand the file over long after Cancel.
+      copy = await unlessCancelled(
+        downloading.then(async (made) => (signal.aborted ? discardFile(made.path).then(() => made) : made)),
+        { signal },
+      );
       // With no size to check against, an empty copy is how a provider's silent refusal looks.
       if (copy.size === 0) throw new FileError('incomplete');
       const keptId = await dispatch(keepDownload(bookId, copy));
       if (keptId === null) return 'cancelled';
       void dispatch(trimCache(folder, keptId));
-      return 'done';
+      return selectBook(getState(), bookId)?.storageState === 'missing' ? 'replaced' : 'done';
     } catch (error) {
+      logError('Downloading a book', error);
       if (copy) await discardFile(copy.path);
       const result = signal.aborted ? 'cancelled' : await explain(error, folder, cloudPath);
       dispatch(moveState(bookId, 'downloading', result === 'gone' ? 'missing' : 'cloudOnly'));

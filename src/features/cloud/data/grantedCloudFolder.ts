@@ -1,17 +1,14 @@
-import { formatOfName } from '@/src/shared/fileName';
+import { makingRoom } from '@/src/infrastructure/engineClient/pageCache';
 import { FileError } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
+import { findBookFiles, isFolder } from '@/src/infrastructure/files/findBookFiles';
 import { folderAccess } from '@/src/infrastructure/files/folderAccess';
 import type { FolderGrant, GrantedFile, GrantedFolder } from '@/src/infrastructure/files/folderContract';
-import { createPacer } from '@/src/infrastructure/files/pacer';
 import { temporaryPath } from '@/src/infrastructure/files/paths';
+import { folderOf } from '@/src/shared/fileName';
+import { groupBy } from '@/src/shared/groupBy';
 
 import { GrantLapsedError, type CloudFile, type CloudFolder } from '../domain/cloudFolder';
-
-/** A link that leads back to its own folder would otherwise never end. */
-const MAX_DEPTH = 32;
-
-const isFolder = (entry: GrantedFile | GrantedFolder) => 'children' in entry;
 
 async function findFile(folder: GrantedFolder, path: string): Promise<GrantedFile | null> {
   for (const entry of await folder.children()) {
@@ -26,26 +23,15 @@ async function findFile(folder: GrantedFolder, path: string): Promise<GrantedFil
 }
 
 async function listBooks(root: GrantedFolder): Promise<CloudFile[]> {
+  const { found, unreadable } = await findBookFiles(root);
+  if (unreadable.length > 0) throw new FileError('unreadable', 'A folder could not be listed');
+  const listing = found.map(({ file: { name }, parents, format, size }) => ({
+    path: [...parents, name].join('/'),
+    folder: folderOf(root.name, ...parents),
+    ...{ name, format, size },
+  }));
   // Some providers allow two files of one name, and iCloud may list a file beside its stub.
-  const found = new Map<string, CloudFile>();
-  const pace = createPacer();
-
-  async function visit(folder: GrantedFolder, parents: readonly string[]) {
-    for (const entry of await folder.children()) {
-      const { name } = entry;
-      const path = [...parents, name].join('/');
-      const format = formatOfName(name);
-      if (isFolder(entry)) {
-        if (!name.startsWith('.') && parents.length < MAX_DEPTH) await visit(entry, [...parents, name]);
-      } else if (format && !found.has(path)) {
-        found.set(path, { path, name, format, size: (await entry.read()).size });
-      }
-      await pace();
-    }
-  }
-
-  await visit(root, []);
-  return [...found.values()];
+  return [...groupBy(listing, ({ path }) => path).values()].flatMap((files) => files.slice(0, 1));
 }
 
 /** The folder that the user granted, read through the system's document provider. */
@@ -66,7 +52,10 @@ export function grantedCloudFolder(grant: FolderGrant | null): CloudFolder {
       if (!file) throw new FileError('unreadable', 'The cloud folder has no such file');
       const copy = temporaryPath();
       const outside = { ...(await file.read()), name: file.name, disposable: false };
-      return { path: copy, size: await files.copyIn(outside, copy, { signal, onProgress }) };
+      return {
+        path: copy,
+        size: await makingRoom(() => files.copyIn(outside, copy, { signal, onProgress })),
+      };
     },
   };
 }

@@ -1,65 +1,38 @@
-import { bookmarks, highlights } from '@/src/features/annotations/data/annotationSlices';
-import { booksChanged, booksRemoved, selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
-import { coverFolder } from '@/src/features/books/data/coversSlice';
-import { readerSettingsSaved, selectOwnReaderSettings } from '@/src/features/books/data/readerSettingsSlice';
-import type { Book } from '@/src/features/books/domain/book';
+import { booksAdded, booksChanged, selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
+import { contentKey, type Book } from '@/src/features/books/domain/book';
 import { examineBook } from '@/src/features/importing/data/examine';
 import { identifyFile } from '@/src/features/importing/data/identify';
+import { mergeBooks } from '@/src/features/metadata/data/mergeBooks';
+import { olderAndNewer } from '@/src/features/metadata/domain/merge';
 import { leaveOutOfBackups } from '@/src/infrastructure/files/backup';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
 import { downloadPath, FOLDERS, splitPath } from '@/src/infrastructure/files/paths';
-import { flushStorage, saveIfPossible } from '@/src/infrastructure/store/persistence';
+import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { withoutExtension } from '@/src/shared/fileName';
 import { logged } from '@/src/shared/log';
 
-import { mergeRecords } from '../domain/merge';
-import { pathsClaimed } from './claimsSlice';
+import { isBlank } from '../domain/reconcile';
+import { cloudBook } from './cloudBook';
 import { cloudEvents } from './cloudEvents';
 
-type FileFacts = Pick<
-  Book,
-  'localPath' | 'fileHash' | 'fileSize' | 'format' | 'importedDirectly' | 'pageCount'
->;
+type Copy = Pick<Book, 'fileHash' | 'fileSize'>;
 
-const moveNotes =
-  (fromId: string, bookId: string): AppThunk =>
+function isItsFile(book: Book, { fileHash, fileSize }: Copy): boolean {
+  if (book.fileHash !== '') return book.fileHash === fileHash;
+  return book.fileSize === 0 || book.fileSize === fileSize || isBlank(book);
+}
+
+/** Another file has taken the book's path. It becomes a book of its own, and this one is Missing. */
+const makeWayForNewBook =
+  ({ id, cloudPath, fileName: name, folder, format }: Book): AppThunk<Book> =>
   (dispatch, getState) => {
-    const state = getState();
-    const moved = <Row>(rows: Row[]) => rows.map((row) => ({ ...row, bookId }));
-    dispatch(bookmarks.saved(moved(bookmarks.selectOfBook(state, fromId))));
-    dispatch(highlights.saved(moved(highlights.selectOfBook(state, fromId))));
-    const settings = selectOwnReaderSettings(state, fromId);
-    if (settings && !selectOwnReaderSettings(state, bookId)) dispatch(readerSettingsSaved(moved([settings])));
-  };
-
-/** Makes one record of a downloaded book and another with its hash, and resolves to the id that remains. */
-const merge =
-  (book: Book, twin: Book, downloaded: FileFacts): AppThunk<Promise<string>> =>
-  async (dispatch) => {
-    const { kept, dropped } = mergeRecords(twin, book);
-    // The notes are safe with the kept record before the other one goes.
-    dispatch(moveNotes(dropped.id, kept.id));
-    if (twin.cloudPath !== null) dispatch(pathsClaimed([{ path: twin.cloudPath, bookId: kept.id }]));
-    await flushStorage();
-
-    const twinHasFile = twin.localPath !== null && (await files.size(twin.localPath)) === twin.fileSize;
-    const { localPath, importedDirectly } = twinHasFile ? twin : downloaded;
-    const file = { ...downloaded, localPath, importedDirectly, pageCount: twin.pageCount };
-    const { id, ...changes } = {
-      ...kept,
-      ...file,
-      cloudPath: book.cloudPath,
-      storageState: 'local' as const,
-    };
-    dispatch(booksChanged([{ id, changes }]));
-    cloudEvents.emit('merged', dropped.id, id);
-    dispatch(booksRemoved([dropped.id]));
-    await discardFile(coverFolder(dropped.id));
-    if (twinHasFile && downloaded.localPath !== null) await discardFile(downloaded.localPath);
-    return id;
+    const newcomer = cloudBook({ path: cloudPath ?? name, name, folder, format, size: null }, getState());
+    dispatch(booksChanged([{ id, changes: { cloudPath: null, storageState: 'missing' } }]));
+    dispatch(booksAdded([newcomer]));
+    return newcomer;
   };
 
 /**
@@ -67,33 +40,46 @@ const merge =
  * null if the book stopped waiting for a file meanwhile.
  */
 export const keepDownload =
-  (bookId: string, copy: { path: StoredPath; size: number }): AppThunk<Promise<string | null>> =>
+  (askedId: string, copy: { path: StoredPath; size: number }): AppThunk<Promise<string | null>> =>
   async (dispatch, getState) => {
-    const waitingBook = () => {
-      const book = selectBook(getState(), bookId);
+    const waitingBook = (id: string) => {
+      const book = selectBook(getState(), id);
       return book?.localPath === null && book.storageState !== 'ghost' ? book : undefined;
     };
-    const identity = await identifyFile(copy.path, copy.size, waitingBook()?.fileName ?? '');
-    const { fileHash } = identity;
-    const format = identity.format ?? 'pdf';
-    const localPath = downloadPath(bookId, format);
+    const identity = await identifyFile(copy.path, copy.size, waitingBook(askedId)?.fileName ?? '');
+    const content = { fileHash: identity.fileHash, fileSize: copy.size, format: identity.format ?? 'pdf' };
+    const asked = waitingBook(askedId);
+    const id = asked && !isItsFile(asked, content) ? dispatch(makeWayForNewBook(asked)).id : askedId;
+    const localPath = downloadPath(id, content.format);
     if (copy.path !== localPath) await files.move(copy.path, localPath);
     await leaveOutOfBackups(FOLDERS.downloads).catch(logged('Leaving downloads out of backups'));
-
-    const book = waitingBook();
-    if (!book) return discardFile(localPath).then(() => null);
-    const pageCount = book.fileHash === fileHash ? book.pageCount : 0;
-    const file = { localPath, fileHash, format, pageCount, fileSize: copy.size, importedDirectly: false };
-    const twin = selectAllBooks(getState()).find(
-      (other) => other.fileHash === fileHash && other.id !== bookId,
-    );
-    if (!twin) dispatch(booksChanged([{ id: bookId, changes: { ...file, storageState: 'local' } }]));
-    const keptId = twin ? await dispatch(merge(book, twin, file)) : bookId;
-
-    // The store reports and retries a failed write, and until then the next launch would find the file.
+    // With its hash on disk, a merge that a kill cuts short is found again.
+    if (waitingBook(id)) dispatch(booksChanged([{ id, changes: content }]));
     await saveIfPossible();
-    if (selectBook(getState(), keptId)?.pageCount === 0) void dispatch(examineBook(keptId));
-    return keptId;
+
+    const book = waitingBook(id);
+    if (!book) return discardFile(localPath).then(() => null);
+    const file = {
+      localPath,
+      storageState: 'local',
+      importedDirectly: false,
+      downloadedAt: new Date().toISOString(),
+    } as const;
+    const twin = selectAllBooks(getState()).find(
+      (other) => other.id !== id && contentKey(other) === contentKey(book),
+    );
+    const [kept, dropped] = twin ? olderAndNewer(twin, { ...book, ...file }) : [book];
+    if (dropped) {
+      const merging = dispatch(mergeBooks(kept, dropped));
+      cloudEvents.emit('merged', dropped.id, kept.id);
+      await merging;
+    } else {
+      dispatch(booksChanged([{ id, changes: file }]));
+      // Until this is saved, the next launch would find the file.
+      await saveIfPossible();
+    }
+    if (selectBook(getState(), kept.id)?.pageCount === 0) void dispatch(examineBook(kept.id));
+    return kept.id;
   };
 
 /** For a download that was stopped between its last byte and its record. False if no book waits for it. */
@@ -106,5 +92,5 @@ export const resumeDownload =
     if (book.storageState === 'cloudOnly' || book.storageState === 'missing')
       await dispatch(keepDownload(book.id, { path, size }));
     // A download that is running, or has just ended, puts its own file there.
-    return book.storageState !== 'ghost';
+    return book.storageState !== 'ghost' && (book.localPath ?? path) === path;
   };

@@ -1,10 +1,7 @@
 import { booksAdded, booksChanged, selectAllBooks } from '@/src/features/books/data/booksSlice';
-import { createBook, type Book } from '@/src/features/books/domain/book';
-import { selectRules } from '@/src/features/metadata/data/rulesSlice';
-import { automaticMetadata } from '@/src/features/metadata/domain/sources';
+import type { Book } from '@/src/features/books/domain/book';
 import { createPacer } from '@/src/infrastructure/files/pacer';
 import { isOffline } from '@/src/infrastructure/network/connection';
-import { newId } from '@/src/infrastructure/store/id';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
 import { logError } from '@/src/shared/log';
@@ -13,29 +10,17 @@ import { createLock } from '@/src/shared/slots';
 import { GrantLapsedError, type CloudFile, type CloudFolder } from '../domain/cloudFolder';
 import { reconcile } from '../domain/reconcile';
 import { trimCache } from './cache';
+import { pathsClaimed } from './claimsSlice';
+import { cloudBook } from './cloudBook';
 import { scanStatusSet } from './cloudSlice';
 
 const recordsFor =
   (cloudFiles: readonly CloudFile[]): AppThunk<Promise<Book[]>> =>
   async (_dispatch, getState) => {
-    const rules = selectRules(getState());
-    const addedAt = new Date().toISOString();
     const pace = createPacer();
     const books: Book[] = [];
-    for (const { path, name, format, size } of cloudFiles) {
-      books.push(
-        createBook({
-          ...automaticMetadata(name, rules, { format }),
-          id: newId(),
-          fileName: name,
-          fileSize: size ?? 0,
-          format,
-          cloudPath: path,
-          storageState: 'cloudOnly',
-          importedDirectly: false,
-          addedAt,
-        }),
-      );
+    for (const file of cloudFiles) {
+      books.push(cloudBook(file, getState()));
       await pace();
     }
     return books;
@@ -54,12 +39,14 @@ const scanOnce =
       const trusted = !(await isOffline());
       if (!isWanted()) return null;
 
-      const { added, changed } = reconcile(
+      const { added, changed, movedClaims } = reconcile(
         selectAllBooks(getState()),
         allRows(getState().cloudClaims),
         listing,
       );
-      if (trusted && changed.length > 0) dispatch(booksChanged(changed));
+      const certain = changed.filter(({ changes }) => trusted || changes.storageState !== 'missing');
+      if (certain.length > 0) dispatch(booksChanged(certain));
+      if (movedClaims.length > 0) dispatch(pathsClaimed(movedClaims));
       if (added.length > 0) dispatch(booksAdded(await dispatch(recordsFor(added))));
       await dispatch(trimCache({ list: async () => listing }));
       return added.length;

@@ -4,6 +4,8 @@ export interface CloudFile {
   /** Relative to the cloud folder, with `/` between names. It is an identity, and never a local path. */
   path: string;
   name: string;
+  /** As a book's record holds it. */
+  folder: string | null;
   format: BookFormat;
   /** Null when the provider does not say. */
   size: number | null;

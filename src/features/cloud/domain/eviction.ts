@@ -18,9 +18,12 @@ export function stillInCloud(books: readonly Book[], listing: readonly CloudFile
   );
 }
 
-/** The least recently opened books that together free `excess` bytes, or all of them if they cannot. */
+/** The least recently opened or downloaded books that together free `excess` bytes, or all of them if they cannot. */
 export function chooseEvictions(candidates: readonly Book[], excess: number): Book[] {
-  const lastUse = ({ openedAt, addedAt }: Book) => openedAt ?? addedAt;
+  const lastUse = ({ openedAt, downloadedAt, addedAt }: Book) => {
+    const opened = openedAt ?? addedAt;
+    return downloadedAt && downloadedAt > opened ? downloadedAt : opened;
+  };
   const chosen: Book[] = [];
   let freed = 0;
   for (const book of [...candidates].sort((a, b) => compareKeys(lastUse(a), lastUse(b)))) {

@@ -26,6 +26,7 @@ function FolderGroup() {
   const syncEnabled = useAppSelector((state) => state.appSettings.syncEnabled);
   const folder = useAppSelector((state) => (syncEnabled ? state.cloud.folder : null));
   const scan = useAppSelector((state) => state.cloudStatus.scan);
+  const name = folder?.name || t('cloud.unnamedFolder');
   const lapsed = scan === 'lapsed';
   return (
     <RowGroup title={t('cloud.title')} footer={t('cloud.footer')}>
@@ -42,7 +43,7 @@ function FolderGroup() {
           icon={lapsed ? 'cloudOff' : 'folder'}
           danger={lapsed}
           title={t(lapsed ? 'cloud.reconnect' : 'cloud.change')}
-          note={lapsed ? t('cloud.lapsedNote', { name: folder.name }) : folder.name}
+          note={lapsed ? t('cloud.lapsedNote', { name }) : name}
           onPress={() => dispatch(connect())}
         />
       )}

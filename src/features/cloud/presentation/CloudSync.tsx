@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { showToast } from '@/components/ui/Toast';
 import { selectBook } from '@/src/features/books/data/booksSlice';
+import { fullName } from '@/src/features/books/presentation/wording';
 import { t } from '@/src/infrastructure/localization';
 import { navigationRef } from '@/src/infrastructure/navigation/routes';
 import { useAppDispatch, type AppThunk } from '@/src/infrastructure/store/state';
@@ -23,7 +24,9 @@ const offerReconnect = (): AppThunk => (dispatch) =>
 const tellFailure =
   (bookId: string, failure: DownloadFailure): AppThunk =>
   (dispatch, getState) => {
-    const title = selectBook(getState(), bookId)?.title;
+    if (failure === 'replaced') return showToast(t('cloud.failure.replaced.message'));
+    const book = selectBook(getState(), bookId);
+    const title = book && fullName(book);
     // The download screen explains every failure, and adds the retry toast only to one that may pass.
     if (title === undefined || (failure !== 'refused' && isInReader(bookId))) return;
     const retry = { label: t('common.retry'), onPress: () => void dispatch(download(bookId)) };
@@ -50,12 +53,13 @@ export function CloudSync() {
   useEffect(() => {
     const scan = () => void dispatch(scanInBackground());
     const onFailed = (bookId: string, failure: DownloadFailure) => dispatch(tellFailure(bookId, failure));
+    const onEvicted = (count: number) => showToast(t('cloud.evicted', { count }));
     scan();
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && scan());
-    cloudEvents.on('failed', onFailed).on('merged', followMerge);
+    cloudEvents.on('failed', onFailed).on('merged', followMerge).on('evicted', onEvicted);
     return () => {
       foreground.remove();
-      cloudEvents.off('failed', onFailed).off('merged', followMerge);
+      cloudEvents.off('failed', onFailed).off('merged', followMerge).off('evicted', onEvicted);
     };
   }, [dispatch]);
   return null;

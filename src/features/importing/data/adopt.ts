@@ -24,8 +24,12 @@ export const adoptFile =
     if (!format) return null;
 
     const id = withoutExtension(name);
-    const fileName = (await recallName(path)) ?? `${t('importing.recovered')}.${format}`;
-    const { bookId } = await dispatch(register({ id, path, fileName, fileSize, fileHash, format }));
+    const { name: fileName, folder } = splitPath(
+      (await recallName(path)) ?? `${t('importing.recovered')}.${format}`,
+    );
+    const { bookId } = await dispatch(
+      register({ id, path, fileName, fileSize, fileHash, format, folder: folder || null }),
+    );
     if (bookId === id) void dispatch(examineBook(id));
     return bookId;
   };

@@ -4,67 +4,133 @@ import {
   booksChanged,
   selectAllBooks,
   selectBook,
+  selectBooks,
   type BookChange,
 } from '@/src/features/books/data/booksSlice';
 import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticChanges } from '@/src/features/metadata/domain/fields';
-import { automaticMetadata, readsRightToLeft } from '@/src/features/metadata/domain/sources';
+import { periodicalKey } from '@/src/features/metadata/domain/pdfInfo';
+import { matchRules, type ExtractionRule } from '@/src/features/metadata/domain/rules';
+import {
+  automaticMetadata,
+  embeddedFields,
+  metadataAsImported,
+  readsRightToLeft,
+} from '@/src/features/metadata/domain/sources';
 import type { JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
 import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
+import { inSteps } from '@/src/shared/inSteps';
 import { logged } from '@/src/shared/log';
 import { createSlots } from '@/src/shared/slots';
 
 import { batched } from './batched';
 
-interface Findings extends BookIndex {
-  bookId: string;
-  hash: string;
-  embedded: EmbeddedMetadata | undefined;
-}
+/** Raise it when examining learns more, and every book is looked into once again. */
+export const EXAMINER = 2;
+const EXAMINED_AT_ONCE = 50;
+/** These say nothing about the file. */
+const PASSING_FAILURES: EngineErrorCode[] = ['cancelled', 'file-gone', 'disk-full', 'storage-failed'];
+
+type Findings = { bookId: string; hash: string } & (
+  { failure: EngineErrorCode } | { failure: null; index: BookIndex; embedded: EmbeddedMetadata | undefined }
+);
 
 const inEngineSlot = createSlots(2);
 
-/** Metadata is read the first time that a book opens, and never again: a relinked book keeps what it had. */
-const isNew = (book: Book) => book.pageCount === 0;
+export const needsExamining = (book: Book) => book.storageState === 'local' && book.examinedBy < EXAMINER;
 
-async function readBook(book: Book | undefined, job: JobOptions): Promise<Findings | null> {
+async function lookInto(book: Book | undefined, job: JobOptions): Promise<Findings | null> {
   const file = book && fileOf(book);
   if (!file) return null;
-  const { format, pageCount } = await engineClient.index(file, job);
-  // Damaged metadata does not spoil a book whose pages are there.
-  const embedded = isNew(book)
-    ? await engineClient.metadata(file, job).catch(logged('Reading metadata'))
-    : undefined;
-  return { bookId: book.id, hash: file.hash, format, pageCount, embedded };
+  const subject = { bookId: book.id, hash: file.hash };
+  try {
+    const index = await engineClient.index(file, job);
+    if (index.innerBooks && book.pageCount === 0) return { ...subject, failure: 'holds-books' };
+    // Damaged metadata does not spoil a book whose pages are there.
+    return {
+      ...subject,
+      failure: null,
+      index,
+      embedded: await engineClient.metadata(file, job).catch(logged('Reading metadata')),
+    };
+  } catch (error) {
+    return { ...subject, failure: engineErrorCode(error) };
+  }
 }
+
+function changesFrom(
+  book: Book,
+  findings: Findings,
+  rules: readonly ExtractionRule[],
+): BookChange['changes'] {
+  if (findings.failure) return { failure: findings.failure, examinedBy: EXAMINER };
+  const { format, pageCount } = findings.index;
+  const learnt = findings.embedded && {
+    embedded: embeddedFields(findings.embedded, matchRules({ ...book, format }, rules)?.fields),
+    declared: readsRightToLeft(findings.embedded) ? ({ direction: 'rtl' } as const) : {},
+  };
+  return {
+    // Only a book's first file fills its fields: a relinked book keeps what it had.
+    ...(book.pageCount === 0 &&
+      automaticChanges(book, metadataAsImported({ ...book, ...learnt, format }, rules))),
+    ...learnt,
+    format,
+    pageCount,
+    lastPage: Math.min(book.lastPage, pageCount),
+    failure: null,
+    examinedBy: EXAMINER,
+  };
+}
+
+/** Issues of a periodical that all carry one Title go by their file names. */
+const tellIssuesApart =
+  (newIds: string[]): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const issues = new Map(
+      selectBooks(state, newIds).map((book): [string | null, Book[]] => [periodicalKey(book), []]),
+    );
+    issues.delete(null);
+    if (issues.size === 0) return;
+    for (const book of selectAllBooks(state)) issues.get(periodicalKey(book))?.push(book);
+    const changed = [...issues.values()]
+      .filter((books) => new Set(books.map(({ fileName }) => fileName)).size > 1)
+      .flat()
+      .filter(({ sharesTitle }) => !sharesTitle)
+      .map((book) => {
+        const { title } = automaticMetadata({ ...book, sharesTitle: true }, selectRules(state));
+        return { id: book.id, changes: { sharesTitle: true, ...automaticChanges(book, { title }) } };
+      });
+    dispatch(booksChanged(changed));
+  };
 
 const record =
   (batch: Findings[]): AppThunk =>
   (dispatch, getState) => {
     const state = getState();
-    const changed: BookChange[] = [];
-    for (const { bookId: id, hash, format, pageCount, embedded } of batch) {
-      const book = selectBook(state, id);
-      if (book?.fileHash !== hash) continue;
-      const metadata =
-        embedded &&
-        automaticChanges(book, automaticMetadata(book.fileName, selectRules(state), { format, embedded }));
-      const declared =
-        embedded && readsRightToLeft(embedded) ? ({ direction: 'rtl' } as const) : book.declared;
-      changed.push({
-        id,
-        changes: { ...metadata, declared, format, pageCount, lastPage: Math.min(book.lastPage, pageCount) },
-      });
-    }
+    const changed = batch.flatMap((findings) => {
+      const book = selectBook(state, findings.bookId);
+      if (
+        book?.fileHash !== findings.hash ||
+        (findings.failure && PASSING_FAILURES.includes(findings.failure))
+      )
+        return [];
+      return {
+        id: book.id,
+        isNew: book.pageCount === 0,
+        changes: changesFrom(book, findings, selectRules(state)),
+      };
+    });
     dispatch(booksChanged(changed));
+    dispatch(tellIssuesApart(changed.filter(({ isNew }) => isNew).map(({ id }) => id)));
   };
 
 const recordInBatch = batched((batch: Findings[]) => async (dispatch) => {
   dispatch(record(batch));
-  // The store reports and retries a failed write, and a book with no page count is examined again at launch.
+  // A book whose findings were not saved is examined again at launch.
   await saveIfPossible();
   return [];
 });
@@ -77,30 +143,33 @@ export const examineBook =
   (bookId: string, rank = 0): AppThunk<Promise<EngineErrorCode | null>> =>
   async (dispatch, getState) => {
     const currentBook = () => selectBook(getState(), bookId);
-    try {
-      const found = await inEngineSlot(() => readBook(currentBook(), { priority: 'background' }), rank);
-      if (found) await dispatch(recordInBatch(found));
-      return null;
-    } catch (error) {
-      // A book that was deleted meanwhile has not failed.
-      return currentBook()?.localPath ? engineErrorCode(error) : null;
-    }
+    const findings = await inEngineSlot(() => lookInto(currentBook(), { priority: 'background' }), rank);
+    if (findings) await dispatch(recordInBatch(findings));
+    // A book that was deleted meanwhile has not failed.
+    return (currentBook()?.localPath && findings?.failure) || null;
   };
 
-/**
- * For a book that is opened before its turn, so that it starts in its own reading direction.
- * Rejects with the engine's error.
- */
-export const examineIfNew =
-  (bookId: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const book = selectBook(getState(), bookId);
-    const found = book && isNew(book) && (await readBook(book, { priority: 'screen' }));
-    if (found) dispatch(record([found]));
+/** For a book that is being opened, before its turn or after a failure. Resolves like `examineBook`. */
+export const examineAtOnce =
+  (book: Book): AppThunk<Promise<EngineErrorCode | null>> =>
+  async (dispatch) => {
+    const findings = await lookInto(book, { priority: 'screen' });
+    if (findings) dispatch(record([findings]));
+    return findings?.failure ?? null;
   };
 
 /** Finishes what an import left undone when the app was stopped. */
-export const examineUnfinished = (): AppThunk => (dispatch, getState) => {
-  for (const book of selectAllBooks(getState()))
-    if (book.storageState === 'local' && isNew(book)) void dispatch(examineBook(book.id));
+export const examineUnfinished = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const waiting = selectAllBooks(getState())
+    .filter(needsExamining)
+    .sort((a, b) => a.pageCount - b.pageCount);
+  for (const step of inSteps(
+    waiting.map(({ id }) => id),
+    EXAMINED_AT_ONCE,
+  ))
+    await Promise.all(
+      selectBooks(getState(), step)
+        .filter(needsExamining)
+        .map(({ id }) => dispatch(examineBook(id))),
+    );
 };

@@ -1,10 +1,9 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
-
 import { sniffFormat } from '@/src/engine/protocol/format';
 import type { BookFormat } from '@/src/engine/protocol/values';
-import { formatOfName } from '@/src/shared/fileName';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
+import { sha256 } from '@/src/infrastructure/files/sha256';
+import { formatOfName } from '@/src/shared/fileName';
 
 const HASHED_BYTES = 1024 * 1024;
 
@@ -14,8 +13,7 @@ async function hashOf(head: Uint8Array, size: number): Promise<string> {
   const message = new Uint8Array(head.length + digits.length);
   message.set(head);
   message.set(digits, head.length);
-  const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, message));
-  return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return sha256(message);
 }
 
 /** The format is null for a file that is no book by its bytes or by its name. */
@@ -24,6 +22,6 @@ export async function identifyFile(
   size: number,
   name: string,
 ): Promise<{ fileHash: string; format: BookFormat | null }> {
-  const head = await files.readStart(path, HASHED_BYTES);
+  const head = await files.readBytes(path, 0, HASHED_BYTES);
   return { fileHash: await hashOf(head, size), format: sniffFormat(head) ?? formatOfName(name) };
 }

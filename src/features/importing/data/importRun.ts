@@ -15,7 +15,7 @@ export interface ImportProgress {
 export const importEvents = new EventEmitter<{
   progress: [progress: ImportProgress];
   /** The queue is empty again. */
-  finished: [outcomes: ImportOutcome[]];
+  finished: [outcomes: ImportOutcome[], fromFolders: boolean];
 }>();
 
 /** One file's line to the run that it is part of. */
@@ -24,7 +24,8 @@ export interface Ticket {
   /** Resolves when the user cancels. */
   cancelled: Promise<null>;
   copying(fraction: number): void;
-  finish(outcome: ImportOutcome): void;
+  /** Null for an archive whose books have joined the run in its place. */
+  finish(outcome: ImportOutcome | null): void;
 }
 
 const REPORT_EVERY_MS = 100;
@@ -38,7 +39,14 @@ function newCancellation() {
   return { controller, cancelled };
 }
 
-const newRun = () => ({ total: 0, copied: 0, copyWork: 0, currentName: '', outcomes: [] as ImportOutcome[] });
+const newRun = () => ({
+  total: 0,
+  copied: 0,
+  copyWork: 0,
+  currentName: '',
+  fromFolders: false,
+  outcomes: [] as ImportOutcome[],
+});
 
 /** Everything queued since the queue was last empty shares one progress display and one report. */
 let run = newRun();
@@ -55,16 +63,21 @@ function reportSoon() {
 }
 
 function endRun() {
-  const { outcomes } = run;
+  const { outcomes, fromFolders } = run;
   clearTimeout(reportTimer);
   reportTimer = undefined;
   run = newRun();
   cancellation = newCancellation();
-  importEvents.emit('finished', outcomes);
+  importEvents.emit('finished', outcomes, fromFolders);
 }
 
-export function joinRun(name: string): Ticket {
+export const isImporting = () => run.total > 0;
+
+export const isLastOfRun = () => run.total - run.outcomes.length === 1;
+
+export function joinRun(name: string, fromFolder: boolean): Ticket {
   const joined = run;
+  joined.fromFolders ||= fromFolder;
   let copiedFraction = 0;
   joined.total++;
   reportSoon();
@@ -84,7 +97,8 @@ export function joinRun(name: string): Ticket {
     copying,
     finish(outcome) {
       copying(1);
-      joined.outcomes.push(outcome);
+      if (outcome) joined.outcomes.push(outcome);
+      else for (const count of ['total', 'copied', 'copyWork'] as const) joined[count]--;
       if (joined.outcomes.length === joined.total) endRun();
       else reportSoon();
     },

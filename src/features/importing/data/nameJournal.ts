@@ -6,7 +6,7 @@ import { logged } from '@/src/shared/log';
 
 /**
  * Book files are named by id, so a kill between placing a file and saving its record would lose its name.
- * The names of the files in that state are written here first.
+ * The names of the files in that state, with their folders, are written here first.
  */
 const JOURNAL_PATH = 'arrivals.json';
 const journalSchema = z.record(z.string(), z.string());

@@ -1,6 +1,7 @@
 import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import type { Book } from '@/src/features/books/domain/book';
+import { makingRoom } from '@/src/infrastructure/engineClient/pageCache';
 import type { CopyOptions, OutsideFile, StoredPath } from '@/src/infrastructure/files/contract';
 import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
@@ -11,26 +12,37 @@ import { formatOfName } from '@/src/shared/fileName';
 import { identifyFile } from './identify';
 
 /** A whole, identified file in the app's folder that no record points at yet. */
-export interface StagedFile extends Pick<Book, 'fileName' | 'fileSize' | 'fileHash' | 'format'> {
+export interface StagedFile extends Pick<Book, 'fileName' | 'fileSize' | 'fileHash' | 'format' | 'folder'> {
   path: StoredPath;
 }
 
-function refuseOversized({ name, size }: OutsideFile) {
+/** Taken out of an archive, and so already under a temporary name. */
+export interface UnpackedFile {
+  name: string;
+  size: number;
+  path: StoredPath;
+}
+
+function refuseOversized({ name, size }: OutsideFile | UnpackedFile) {
   if (size === null) return;
   if (formatOfName(name) === 'pdf' && size > LIMITS.pdfBytes) throw new EngineError('pdf-too-large');
   if (size > LIMITS.archiveBytes) throw new EngineError('archive-too-large');
 }
 
 /** Copies a file in under a temporary name. A failure leaves nothing behind. */
-export async function stageFile(file: OutsideFile, options: CopyOptions): Promise<StagedFile> {
+export async function stageFile(
+  file: OutsideFile | UnpackedFile,
+  folder: string | null,
+  options: CopyOptions,
+): Promise<StagedFile> {
   refuseOversized(file);
-  const path = temporaryPath();
-  const fileSize = await files.copyIn(file, path, options);
+  const path = 'path' in file ? file.path : temporaryPath();
+  const fileSize = 'path' in file ? file.size : await makingRoom(() => files.copyIn(file, path, options));
   try {
     const { fileHash, format } = await identifyFile(path, fileSize, file.name);
     if (!format) throw new EngineError(fileSize === 0 ? 'empty' : 'unknown-format');
     const fileName = file.name.trim() || `${t('importing.unnamed')}.${format}`;
-    return { path, fileName, fileSize, fileHash, format };
+    return { path, fileName, fileSize, fileHash, format, folder };
   } catch (error) {
     await discardFile(path);
     throw error;

@@ -1,6 +1,6 @@
 import type { EngineErrorCode } from '@/src/engine/protocol/errors';
 
-const IMPORT_RESULTS = ['imported', 'duplicate', 'failed', 'cancelled'] as const;
+const IMPORT_RESULTS = ['imported', 'duplicate', 'failed', 'unchecked', 'cancelled'] as const;
 type ImportResult = (typeof IMPORT_RESULTS)[number];
 
 export type FailureCause = EngineErrorCode | 'unreadable' | 'incomplete' | 'not-saved';

@@ -1,9 +1,14 @@
 import { FlatList, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
+import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { selectBooks } from '@/src/features/books/data/booksSlice';
+import { useBookActions } from '@/src/features/books/presentation/useBookActions';
 import { t } from '@/src/infrastructure/localization';
+import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
 import type { FailureCause, ImportOutcome } from '../domain/outcome';
@@ -34,8 +39,27 @@ function Failure({ name, cause, bookId }: ImportOutcome) {
 
 export function FailuresSheet({ failures, onClose }: { failures: ImportOutcome[]; onClose: () => void }) {
   const many = failures.length > FEW;
+  const { deleteBooks } = useBookActions();
+  const ids = [...new Set(failures.flatMap(({ bookId }) => bookId ?? []))];
+  const broken = useAppSelector(
+    (state) => selectBooks(state, ids).filter(({ failure }) => failure),
+    shallowEqual,
+  );
   return (
-    <Sheet list={many} title={t('importing.failures', { count: failures.length })} onClose={onClose}>
+    <Sheet
+      footer={
+        broken.length > 0 && (
+          <Button
+            variant="danger"
+            label={t('importing.deleteFailed', { count: broken.length })}
+            onPress={async () => (await deleteBooks(broken)) && onClose()}
+          />
+        )
+      }
+      list={many}
+      title={t('importing.failures', { count: failures.length })}
+      onClose={onClose}
+    >
       {many ? (
         <FlatList
           tabIndex={0}

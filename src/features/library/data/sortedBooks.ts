@@ -1,19 +1,12 @@
+import { seriesLookup } from '@/src/features/books/data/seriesIndex';
 import type { Book } from '@/src/features/books/domain/book';
-import { allRows, type Table } from '@/src/infrastructure/store/table';
+import type { Series } from '@/src/features/books/domain/series';
+import { allRows, getRow, rowsNotIn, type Table } from '@/src/infrastructure/store/table';
 
-import { mergeBooks, sortBooks, type Sort } from '../domain/sort';
+import { insertSorted, sortBooks, sortsAlike, type Sort } from '../domain/sort';
 
 /** Past this share of changed books, one sort costs less than placing each. */
 const LARGEST_MERGED_SHARE = 0.25;
-const AFTER_DRAWING_MS = 50;
-
-/** The books of `table` that `other` lacks or holds in another version. Equal shards are skipped whole. */
-function booksNotIn(table: Table<Book>, other: Table<Book>): Book[] {
-  return Object.entries(table).flatMap(([key, shard]) => {
-    const otherShard = other[key];
-    return shard === otherShard ? [] : Object.values(shard).filter((book) => otherShard?.[book.id] !== book);
-  });
-}
 
 interface Order {
   table: Table<Book>;
@@ -22,17 +15,36 @@ interface Order {
 
 const orders = new Map<string, Order>();
 
+/** The books whose place may differ: the changed ones, and the rest of a series that began, ended or changed its order. */
+function booksToPlace(table: Table<Book>, before: Table<Book>, gone: readonly Book[]): Set<Book> {
+  const [seriesNow, seriesBefore] = [seriesLookup(table), seriesLookup(before)];
+  const moved = new Set(rowsNotIn(table, before));
+  const reordered = new Set<Series | undefined>();
+  for (const book of [...moved, ...gone])
+    if (seriesNow(book)?.byChapter !== seriesBefore(book)?.byChapter)
+      reordered.add(seriesNow(book) ?? seriesBefore(book));
+  for (const series of reordered)
+    for (const member of series?.members ?? []) if (getRow(table, member.id) === member) moved.add(member);
+  return moved;
+}
+
 function resorted(table: Table<Book>, sort: Sort, last: Order | undefined): readonly Book[] {
   if (last) {
     if (last.table === table) return last.sorted;
-    const added = booksNotIn(table, last.table);
-    if (added.length <= last.sorted.length * LARGEST_MERGED_SHARE) {
-      const gone = new Set(booksNotIn(last.table, table));
-      const kept = gone.size === 0 ? last.sorted : last.sorted.filter((book) => !gone.has(book));
-      return mergeBooks(kept, added, sort);
+    const gone = rowsNotIn(last.table, table);
+    const moved = booksToPlace(table, last.table, gone);
+    const successors = new Map(gone.map((book) => [book, getRow(table, book.id)]));
+    if (
+      moved.size === gone.length &&
+      gone.every((book) => sortsAlike(book, successors.get(book), sort.field))
+    )
+      return last.sorted.map((book) => successors.get(book) ?? book);
+    if (moved.size <= last.sorted.length * LARGEST_MERGED_SHARE) {
+      const kept = last.sorted.filter((book) => !successors.has(book) && !moved.has(book));
+      return insertSorted(kept, [...moved], sort, seriesLookup(table));
     }
   }
-  return sortBooks(allRows(table), sort);
+  return sortBooks(allRows(table), sort, seriesLookup(table));
 }
 
 /** The library in order. After an import's batch or an edit, only the changed books are placed again. */
@@ -41,16 +53,4 @@ export function sortedBooks(table: Table<Book>, sort: Sort): readonly Book[] {
   const sorted = resorted(table, sort, orders.get(name));
   orders.set(name, { table, sorted });
   return sorted;
-}
-
-/** Works these orders out one at a time, so that choosing one only redraws. Gives the way to stop. */
-export function prepareOrders(table: Table<Book>, sorts: readonly Sort[]): () => void {
-  const prepare = (index: number) => {
-    const sort = sorts[index];
-    if (!sort) return;
-    sortedBooks(table, sort);
-    timer = setTimeout(prepare, 0, index + 1);
-  };
-  let timer = setTimeout(prepare, AFTER_DRAWING_MS, 0);
-  return () => clearTimeout(timer);
 }

@@ -50,13 +50,15 @@ export function rowOfBook(rows: readonly GridRow[], bookId: string): number {
   return rows.findIndex((row) => row.kind === 'books' && row.books.some(({ id }) => id === bookId));
 }
 
-/** The books of the genre section that a row lies in, or all of them in a grid without sections. */
-export function booksAround(rows: readonly GridRow[], rowIndex: number): Book[] {
-  const start = rows.findLastIndex((row, index) => index <= rowIndex && row.kind === 'heading') + 1;
-  const books: Book[] = [];
-  for (const row of rows.slice(start)) {
-    if (row.kind === 'heading') break;
-    books.push(...row.books);
+/** The first of these books in each genre section that has one, or the very first in a grid without sections. */
+export function firstInEachSection(rows: readonly GridRow[], ids: ReadonlySet<string>): Book[] {
+  const firsts: Book[] = [];
+  let found = false;
+  for (const row of rows) {
+    const book: Book | undefined | false =
+      row.kind === 'books' && !found && row.books.find(({ id }) => ids.has(id));
+    if (book) firsts.push(book);
+    found = row.kind === 'books' && (found || Boolean(book));
   }
-  return books;
+  return firsts;
 }

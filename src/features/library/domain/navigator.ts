@@ -1,11 +1,14 @@
 import type { Book } from '@/src/features/books/domain/book';
+import type { SeriesOf } from '@/src/features/books/domain/series';
+import { groupBy } from '@/src/shared/groupBy';
 
-import { sortKey, type SortField } from './sort';
+import { sortBooks, sortKey, textKey, type Sort, type SortField } from './sort';
 
-/** A run of books with one value of the sort field. */
+/** The books with one value of the sort field. */
 export interface NavigatorStop {
-  first: Book;
-  count: number;
+  /** A book that has the value in first place. */
+  sample: Book;
+  books: Book[];
 }
 
 export interface Band {
@@ -34,8 +37,8 @@ export function dayOf(moment: string): number {
   return new Date(moment).setHours(0, 0, 0, 0);
 }
 
-function stopKey(book: Book, field: SortField) {
-  const key = sortKey(book, field);
+function stopKey(book: Book, field: SortField, seriesOf?: SeriesOf) {
+  const key = sortKey(book, field, seriesOf);
   if (key === null) return null;
   switch (field) {
     case 'addedAt':
@@ -51,15 +54,14 @@ function stopKey(book: Book, field: SortField) {
   }
 }
 
-export function navigatorStops(sorted: readonly Book[], field: SortField): NavigatorStop[] {
-  const stops: NavigatorStop[] = [];
-  let stop: NavigatorStop | undefined;
-  let previousKey: ReturnType<typeof stopKey> = null;
-  for (const book of sorted) {
-    const key = stopKey(book, field);
-    if (stop && key === previousKey) stop.count++;
-    else stops.push((stop = { first: book, count: 1 }));
-    previousKey = key;
-  }
-  return stops;
+/** A book counts for each of its authors, as it does in the filters. */
+const oncePerAuthor = (book: Book) =>
+  book.author.length > 1
+    ? [...groupBy(book.author, textKey).values()].map((author) => ({ ...book, author }))
+    : book;
+
+export function navigatorStops(sorted: readonly Book[], sort: Sort, seriesOf?: SeriesOf): NavigatorStop[] {
+  const listed = sort.field === 'author' ? sortBooks(sorted.flatMap(oncePerAuthor), sort, seriesOf) : sorted;
+  const groups = groupBy(listed, (book) => stopKey(book, sort.field, seriesOf));
+  return [...groups.values()].map((books) => ({ sample: books[0] as Book, books }));
 }

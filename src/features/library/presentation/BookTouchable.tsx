@@ -1,9 +1,8 @@
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import type { Book } from '@/src/features/books/domain/book';
+import { bookLabel } from '@/src/features/books/presentation/wording';
 import { t } from '@/src/infrastructure/localization';
 import { secondaryClick } from '@/src/infrastructure/pointer/secondaryClick';
-
-import { bookLabel } from './wording';
 
 export interface BookHandlers {
   onPress: (book: Book) => void;

@@ -1,9 +1,16 @@
-import { useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/ui/Screen';
+import type { Book } from '@/src/features/books/domain/book';
 import { BackgroundCovers } from '@/src/features/books/presentation/cover/BackgroundCovers';
+import { ImportSheet } from '@/src/features/importing/presentation/ImportSheet';
+import type { TabRoutes } from '@/src/infrastructure/navigation/routes';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
 
+import { viewChosen } from '../data/libraryViewSlice';
+import { ContinueRow } from './ContinueRow';
 import { EmptyLibrary } from './EmptyLibrary';
 import { BookGrid, type BookGridHandle } from './grid/BookGrid';
 import { GridSizeSheet } from './header/GridSizeSheet';
@@ -16,14 +23,24 @@ import { useOpenSheet } from './useOpenSheet';
 import { usePicking } from './usePicking';
 import { useShelf } from './useShelf';
 
-export function LibraryScreen() {
+export function LibraryScreen({ imported }: NonNullable<TabRoutes['Library']>) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const shelf = useShelf();
   const picking = usePicking();
   const { handlers, menu } = useBookMenu();
   const grid = useRef<BookGridHandle>(null);
   const { sheet, openSheet, closeSheet } = useOpenSheet<LibrarySheet>();
   const { toggle } = picking;
-  const selectingHandlers = { onPress: toggle, onMenu: toggle };
+  const toggleBook = (book: Book) => toggle([book]);
+  const selectingHandlers = { onPress: toggleBook, onMenu: toggleBook };
+
+  const showImported = useEffectEvent(shelf.showImported);
+  useEffect(() => {
+    if (!imported) return;
+    showImported(imported.bookIds);
+    if (imported.asSeries) dispatch(viewChosen('series'));
+  }, [imported, dispatch]);
 
   return (
     <Screen testID="library">
@@ -32,20 +49,22 @@ export function LibraryScreen() {
           shelf={shelf}
           open={sheet === 'sideMenu'}
           handlers={handlers}
-          onJump={(book) => grid.current?.jumpTo(book)}
+          onJump={(books) => grid.current?.jumpTo(books)}
           onClose={closeSheet}
         />
         <View style={styles.main}>
           <LibraryHeader shelf={shelf} picking={picking} onOpen={openSheet} />
+          {!picking.ids && shelf.query === '' && <ContinueRow books={shelf.inProgress} handlers={handlers} />}
           {shelf.all.length === 0 ? (
             <EmptyLibrary />
           ) : (
             <BookGrid
               ref={grid}
               whenEmpty={<NoResults shelf={shelf} />}
-              books={shelf.shown}
-              sort={shelf.sort}
-              request={JSON.stringify([shelf.query, shelf.filters, shelf.sort])}
+              shelf={shelf}
+              onStack={({ series, books }) =>
+                picking.ids ? toggle(books) : navigation.navigate('Series', { name: series.name })
+              }
               selectedIds={picking.ids}
               handlers={picking.ids ? selectingHandlers : handlers}
             />
@@ -54,6 +73,7 @@ export function LibraryScreen() {
       </View>
       {sheet === 'sort' && <SortSheet sort={shelf.sort} onClose={closeSheet} />}
       {sheet === 'gridSize' && <GridSizeSheet onClose={closeSheet} />}
+      {sheet === 'import' && <ImportSheet onClose={closeSheet} />}
       {menu}
       <BackgroundCovers />
     </Screen>

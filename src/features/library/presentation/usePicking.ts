@@ -1,14 +1,16 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { selectBook } from '@/src/features/books/data/booksSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
+import { useWhileFocused } from '@/src/infrastructure/navigation/useWhileFocused';
 import { useGetState } from '@/src/infrastructure/store/state';
+import { getRow } from '@/src/infrastructure/store/table';
 
-function toggled(ids: ReadonlySet<string> | null, id: string) {
+function toggled(ids: ReadonlySet<string> | null, books: readonly Book[]) {
   const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
+  const change = books.every(({ id }) => next.has(id)) ? 'delete' : 'add';
+  for (const { id } of books) next[change](id);
   return next;
 }
 
@@ -18,7 +20,9 @@ export function usePicking() {
   const getState = useGetState();
   const focused = useIsFocused();
   /** Null outside select mode. */
-  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const [picked, setIds] = useState<ReadonlySet<string> | null>(null);
+  const table = useWhileFocused((state) => state.books);
+  const ids = picked && new Set([...picked].filter((id) => getRow(table, id)));
   const end = () => setIds(null);
   useDismiss(end, { active: focused && ids !== null });
 
@@ -30,14 +34,14 @@ export function usePicking() {
       const { books, readerSettings } = getState();
       if (books !== before.books || readerSettings !== before.readerSettings) end();
     });
-    navigation.navigate('BatchEdit', { bookIds: [...(ids ?? [])].filter((id) => selectBook(before, id)) });
+    navigation.navigate('BatchEdit', { bookIds: [...(ids ?? [])] });
   };
 
   return {
     ids,
     start: () => setIds(new Set()),
     end,
-    toggle: (book: Book) => setIds((current) => toggled(current, book.id)),
+    toggle: (books: readonly Book[]) => setIds((current) => toggled(current, books)),
     add: (books: readonly Book[]) =>
       setIds((current) => new Set([...(current ?? []), ...books.map(({ id }) => id)])),
     batchEdit,

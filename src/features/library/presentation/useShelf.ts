@@ -1,16 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
+import { allSeries, seriesLookup } from '@/src/features/books/data/seriesIndex';
 import type { Book } from '@/src/features/books/domain/book';
 import { filterBooks, toggleFilter, type Filter } from '@/src/features/books/domain/filters';
 import { useWhileFocused } from '@/src/infrastructure/navigation/useWhileFocused';
-import { useAppSelector } from '@/src/infrastructure/store/state';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 
+import { booksInProgress } from '../data/inProgress';
+import { filtersChosen } from '../data/libraryPlaceSlice';
 import { sortedBooks } from '../data/sortedBooks';
 import { searchBooks, searchText } from '../domain/search';
 import { sortKey, TEXT_SORT_FIELDS } from '../domain/sort';
+import { stackSeries, type Cells } from '../domain/stacks';
 
-const NO_FILTERS: readonly Filter[] = [];
+const NO_STACKS: Cells['stacks'] = new Map();
 const PREPARE_AFTER_MS = 300;
 const PREPARED_AT_ONCE = 250;
 
@@ -34,18 +38,49 @@ function useSortedBooks() {
   const sort = useAppSelector((state) => state.libraryView.sort);
   const all = sortedBooks(table, sort);
   useEffect(() => (focused ? prepareKeys(all) : undefined), [all, focused]);
-  return { all, sort };
+  return { all, sort, table };
 }
 
 /** The library as the user has sorted, searched and filtered it. */
 export function useShelf() {
-  const { all, sort } = useSortedBooks();
+  const dispatch = useAppDispatch();
+  const { all, sort, table } = useSortedBooks();
+  const filters = useAppSelector((state) => state.libraryPlace.filters);
+  const chosenView = useAppSelector((state) => state.libraryView.view);
   const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [importedIds, setImportedIds] = useState<ReadonlySet<string> | null>(null);
   // The compiler would search again for each change of filter.
-  const found = useMemo(() => searchBooks(all, query), [all, query]);
-  const shown = filterBooks(found, filters);
+  const found = useMemo(
+    () => searchBooks(importedIds ? all.filter(({ id }) => importedIds.has(id)) : all, query),
+    [all, importedIds, query],
+  );
+  const shown = useMemo(() => filterBooks(found, filters), [found, filters]);
+  const seriesOf = seriesLookup(table);
+  const view = allSeries(table).length > 0 ? chosenView : null;
+  const cells = useMemo(
+    () => (view === 'series' ? stackSeries(shown, seriesOf) : { leads: shown, stacks: NO_STACKS }),
+    [view, shown, seriesOf],
+  );
+
+  function clearFilters() {
+    setImportedIds(null);
+    dispatch(filtersChosen([]));
+  }
+
   return {
+    cells,
+    seriesOf,
+    /** Null while the library holds no series. */
+    view,
+    inProgress: booksInProgress(table),
+    /** Whether only the books of the last import are shown. */
+    onlyImported: importedIds !== null,
+    showAllAgain: () => setImportedIds(null),
+    showImported(bookIds: readonly string[]) {
+      setQuery('');
+      clearFilters();
+      if (bookIds.length < all.length) setImportedIds(new Set(bookIds));
+    },
     all,
     /** What matches the search, before the filters. */
     found,
@@ -54,8 +89,8 @@ export function useShelf() {
     query,
     filters,
     setQuery,
-    toggleFilter: (filter: Filter) => setFilters((current) => toggleFilter(current, filter)),
-    clearFilters: () => setFilters(NO_FILTERS),
+    toggleFilter: (filter: Filter) => dispatch(filtersChosen(toggleFilter(filters, filter))),
+    clearFilters,
   };
 }
 

@@ -10,7 +10,7 @@ import { newId } from '@/src/infrastructure/store/id';
 import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
-type CoverChoice = Partial<Pick<Book, 'coverAuto' | 'coverCrop' | 'customCover'>>;
+export type CoverChoice = Partial<Pick<Book, 'coverAuto' | 'coverCrop' | 'customCover'>>;
 
 /** A picture that is replaced goes only once no saved record points at it. */
 export const chooseCover =

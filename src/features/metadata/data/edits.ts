@@ -1,32 +1,33 @@
 import { booksChanged, selectBook, selectBooks, type BookChange } from '@/src/features/books/data/booksSlice';
 import {
   changeReaderSettings,
-  readerSettingsCleared,
   readerSettingsSaved,
   selectOwnReaderSettings,
+  selectReaderSettings,
 } from '@/src/features/books/data/readerSettingsSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import type { BookSettings } from '@/src/features/books/domain/bookSettings';
-import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
+import {
+  changeSettings,
+  differingSettings,
+  namesIn,
+  type ReaderSettingsChange,
+} from '@/src/features/settings/domain/readerSettings';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { createCell } from '@/src/shared/cell';
 
 import { changesFor, undoChanges, type BookEdit } from '../domain/bookEdit';
+import { undoSettings } from '../domain/sharedSettings';
 
 interface Revision extends BookChange {
   before: Book;
 }
 
-interface SettingsRevision {
-  bookId: string;
-  before: BookSettings | undefined;
-  after: BookSettings | undefined;
-}
-
 interface BatchRecord {
   bookCount: number;
   books: Revision[];
-  settings: SettingsRevision[];
+  reader: ReaderSettingsChange;
+  settingsBefore: BookSettings[];
 }
 
 /** What the last batch edit of this launch changed, until it is undone. */
@@ -47,35 +48,38 @@ export const editBooks =
 export const batchEdit =
   (ids: readonly string[], edit: BookEdit, reader: ReaderSettingsChange): AppThunk<number> =>
   (dispatch, getState) => {
-    const before = getState();
+    const state = getState();
+    const chosen = namesIn(reader).length > 0 ? selectBooks(state, ids) : [];
+    const settings = chosen.map((book) => selectReaderSettings(state, book));
+    const reconfigured = settings.filter(
+      (own) => differingSettings(own, changeSettings(own, reader)).length > 0,
+    );
+    if (reconfigured.length > 0) dispatch(changeReaderSettings(ids, reader));
     const books = dispatch(editBooks(ids, edit));
-    const reconfigured = Object.keys(reader).length > 0 ? ids.filter((id) => selectBook(before, id)) : [];
-    if (reconfigured.length > 0) dispatch(changeReaderSettings(reconfigured, reader));
-    const settings = reconfigured.map((bookId) => ({
-      bookId,
-      before: selectOwnReaderSettings(before, bookId),
-      after: selectOwnReaderSettings(getState(), bookId),
-    }));
-    const bookCount = Math.max(books.length, settings.length);
-    if (bookCount > 0) lastBatch.set({ bookCount, books, settings });
+
+    const bookCount = new Set([...books.map(({ id }) => id), ...reconfigured.map(({ bookId }) => bookId)])
+      .size;
+    if (bookCount > 0)
+      lastBatch.set({ bookCount, books, reader, settingsBefore: reconfigured.length > 0 ? settings : [] });
     return bookCount;
   };
 
-/** Whatever was changed again after the batch stays as it is now. */
-export const undoBatchEdit = (): AppThunk => (dispatch, getState) => {
+/** Gives the number of books that keep a field because it was edited again after the batch. */
+export const undoBatchEdit = (): AppThunk<number> => (dispatch, getState) => {
   const batch = lastBatch.get();
-  if (!batch) return;
+  if (!batch) return 0;
   lastBatch.set(null);
   const state = getState();
   const restored = batch.books.flatMap(({ id, before, changes }) => {
     const current = selectBook(state, id);
-    return current ? [{ id, changes: undoChanges(current, before, changes) }] : [];
+    return current ? [{ id, ...undoChanges(current, before, changes) }] : [];
   });
   dispatch(booksChanged(restored));
 
-  const untouched = batch.settings.filter(
-    ({ bookId, after }) => selectOwnReaderSettings(state, bookId) === after,
-  );
-  dispatch(readerSettingsSaved(untouched.flatMap(({ before }) => before ?? [])));
-  dispatch(readerSettingsCleared(untouched.filter(({ before }) => !before).map(({ bookId }) => bookId)));
+  const settings = batch.settingsBefore.flatMap((before) => {
+    const current = selectOwnReaderSettings(state, before.bookId);
+    return current ? undoSettings(current, before, batch.reader) : [];
+  });
+  dispatch(readerSettingsSaved(settings));
+  return restored.filter(({ whole }) => !whole).length;
 };

@@ -17,7 +17,7 @@ declare module '@/src/infrastructure/store/state' {
 
 const initialState: RulesState = { list: DEFAULT_RULES };
 
-const numbered = (list: ExtractionRule[]): RulesState => ({
+export const numbered = (list: ExtractionRule[]): RulesState => ({
   list: list.map((rule, order) => ({ ...rule, order })),
 });
 
@@ -30,11 +30,11 @@ const rulesSlice = createSlice({
       numbered(list.filter(({ id }) => id !== payload.id).toSpliced(payload.order, 0, payload)),
     ruleRemoved: ({ list }, { payload }: PayloadAction<string>) =>
       numbered(list.filter(({ id }) => id !== payload)),
-    rulesReset: () => initialState,
+    rulesReplaced: (_state, { payload }: PayloadAction<ExtractionRule[]>) => numbered(payload),
   },
 });
 
-export const { rulePlaced, ruleRemoved, rulesReset } = rulesSlice.actions;
+export const { rulePlaced, ruleRemoved, rulesReplaced } = rulesSlice.actions;
 export const rulesReducer = rulesSlice.reducer;
 
 export const selectRules = (state: RootState) => state.rules.list;

@@ -17,7 +17,7 @@ export type Parsed<Value> = { value: Value } | { problem: FieldProblem };
 
 /** Tags in a form are one string, a tag to a line. */
 export const TAG_SEPARATOR = '\n';
-const VOLUME = /^(?:(?:volume|vol\.?|v|#) ?)?(\d{1,6}(?:[.,]\d{1,3})?)$/i;
+const NUMBER = /^(?:(?:volume|vol\.?|v|chapter|ch\.?|c|#) ?)?(\d{1,6}(?:[.,]\d{1,3})?)$/i;
 
 const readText = (text: string): Parsed<string> =>
   lengthOf(text) > MAX_TEXT_LENGTH ? { problem: 'tooLong' } : { value: text };
@@ -28,6 +28,11 @@ function optional<Value>(read: (text: string) => Parsed<Value>) {
     return tidy === '' ? { value: null } : read(tidy);
   };
 }
+
+const readNumber = optional<number>((text) => {
+  const number = NUMBER.exec(text.normalize('NFKC'))?.[1];
+  return number ? { value: Number(number.replace(',', '.')) } : { problem: 'volume' };
+});
 
 /** Commas part the authors, unless semicolons do: that leaves room for "Doe, Jane; Roe, Sam". */
 function readAuthors(text: string): Parsed<string[]> {
@@ -57,10 +62,8 @@ export const FIELD_PARSERS: { [Field in MetadataField]: (text: string) => Parsed
   series: optional(readText),
   genre: optional(readText),
   publisher: optional(readText),
-  volume: optional<number>((text) => {
-    const number = VOLUME.exec(text.normalize('NFKC'))?.[1];
-    return number ? { value: Number(number.replace(',', '.')) } : { problem: 'volume' };
-  }),
+  volume: readNumber,
+  chapter: readNumber,
   publishedDate: optional(parseDate),
   isbn: optional(parseIsbn),
   tags: (text) => readTags(text),

@@ -1,4 +1,5 @@
 import type { Book, BookMetadata } from '@/src/features/books/domain/book';
+import { perName } from '@/src/shared/memo';
 
 export type MetadataField = keyof BookMetadata;
 
@@ -7,6 +8,7 @@ export const METADATA_FIELDS = [
   'author',
   'series',
   'volume',
+  'chapter',
   'genre',
   'publisher',
   'publishedDate',
@@ -31,7 +33,7 @@ export function splitList(text: string, separator: string | RegExp): string[] {
   return text.split(separator).map(tidyText).filter(Boolean);
 }
 
-export const tagKey = (tag: string) => tag.normalize('NFC').toLowerCase();
+export const tagKey = perName((tag) => tag.normalize('NFC').toLowerCase());
 
 /** Each tag once, whatever its case, in its first spelling. */
 export function uniqueTags(tags: readonly string[]): string[] {

@@ -20,6 +20,7 @@ export function createFormSchemas(describe: (problem: FieldProblem) => string) {
     author: field(FIELD_PARSERS.author),
     series: field(FIELD_PARSERS.series),
     volume: field(FIELD_PARSERS.volume),
+    chapter: field(FIELD_PARSERS.chapter),
     genre: field(FIELD_PARSERS.genre),
     publisher: field(FIELD_PARSERS.publisher),
     publishedDate: field(FIELD_PARSERS.publishedDate),

@@ -1,8 +1,20 @@
 import type { BookFormat } from '@/src/engine/protocol/values';
-
+import { MARKERS } from '@/src/features/books/domain/markers';
 import { formatOfName, withoutExtension } from '@/src/shared/fileName';
+import { HAN_NUMERAL } from '@/src/shared/numerals';
 
-export const PATTERN_TOKENS = ['title', 'author', 'series', 'volume', 'year', 'publisher', '*'] as const;
+import { DIGITS, markedNumber, numberIn, tidyName, YEAR } from './numberShapes';
+
+export const PATTERN_TOKENS = [
+  'title',
+  'author',
+  'series',
+  'volume',
+  'chapter',
+  'year',
+  'publisher',
+  '*',
+] as const;
 const MAX_PATTERN_LENGTH = 200;
 
 export type PatternToken = (typeof PATTERN_TOKENS)[number];
@@ -27,23 +39,14 @@ export interface Pattern {
 
 const ARCHIVE_ENDING = /\.cb\{\*\}$/i;
 const TOKEN = /\{([^{}]*)\}/;
-const WRITTEN_MARKER = /(?<!\p{L})(vol|v)$/iu;
-const YEAR = /(?<!\d)((?:19|20)\d\d)(?!\d)/y;
 const SEPARATOR = /[\s,\-–—]/;
+const YEAR_SHAPE = new RegExp(String.raw`(?<!\d)(${YEAR})`, 'y');
 
-const volumeAfter = (marker: string) =>
-  new RegExp(String.raw`${marker}(?<!\d)(\d{1,3}(?:\.\d)?)(?![\d\p{Lu}\p{Ll}]|\.\d|[-–~]v?\d)`, 'iuy');
-const VOLUME = volumeAfter(String.raw`(?:(?:volume|vol\.?|v|#) ?)?`);
-const MARKED_VOLUME = volumeAfter(String.raw`(?:volume|vol\.?|v|#) ?`);
-const SPELLED_VOLUME = volumeAfter(String.raw`(?:volume|vol\.?) ?`);
-
-/** Names and patterns are compared in this form. */
-export function tidyName(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s_]+/g, ' ')
-    .trim();
-}
+/** A marker written before a number token stands for every marker of its kind. */
+const WRITTEN_MARKERS = {
+  volume: /(?<!\p{L})(?:(vol)|v)$/iu,
+  chapter: /(?<!\p{L})(?:(chapter)|ch?)$/iu,
+};
 
 function splitEnding(text: string): { body: string; formats: Pattern['formats'] } {
   if (ARCHIVE_ENDING.test(text)) return { body: text.replace(ARCHIVE_ENDING, ''), formats: ['cbz', 'cbr'] };
@@ -55,11 +58,21 @@ function literal(text: string): Part {
   return { shape: new RegExp(text.replace(/[\\^$.*+?()[\]|]/g, '\\$&'), 'iy') };
 }
 
-function tokenParts(before: string, token: PatternToken): Part[] {
-  if (token !== 'volume') return [literal(before), token === 'year' ? { token, shape: YEAR } : { token }];
-  const marker = WRITTEN_MARKER.exec(before)?.[0] ?? '';
-  const shape = marker === '' ? VOLUME : marker.length === 1 ? MARKED_VOLUME : SPELLED_VOLUME;
-  return [literal(before.slice(0, before.length - marker.length)), { token, shape }];
+function tokenParts(before: string, token: PatternToken, after: string): Part[] {
+  if (token !== 'volume' && token !== 'chapter')
+    return [literal(before), token === 'year' ? { token, shape: YEAR_SHAPE } : { token }];
+  const [written = '', spelled] = WRITTEN_MARKERS[token].exec(before) ?? [];
+  const markers = { ...MARKERS[token], short: `${MARKERS[token].short}|#` };
+  const signFollows = new RegExp(`^${markers.after}`).test(after);
+  const shapes = [
+    !signFollows && markedNumber(markers, spelled !== undefined),
+    written === '' && String.raw`(?<!\d)(${DIGITS}${signFollows ? `|${HAN_NUMERAL}` : ''})(?![-–~]v?\d)`,
+  ];
+  const shape = new RegExp(
+    String.raw`(?:${shapes.filter(Boolean).join('|')})(?![\p{Lu}\p{Ll}](?!\d))`,
+    'iuy',
+  );
+  return [literal(before.slice(0, before.length - written.length)), { token, shape }];
 }
 
 export function parsePattern(text: string): Pattern | PatternProblem {
@@ -70,7 +83,7 @@ export function parsePattern(text: string): Pattern | PatternProblem {
   const pieces = body.split(TOKEN);
   const parts: Part[] = [];
   for (let index = 0; index < pieces.length; index += 2) {
-    const [before = '', name] = pieces.slice(index, index + 2);
+    const [before = '', name, after = ''] = pieces.slice(index, index + 3);
     if (/[{}]/.test(before)) return { problem: 'strayBrace' };
     if (name === undefined) {
       parts.push(literal(before));
@@ -80,7 +93,7 @@ export function parsePattern(text: string): Pattern | PatternProblem {
     if (!token) return { problem: 'unknownToken', token: `{${name}}` };
     if (token !== '*' && parts.some((part) => part.token === token))
       return { problem: 'repeatedToken', token: `{${token}}` };
-    parts.push(...tokenParts(before, token));
+    parts.push(...tokenParts(before, token, after));
   }
   return parts.some(({ token }) => token && token !== '*') ? { parts, formats } : { problem: 'noField' };
 }
@@ -110,7 +123,7 @@ export function matchPattern({ parts }: Pattern, name: string): Captures | null 
       const found = shape.exec(name);
       if (!found) return null;
       const rest = matchFrom(index + 1, start + found[0].length);
-      return rest && token ? { ...rest, [token]: found[1] } : rest;
+      return rest && token ? { ...rest, [token]: String(numberIn(found)) } : rest;
     }
 
     if (start >= (failedFrom[index] ?? Infinity)) return null;

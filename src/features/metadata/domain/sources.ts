@@ -1,30 +1,25 @@
-import type { BookFormat, EmbeddedMetadata } from '@/src/engine/protocol/values';
-import type { BookMetadata } from '@/src/features/books/domain/book';
+import type { EmbeddedMetadata } from '@/src/engine/protocol/values';
+import { NO_METADATA, type Book, type BookMetadata } from '@/src/features/books/domain/book';
 import { withoutExtension } from '@/src/shared/fileName';
 
 import { calendarDate } from './date';
 import { foundFields, lengthOf, MAX_TAG_LENGTH, splitList, tidyText, uniqueTags } from './fields';
-import { matchRules, type ExtractionRule } from './rules';
+import { parseIsbn } from './isbn';
+import { pdfInfoFields } from './pdfInfo';
+import { matchRules, type ExtractionRule, type NamedFile } from './rules';
 
 type ComicInfo = NonNullable<EmbeddedMetadata['comicInfo']>;
 
-/** What layout programs and scanners write when nobody gave the document a title. */
-const JUNK_TITLES = [
-  /^(untitled|unknown|no title|none|null|title|(new |untitled )?(document|presentation|book|scan)|powerpoint presentation|slide|無題)[ _-]?\d*$/i,
-  /\.(indd|indb|qx[dp]|docx?|odt|rtf|txt|pages|pptx?|key|xlsx?|tex|dvi|e?ps|pdf|ai|psd|cdr|fm|pmd|p65|pub|jpe?g|png|tiff?|djvu|html?)$/i,
-  /^microsoft (word|powerpoint|excel) - /i,
-  /^[^\p{L}\p{N}\p{So}]*$/u,
-];
-const JUNK_AUTHOR = /^(unknown|anonymous|none|null|user|owner|admin|administrator)$/i;
-
 const wholeNumber = (text = '') => (/^\s*0*[1-9]\d{0,3}\s*$/.test(text) ? Number(text) : undefined);
 
-function comicVolume({ number = '', volume }: ComicInfo): number | undefined {
-  const issue = /^\s*#?(\d{1,6}(?:\.\d{1,3})?)\s*$/.exec(number)?.[1];
-  if (issue) return Number(issue);
+/** Number is the chapter where the file's name has one, unless it repeats the name's volume. */
+function comicNumbers(info: ComicInfo, named: Partial<BookMetadata>) {
+  const digits = /^\s*#?(\d{1,6}(?:\.\d{1,3})?)\s*$/.exec(info.number ?? '')?.[1];
+  const number = digits ? Number(digits) : undefined;
   // Western comics put the year that a run began in Volume.
-  const counted = wholeNumber(volume);
-  return counted !== undefined && counted < 1900 ? counted : undefined;
+  const volume = [wholeNumber(info.volume)].find((counted = Infinity) => counted < 1900);
+  const isChapter = named.chapter !== undefined && (number === named.chapter || number !== named.volume);
+  return isChapter ? { volume, chapter: number } : { volume: number ?? volume };
 }
 
 /** As much of the date as is valid. Taggers write -1 for a part that they do not know. */
@@ -34,30 +29,27 @@ function comicDate(info: ComicInfo): string | null {
   return calendarDate(year, month, day) ?? calendarDate(year, month) ?? calendarDate(year);
 }
 
-function comicInfoFields(info: ComicInfo): Partial<BookMetadata> {
+function comicInfoFields(info: ComicInfo, named: Partial<BookMetadata>): Partial<BookMetadata> {
+  const isbn = parseIsbn(info.gtin ?? '');
   return foundFields({
     title: tidyText(info.title ?? '') || info.series,
     series: info.series,
-    volume: comicVolume(info),
+    ...comicNumbers(info, named),
     author: splitList(info.writer ?? '', ','),
     publisher: info.publisher,
     genre: splitList(info.genre ?? '', ',')[0],
     tags: uniqueTags(splitList(info.tags ?? '', ',').filter((tag) => lengthOf(tag) <= MAX_TAG_LENGTH)),
     publishedDate: comicDate(info),
+    isbn: 'value' in isbn ? isbn.value : null,
   });
 }
 
-/** A PDF's Title and Author as they stand. Empty ones are left out. */
-export function pdfInfoFields({ title, author }: EmbeddedMetadata): Partial<BookMetadata> {
-  return foundFields({ title, author: splitList(author ?? '', ';') });
-}
-
-function trustedPdfFields(embedded: EmbeddedMetadata): Partial<BookMetadata> {
-  const { title = '', author = [] } = pdfInfoFields(embedded);
-  return foundFields({
-    title: JUNK_TITLES.some((junk) => junk.test(title)) ? null : title,
-    author: author.filter((name) => !JUNK_AUTHOR.test(name)),
-  });
+/** What a file says of itself. `named` is what its name says. */
+export function embeddedFields(
+  embedded: EmbeddedMetadata,
+  named: Partial<BookMetadata> = {},
+): Partial<BookMetadata> {
+  return embedded.comicInfo ? comicInfoFields(embedded.comicInfo, named) : pdfInfoFields(embedded);
 }
 
 export function readsRightToLeft({ comicInfo }: EmbeddedMetadata): boolean {
@@ -66,15 +58,17 @@ export function readsRightToLeft({ comicInfo }: EmbeddedMetadata): boolean {
 
 /** Each field from the first source that has it: ComicInfo.xml, a file name rule, PDF info, the bare name. */
 export function automaticMetadata(
-  fileName: string,
+  file: NamedFile & Partial<Pick<Book, 'embedded' | 'sharesTitle'>>,
   rules: readonly ExtractionRule[],
-  { format, embedded }: { format?: BookFormat; embedded?: EmbeddedMetadata } = {},
 ): Partial<BookMetadata> & Pick<BookMetadata, 'title'> {
-  return {
-    title: fileName,
-    ...foundFields({ title: withoutExtension(fileName) }),
-    ...(embedded && trustedPdfFields(embedded)),
-    ...matchRules(fileName, rules, format)?.fields,
-    ...(embedded?.comicInfo && comicInfoFields(embedded.comicInfo)),
-  };
+  const bare = { title: file.fileName, ...foundFields({ title: withoutExtension(file.fileName) }) };
+  const named = matchRules(file, rules)?.fields;
+  if (file.format !== 'pdf') return { ...bare, ...named, ...file.embedded };
+  return { ...bare, ...file.embedded, ...(file.sharesTitle && bare), ...named };
 }
+
+/** Every field as an import would set it today, so that what an earlier rule filled is emptied again. */
+export const metadataAsImported = (book: Book, rules: readonly ExtractionRule[]): BookMetadata => ({
+  ...NO_METADATA,
+  ...automaticMetadata(book, rules),
+});

@@ -4,7 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Row';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
-import { showToast } from '@/components/ui/Toast';
+import { offerUndo, showToast } from '@/components/ui/Toast';
 import { selectBooks } from '@/src/features/books/data/booksSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import type { ReaderSettingsChange } from '@/src/features/settings/domain/readerSettings';
@@ -64,7 +64,7 @@ function BatchEditor({ books }: { books: Book[] }) {
       const count = dispatch(batchEdit(ids, edit, reader));
       if (!(await leaveWhenStored())) return;
       if (count === 0) showToast(t('metadata.batch.unchanged'));
-      else showToast(t('metadata.batch.updated', { count }), { label: t('common.undo'), onPress: undo });
+      else offerUndo(t('metadata.batch.updated', { count }), undo);
     }, cleared);
 
   return (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
@@ -9,8 +9,8 @@ import { t } from '@/src/infrastructure/localization';
 import { newId } from '@/src/infrastructure/store/id';
 import { useAppDispatch, useAppSelector, type RootState } from '@/src/infrastructure/store/state';
 
-import { rulesReset, selectRules } from '../data/rulesSlice';
-import { areDefaultRules, matchRules, type ExtractionRule } from '../domain/rules';
+import { rulesReplaced, selectRules } from '../data/rulesSlice';
+import { areDefaultRules, DEFAULT_RULES, matchRules, type ExtractionRule } from '../domain/rules';
 import { automaticMetadata } from '../domain/sources';
 import { Columns, COLUMNS_WIDTH } from './form/Columns';
 import { Section } from './form/Section';
@@ -18,6 +18,8 @@ import { useLeaving } from './form/useLeaving';
 import { Preview, SampleField } from './rules/Preview';
 import { RuleRow } from './rules/RuleRow';
 import { RuleSheet } from './rules/RuleSheet';
+
+const DOUBLE_TAP_MS = 500;
 
 function selectNewestFileName(state: RootState) {
   const [newest] = state.history.added;
@@ -31,7 +33,16 @@ export function RulesScreen() {
   const newestFileName = useAppSelector(selectNewestFileName);
   const [sample, setSample] = useState(newestFileName ?? t('metadata.rules.defaultSample'));
   const [editing, setEditing] = useState<ExtractionRule | null>(null);
-  const winner = matchRules(sample, rules)?.rule;
+  const winner = matchRules({ fileName: sample }, rules)?.rule;
+  const lastPress = useRef({ id: '', at: -Infinity });
+
+  /** Rows shift at a press, so the second half of a double tap would land on another rule. */
+  function isMeant({ id }: ExtractionRule) {
+    const at = performance.now();
+    const meant = id === lastPress.current.id || at - lastPress.current.at > DOUBLE_TAP_MS;
+    if (meant) lastPress.current = { id, at };
+    return meant;
+  }
 
   // A new rule goes first, since it is written for names that the others get wrong.
   const add = () => setEditing({ id: newId(), order: 0, pattern: '', enabled: true });
@@ -43,7 +54,7 @@ export function RulesScreen() {
       confirmLabel: t('metadata.rules.resetConfirm'),
       danger: true,
     });
-    if (sure) dispatch(rulesReset());
+    if (sure) dispatch(rulesReplaced(DEFAULT_RULES));
   }
 
   return (
@@ -66,7 +77,7 @@ export function RulesScreen() {
                   ? t('metadata.rules.ruleMatches', { number: winner.order + 1 })
                   : t('metadata.rules.noMatch')
               }
-              fields={automaticMetadata(sample, rules)}
+              fields={automaticMetadata({ fileName: sample }, rules)}
             />
           </Section>
         }
@@ -80,6 +91,7 @@ export function RulesScreen() {
                   rule={rule}
                   last={rule.order === rules.length - 1}
                   matches={rule === winner}
+                  isMeant={() => isMeant(rule)}
                   onEdit={() => setEditing(rule)}
                 />
               ))}

@@ -5,8 +5,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenHeader } from '@/components/ui/Screen';
 import { setToastAside } from '@/components/ui/Toast';
+import type { EngineErrorCode } from '@/src/engine/protocol/errors';
 import { selectBook } from '@/src/features/books/data/booksSlice';
 import type { Book } from '@/src/features/books/domain/book';
+import { useBookActions } from '@/src/features/books/presentation/useBookActions';
+import { fullName } from '@/src/features/books/presentation/wording';
 import { CloudDownload } from '@/src/features/cloud/presentation/CloudDownload';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
@@ -16,6 +19,16 @@ import { useAppSelector } from '@/src/infrastructure/store/state';
 
 import { OpenBook } from './OpenBook';
 import { useBookFile } from './useBookFile';
+
+/** Any other failure lies in the file, and would only happen again. */
+const MAY_PASS: EngineErrorCode[] = [
+  'engine-stopped',
+  'storage-failed',
+  'disk-full',
+  'unexpected',
+  'cancelled',
+  'file-gone',
+];
 
 type Destination = Omit<StackRoutes['Reader'], 'bookId'>;
 
@@ -41,6 +54,7 @@ export function ReaderScreen({ bookId, page, spot }: StackRoutes['Reader']) {
 function BookByState({ book, page, spot }: Destination & { book: Book }) {
   const navigation = useNavigation();
   const relink = useRelink();
+  const { deleteBooks } = useBookActions();
   const { file, failure, retry } = useBookFile(book);
 
   if (book.storageState === 'cloudOnly' || book.storageState === 'downloading') {
@@ -67,7 +81,16 @@ function BookByState({ book, page, spot }: Destination & { book: Book }) {
     return (
       <Notice book={book}>
         <EmptyState danger icon="error" title={t('common.cantOpen')} message={t(`cause.${failure}`)}>
-          <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+          {MAY_PASS.includes(failure) ? (
+            <Button icon="refresh" label={t('common.retry')} onPress={retry} />
+          ) : (
+            <Button
+              variant="danger"
+              icon="delete"
+              label={t('common.delete')}
+              onPress={() => deleteBooks([book])}
+            />
+          )}
           <Button
             variant="secondary"
             label={t('reader.details')}
@@ -91,7 +114,7 @@ function Notice({ book, children }: PropsWithChildren<{ book: Book }>) {
   const navigation = useNavigation();
   return (
     <Screen testID="reader">
-      <ScreenHeader title={book.title} maxWidth="100%" onBack={navigation.goBack} />
+      <ScreenHeader title={fullName(book)} maxWidth="100%" onBack={navigation.goBack} />
       {children}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
+import type { EngineErrorCode } from '@/src/engine/protocol/errors';
 import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 
@@ -14,7 +14,7 @@ export function useBookFile(book: Book) {
 
   useEffect(() => {
     if (!file || failure) return;
-    dispatch(checkBookOpens(book.id, file)).catch((error: unknown) => setFailure(engineErrorCode(error)));
+    void dispatch(checkBookOpens(book.id)).then(setFailure);
   }, [book.id, dispatch, failure, file]);
 
   return { file, failure, retry: () => setFailure(null) };

@@ -4,13 +4,19 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen, ScreenHeader, ScreenScroll } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { offerUndo } from '@/components/ui/Toast';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
 import { appSettingsChanged } from '../data/appSettingsSlice';
-import { changeSettings, DEFAULT_READER_SETTINGS, type ReaderSettingsChange } from '../domain/readerSettings';
+import {
+  changeSettings,
+  DEFAULT_READER_SETTINGS,
+  differingSettings,
+  type ReaderSettingsChange,
+} from '../domain/readerSettings';
 import { ReaderSettingsForm } from './readerForm/ReaderSettingsForm';
 
 export function DefaultReaderScreen() {
@@ -33,7 +39,11 @@ export function DefaultReaderScreen() {
         <Button
           variant="secondary"
           label={t('settings.restoreDefaults')}
-          onPress={() => change(DEFAULT_READER_SETTINGS)}
+          onPress={() => {
+            change(DEFAULT_READER_SETTINGS);
+            offerUndo(t('settings.defaultsRestored'), () => change(settings));
+          }}
+          disabled={differingSettings(settings, DEFAULT_READER_SETTINGS).length === 0}
         />
       </ScreenScroll>
     </Screen>

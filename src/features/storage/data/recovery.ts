@@ -1,9 +1,10 @@
-import { booksChanged, booksRemoved, selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
+import { booksChanged, selectAllBooks, selectBook } from '@/src/features/books/data/booksSlice';
 import { fileLost } from '@/src/features/books/data/missing';
 import { finishRemovals } from '@/src/features/books/data/removal';
 import { resumeDownload } from '@/src/features/cloud/data/keepDownload';
-import { mergeLeftovers } from '@/src/features/cloud/domain/merge';
 import { adoptFile } from '@/src/features/importing/data/adopt';
+import { mergeBooks } from '@/src/features/metadata/data/mergeBooks';
+import { findTwins, olderAndNewer } from '@/src/features/metadata/domain/merge';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { FOLDERS, temporaryPrefix } from '@/src/infrastructure/files/paths';
@@ -52,21 +53,20 @@ const matchFilesToRecords = (): AppThunk<Promise<void>> => async (dispatch, getS
     );
 };
 
-/** Ends the downloads, merges and removals that the last launch left half done. */
+/** Ends the downloads and removals that the last launch left half done. */
 export const recoverRecords = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const interrupted = selectAllBooks(getState()).filter(({ storageState }) => storageState === 'downloading');
   dispatch(booksChanged(interrupted.map(({ id }) => ({ id, changes: { storageState: 'cloudOnly' } }))));
-
-  // iOS does not write a batch atomically. Their notes had already been moved.
-  const leftovers = mergeLeftovers(selectAllBooks(getState()));
-  if (leftovers.length > 0) dispatch(booksRemoved(leftovers.map(({ id }) => id)));
 
   const removals = allRows(getState().removals);
   if (removals.length > 0) await dispatch(finishRemovals(removals));
 };
 
 /** Brings files and records back into step. Whatever fails here is still there to be found at the next launch. */
-export const recoverFiles = (): AppThunk<Promise<void>> => async (dispatch) => {
+export const recoverFiles = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await Promise.all(
+    findTwins(selectAllBooks(getState())).map((twins) => dispatch(mergeBooks(...olderAndNewer(...twins)))),
+  );
   await Promise.all([
     sweepTemporaryFiles().catch(logged('Sweeping temporary files')),
     dispatch(matchFilesToRecords()).catch(logged('Matching files to records')),

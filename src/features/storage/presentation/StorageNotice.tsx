@@ -16,8 +16,9 @@ import { themedStyles } from '@/src/infrastructure/theme/theme';
 /** Says, until it is dismissed, that changes are not being saved or that the library had to be mended. */
 export function StorageNotice() {
   const dispatch = useAppDispatch();
-  const { writeFailure, repair } = useAppSelector((state) => state.storageStatus);
-  if (writeFailure) return <UnsavedNotice message={t(`storage.unsaved.${writeFailure}`)} />;
+  const { writeFailure, unsavedChanges, repair } = useAppSelector((state) => state.storageStatus);
+  if (writeFailure)
+    return <UnsavedNotice key={unsavedChanges} message={t(`storage.unsaved.${writeFailure}`)} />;
   if (!repair) return null;
   return (
     <Notice title={t(`storage.${repair}.title`)} message={t(`storage.${repair}.message`)}>

@@ -29,12 +29,20 @@ export const cloud = {
       message: 'The system has ended access to it. Choose the same folder again.',
     },
     gone: { title: 'No longer in the cloud folder', message: 'Put the file back, or import it.' },
+    replaced: {
+      title: 'Replaced in the cloud folder',
+      message: 'Another file has taken this book’s place in the cloud folder. It was added as a new book.',
+    },
     'disk-full': { title: 'This device is out of storage', message: 'Free some space, then try again.' },
     refused: {
       title: 'The download failed',
       message:
         'The cloud drive did not hand the file over. If this goes on, download it in the drive’s own app first.',
     },
+  },
+  evicted: {
+    one: '1 download went back to the cloud, to keep within the cache limit',
+    other: '%{count} downloads went back to the cloud, to keep within the cache limit',
   },
   downloadRemoved: 'Download removed',
   downloadKept: 'The download was kept, as its cloud file could not be confirmed',
@@ -44,7 +52,7 @@ export const cloud = {
   megabytes: '%{size} MB',
   used: 'Cloud downloads use %{size}',
   cacheFooter:
-    'Over the limit, the downloads that you opened longest ago go back to the cloud. Imported books always stay.',
+    'Over the limit, the downloads that you used longest ago go back to the cloud. Imported books always stay.',
   clear: 'Clear cache',
   clearTitle: 'Clear the cache?',
   clearMessage:

@@ -8,6 +8,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  replace: 'Replace',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
@@ -42,6 +43,9 @@ export const cause = {
   corrupt: 'The file is damaged or incomplete. Try getting a fresh copy.',
   password: 'It is protected by a password. Save a copy without one and import that.',
   'no-images': 'The archive holds no supported images.',
+  'holds-books': 'It is an archive of other books. Import it to add each of them.',
+  'inner-book-too-large':
+    'A compressed book in an archive may have 256 MB. Unpack the archive, and import the book.',
   'multi-volume': 'It is one part of a split archive. Repack the parts as a single file.',
   'unsupported-compression':
     'It uses a compression method that this app does not have. Repack it as a plain ZIP.',

@@ -19,6 +19,19 @@ export const library = {
     format: 'Format',
   },
   status: { unread: 'Unread', reading: 'Reading', finished: 'Finished' },
+  failed: 'Can’t open',
+  justImported: 'Just imported',
+  continueReading: 'Continue reading',
+  view: { label: 'View', books: 'Books', series: 'Series' },
+  number: { volume: 'Vol. %{number}', chapter: 'Ch. %{number}', issue: '#%{number}' },
+  series: {
+    label: '%{name}, series, %{progress}',
+    progress: '%{finished} of %{total} read',
+    titled: '%{numbered}: %{title}',
+    gap: 'Not in your library: %{numbers}',
+    continue: 'Continue',
+    editAll: 'Edit all',
+  },
   storage: {
     local: 'On this device',
     cloudOnly: 'In the cloud',
@@ -28,7 +41,7 @@ export const library = {
   },
   cover: {
     volume: 'volume %{volume}',
-    shortVolume: 'Vol. %{volume}',
+    chapter: 'chapter %{chapter}',
     by: 'by %{author}',
     progress: '%{percent}% read',
     pages: { one: '1 page', other: '%{count} pages' },
@@ -38,11 +51,12 @@ export const library = {
     title: 'No books yet',
     message: 'Bring in PDFs and comics as CBZ, CBR, ZIP or RAR. They stay on this device.',
     cloud: 'Use cloud folder',
+    restore: 'Restore a backup',
     samples: 'Try three sample books',
   },
   noResults: {
     title: 'No results',
-    search: 'Search looks in titles, authors, publishers, series, ISBNs, file names and tags.',
+    search: 'Search looks in titles, authors, publishers, series, ISBNs, file names, folders and tags.',
     filters: 'No book matches everything that you chose.',
     clear: 'Clear search and filters',
   },
@@ -64,7 +78,8 @@ export const library = {
     batchEdit: 'Batch Edit',
   },
   sideMenu: {
-    title: 'Side Menu',
+    title: 'Browse',
+    open: 'Side Menu',
     filters: 'Filters',
     navigator: 'Navigator',
     history: 'History',
@@ -89,6 +104,8 @@ export const library = {
       opened: 'The last 100 books that you open are listed here.',
       added: 'The last 100 books that you import are listed here.',
     },
+    today: 'Today',
+    yesterday: 'Yesterday',
     more: 'More for %{title}',
   },
   menu: {
@@ -99,13 +116,17 @@ export const library = {
     removeDownload: 'Remove download',
     relink: 'Relink file',
     ghost: 'Make Ghost',
+    ghostNote: 'Frees the space, and keeps details and notes',
     status: 'Mark status',
   },
   fileKept: {
-    one: '1 file could not be deleted. Try again.',
-    other: '%{count} files could not be deleted. Try again.',
+    one: '1 book keeps its file: it could not be deleted, or there was no room for its cover',
+    other:
+      '%{count} books keep their files: they could not be deleted, or there was no room for their covers',
   },
+  leftAlone: { one: '1 book was left as it is', other: '%{count} books were left as they are' },
   ghost: {
+    progress: 'Making Ghosts: %{done} of %{total}',
     title: { one: 'Make “%{title}” a Ghost?', other: 'Make %{count} books Ghosts?' },
     message: {
       one: 'Its file is deleted from this device. Its cover, details, bookmarks and highlights stay, and importing the file again brings it back.',
@@ -115,6 +136,7 @@ export const library = {
     done: { one: '1 book is now a Ghost', other: '%{count} books are now Ghosts' },
   },
   delete: {
+    progress: 'Deleting',
     title: { one: 'Delete “%{title}”?', other: 'Delete %{count} books?' },
     message: {
       one: 'Its file, details, bookmarks and highlights are deleted from this device. This cannot be undone.',

@@ -3,7 +3,7 @@ export const settings = {
   genreSections: 'Genre sections',
   genreSectionsNote: 'Group the covers by genre',
   navigator: 'Library Navigator',
-  navigatorNote: 'Jump through the sort field from the Side Menu',
+  navigatorNote: 'Jump through the sort field from the menu beside the grid',
   indexLabels: 'Index labels',
   indexLabelsNote: 'A–Z at the edge of the grid',
   coverAccessories: 'Cover accessories',
@@ -15,6 +15,7 @@ export const settings = {
   defaultReaderNote: 'For books that you have not opened yet',
   defaultReaderHint: 'A book follows these until you first open it or give it settings of its own.',
   restoreDefaults: 'Restore the original settings',
+  defaultsRestored: 'The original settings are back',
   appearance: 'Appearance',
   theme: { label: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
 };

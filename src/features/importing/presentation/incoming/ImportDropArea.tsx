@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/src/infrastructure/store/state';
 import { radius, space } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
-import { importFiles } from '../../data/importQueue';
+import { importFoldersAndTell } from '../useImportPicker';
 
 /** Lies around the Import button, which on a phone is where files are dropped. */
 export function ImportDropArea({ children }: PropsWithChildren) {
@@ -21,7 +21,10 @@ export function ImportDropArea({ children }: PropsWithChildren) {
   const [drag, setDrag] = useState<DragState>('none');
   return (
     <>
-      <DropArea onDrag={setDrag} onDrop={(files) => dispatch(importFiles(files))}>
+      <DropArea
+        onDrag={setDrag}
+        onDrop={(files, folders = []) => dispatch(importFoldersAndTell(folders, files))}
+      >
         <View collapsable={false} style={styles.area}>
           {children}
         </View>

@@ -15,7 +15,7 @@ export function useIncomingFiles(): void {
         const outcomes = await dispatch(importFiles(files));
         const bookId = way === 'opened' && outcomes.length === 1 ? outcomes[0]?.bookId : null;
         if (bookId) navigationRef.navigate('Reader', { bookId }, { pop: true });
-        return outcomes.map(({ result }) => result === 'imported' || result === 'duplicate');
+        return outcomes.map((outcome) => outcome?.result === 'imported' || outcome?.result === 'duplicate');
       }),
     [dispatch],
   );

@@ -8,7 +8,8 @@ import { t } from '@/src/infrastructure/localization';
 import { darkPalette, lightPalette } from '@/src/infrastructure/theme/palettes';
 import { clamp } from '@/src/shared/numbers';
 
-const STORAGE_ICONS: Record<Exclude<StorageState, 'local'>, IconName> = {
+const STORAGE_ICONS: Record<Exclude<StorageState, 'local'> | 'failed', IconName> = {
+  failed: 'error',
   cloudOnly: 'cloud',
   downloading: 'download',
   ghost: 'ghost',
@@ -18,35 +19,27 @@ const NARROWEST_WITH_WORDS = 90;
 
 /** Marks drawn over a cover. They lie on the artwork, so their colours are the same in both themes. */
 export function Accessories({ book, width }: { book: Book; width: number }) {
-  const { status, storageState } = book;
+  const { status } = book;
+  const state = book.failure ? 'failed' : book.storageState;
   const size = Math.round(clamp(width / 5, 12, 24));
   const inset = Math.round(size / 4);
   const badge = { minWidth: size, height: size, top: inset };
-  const named = isFileAbsent(book) && width >= NARROWEST_WITH_WORDS;
+  const named = (isFileAbsent(book) || state === 'failed') && width >= NARROWEST_WITH_WORDS;
   return (
     <>
-      {storageState !== 'local' && (
-        <View
-          testID={`badge-${storageState}`}
-          style={[styles.badge, badge, named && styles.named, { left: inset }]}
-        >
+      {state !== 'local' && (
+        <View testID={`badge-${state}`} style={[styles.badge, badge, named && styles.named, { left: inset }]}>
           <Icon
-            name={STORAGE_ICONS[storageState]}
+            name={STORAGE_ICONS[state]}
             size={size * 0.64}
-            color={storageState === 'missing' ? darkPalette.warning : INK}
+            color={state === 'missing' || state === 'failed' ? darkPalette.warning : INK}
           />
           {named && (
             <Text variant="caption" allowFontScaling={false} style={styles.name}>
-              {t(`library.storage.${storageState}`)}
+              {t(state === 'failed' ? 'library.failed' : `library.storage.${state}`)}
             </Text>
           )}
         </View>
-      )}
-      {status === 'unread' && (
-        <View
-          testID="badge-unread"
-          style={[styles.dot, { top: inset, right: inset, width: size / 2, height: size / 2 }]}
-        />
       )}
       {status === 'finished' && (
         <View testID="badge-finished" style={[styles.badge, styles.finished, badge, { right: inset }]}>
@@ -80,13 +73,6 @@ const styles = StyleSheet.create({
   named: { gap: 3, paddingLeft: 5, paddingRight: 7 },
   name: { color: INK, fontSize: 11 },
   finished: { backgroundColor: lightPalette.success },
-  dot: {
-    position: 'absolute',
-    borderRadius: 6,
-    borderWidth: 1.5,
-    borderColor: INK,
-    backgroundColor: lightPalette.accent,
-  },
   track: { position: 'absolute', padding: 1, borderRadius: 3, backgroundColor: SMOKE },
   read: { height: '100%', minWidth: 3, borderRadius: 2, backgroundColor: lightPalette.accent },
 });

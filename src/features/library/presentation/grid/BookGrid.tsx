@@ -1,5 +1,5 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -9,24 +9,25 @@ import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { booksAround, gridRows, type GridRow } from '../../domain/grid';
-import { indexLabels, labelTargets } from '../../domain/indexLabels';
-import { isTextField, type Sort } from '../../domain/sort';
+import { firstInEachSection, gridRows, type GridRow } from '../../domain/grid';
+import { isTextField } from '../../domain/sort';
+import type { Stack } from '../../domain/stacks';
 import type { BookHandlers } from '../BookTouchable';
+import type { Shelf } from '../useShelf';
 import { CoverCell } from './CoverCell';
 import { IndexLabels } from './IndexLabels';
+import { StackCell } from './StackCell';
 import { INDEX_WIDTH, useGridLayout } from './useGridLayout';
 import { useGridPlace } from './useGridPlace';
 
 export interface BookGridHandle {
-  jumpTo: (book: Book) => void;
+  /** Goes to the first of these books, and when asked again to the first in the next genre section. */
+  jumpTo: (books: readonly Book[]) => void;
 }
 
 interface BookGridProps {
-  books: readonly Book[];
-  sort: Sort;
-  /** Names the search, filters and sort. A new one starts from the top. */
-  request: string;
+  shelf: Shelf;
+  onStack: (stack: Stack) => void;
   /** Null outside select mode. */
   selectedIds: ReadonlySet<string> | null;
   handlers: BookHandlers;
@@ -55,47 +56,64 @@ function SectionHeading({ genre, count }: { genre: string | null; count: number 
   );
 }
 
-export function BookGrid({ books, sort, request, selectedIds, handlers, whenEmpty, ref }: BookGridProps) {
+export function BookGrid({ shelf, selectedIds, handlers, onStack, whenEmpty, ref }: BookGridProps) {
+  const {
+    cells: { leads, stacks },
+    seriesOf,
+    sort,
+    query,
+    onlyImported,
+  } = shelf;
   const byGenre = useAppSelector((state) => state.appSettings.genreSections);
   const accessories = useAppSelector((state) => state.appSettings.coverAccessories);
   const labelled = useAppSelector((state) => state.appSettings.indexLabels);
   const { columns, coverWidth, gap, captioned, rowHeight } = useGridLayout();
   const clearance = useBottomClearance();
-  const rows = gridRows(books, columns, byGenre);
-  const { list, onScroll, firstVisibleRow, jumpTo } = useGridPlace({
+  const headedRows = useMemo(() => gridRows(leads, columns, byGenre), [leads, columns, byGenre]);
+  // The heading of the section at the top stands above the list, so that it is always in view.
+  const rows = useMemo(() => (byGenre ? headedRows.slice(1) : headedRows), [headedRows, byGenre]);
+  const [headingRow, setHeadingRow] = useState(0);
+  const heading = headedRows.findLast((row, index) => index <= headingRow && row.kind === 'heading');
+  const { list, onScroll, onLoad, jumpThrough } = useGridPlace({
     rows,
-    request,
+    request: JSON.stringify([query, shelf.filters, sort, shelf.view === 'series', onlyImported]),
+    lasting: query === '' && !onlyImported,
     shape: `${columns} ${rowHeight} ${byGenre}`,
+    onTopRow: (top) =>
+      byGenre &&
+      setHeadingRow(headedRows.findLastIndex((row, index) => index <= top && row.kind === 'heading')),
   });
+
+  const jumpTo = (books: readonly Book[]) => {
+    const cellIds = new Set(books.map((book) => (stacks.get(seriesOf(book))?.books[0] ?? book).id));
+    jumpThrough(firstInEachSection(headedRows, cellIds));
+  };
   useImperativeHandle(ref, () => ({ jumpTo }));
 
-  // Each genre runs from A to Z, so the labels move within the one on screen.
-  const jumpToLabel = (label: string) => {
-    const target = labelTargets(booksAround(rows, firstVisibleRow()), sort).get(label);
-    if (target) jumpTo(target);
+  const renderCell = (book: Book, column: number) => {
+    const series = seriesOf(book);
+    const stack = stacks.get(series);
+    const selected = selectedIds
+      ? (stack?.books ?? [book]).every(({ id }) => selectedIds.has(id))
+      : undefined;
+    const cell = { width: coverWidth, captioned, accessories, selected };
+    return stack ? (
+      <StackCell key={column} {...cell} stack={stack} onPress={onStack} />
+    ) : (
+      <CoverCell key={column} {...cell} book={book} inSeries={series !== undefined} handlers={handlers} />
+    );
   };
 
   const renderRow = ({ item }: ListRenderItemInfo<GridRow>) =>
     item.kind === 'heading' ? (
       <SectionHeading genre={item.genre} count={item.count} />
     ) : (
-      <View style={[styles.row, { gap, height: rowHeight }]}>
-        {item.books.map((book, column) => (
-          <CoverCell
-            key={column}
-            book={book}
-            width={coverWidth}
-            captioned={captioned}
-            accessories={accessories}
-            selected={selectedIds?.has(book.id)}
-            handlers={handlers}
-          />
-        ))}
-      </View>
+      <View style={[styles.row, { gap, height: rowHeight }]}>{item.books.map(renderCell)}</View>
     );
 
   return (
     <View style={styles.grid}>
+      {heading?.kind === 'heading' && <SectionHeading genre={heading.genre} count={heading.count} />}
       <FlashList
         ref={list}
         testID="book-grid"
@@ -104,6 +122,7 @@ export function BookGrid({ books, sort, request, selectedIds, handlers, whenEmpt
         keyExtractor={rowKey}
         getItemType={rowKind}
         onScroll={onScroll}
+        onLoad={onLoad}
         drawDistance={DRAW_DISTANCE}
         // On the web, keyboardDismissMode would also end the typing when a search scrolls to the top.
         onScrollBeginDrag={Keyboard.dismiss}
@@ -111,10 +130,8 @@ export function BookGrid({ books, sort, request, selectedIds, handlers, whenEmpt
         showsVerticalScrollIndicator={!labelled || !isTextField(sort.field)}
         contentContainerStyle={{ paddingBottom: clearance }}
       />
-      {books.length === 0 && <View style={StyleSheet.absoluteFill}>{whenEmpty}</View>}
-      {books.length > 0 && labelled && isTextField(sort.field) && (
-        <IndexLabels labels={indexLabels(sort)} onChoose={jumpToLabel} />
-      )}
+      {leads.length === 0 && <View style={StyleSheet.absoluteFill}>{whenEmpty}</View>}
+      {labelled && isTextField(sort.field) && <IndexLabels shelf={shelf} onChoose={jumpTo} />}
     </View>
   );
 }

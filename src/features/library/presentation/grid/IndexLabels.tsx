@@ -1,15 +1,18 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Text } from '@/components/ui/Text';
 import { useTabBarMetrics } from '@/components/ui/useBottomClearance';
+import type { Book } from '@/src/features/books/domain/book';
 import { t } from '@/src/infrastructure/localization';
 import { font, shadow, space } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { clamp } from '@/src/shared/numbers';
 
+import { indexLabels, type IndexLabel } from '../../domain/indexLabels';
+import type { Shelf } from '../useShelf';
 import { INDEX_WIDTH } from './useGridLayout';
 
 const LABEL_HEIGHT = { min: 12, max: 20 };
@@ -17,15 +20,22 @@ const BUBBLE_SIZE = 56;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface IndexLabelsProps {
-  labels: readonly string[];
-  onChoose: (label: string) => void;
+  shelf: Shelf;
+  onChoose: (books: readonly Book[]) => void;
+}
+
+export function IndexLabels({ shelf, onChoose }: IndexLabelsProps) {
+  // Gathering them waits until the grid has shown a keystroke.
+  const { cells, sort, seriesOf } = useDeferredValue(shelf);
+  const labels = useMemo(() => indexLabels(cells.leads, sort.field, seriesOf), [cells, sort, seriesOf]);
+  return labels.length > 1 && <LabelStrip labels={labels} onChoose={onChoose} />;
 }
 
 /** The letters at the grid's edge, to tap or drag along. A short window prints only some, and reaches all. */
-export function IndexLabels({ labels, onChoose }: IndexLabelsProps) {
+function LabelStrip({ labels, onChoose }: Pick<IndexLabelsProps, 'onChoose'> & { labels: IndexLabel[] }) {
   const styles = useStyles();
   const { barHeight } = useTabBarMetrics();
-  const [room, setRoom] = useState(labels.length * LABEL_HEIGHT.max);
+  const [room, setRoom] = useState(Infinity);
   const [current, setCurrent] = useState(0);
   const [held, setHeld] = useState(false);
   const step = Math.min(room / labels.length, LABEL_HEIGHT.max);
@@ -37,7 +47,7 @@ export function IndexLabels({ labels, onChoose }: IndexLabelsProps) {
     if (label === undefined) return;
     setCurrent(index);
     void selectionAsync();
-    onChoose(label);
+    onChoose(label.books);
   };
   const drag = Gesture.Pan()
     .withTestId('index-drag')
@@ -63,8 +73,8 @@ export function IndexLabels({ labels, onChoose }: IndexLabelsProps) {
           aria-label={t('library.indexLabels')}
           aria-valuemin={0}
           aria-valuemax={labels.length - 1}
-          aria-valuenow={current}
-          aria-valuetext={labels[current]}
+          aria-valuenow={Math.min(current, labels.length - 1)}
+          aria-valuetext={labels[current]?.label}
           accessibilityActions={ADJUSTMENTS}
           onAccessibilityAction={({ nativeEvent }) =>
             choose(current + (nativeEvent.actionName === 'increment' ? 1 : -1))
@@ -72,7 +82,7 @@ export function IndexLabels({ labels, onChoose }: IndexLabelsProps) {
           style={[styles.labels, { height: step * labels.length }]}
         >
           {labels.map(
-            (label, index) =>
+            ({ label }, index) =>
               index % printedEvery === 0 && (
                 <Text
                   key={label}
@@ -87,7 +97,7 @@ export function IndexLabels({ labels, onChoose }: IndexLabelsProps) {
           {held && (
             <View style={[styles.bubble, { top: Math.max(0, (current + 0.5) * step - BUBBLE_SIZE / 2) }]}>
               <Text variant="title" tone="onPrimary" allowFontScaling={false}>
-                {labels[current]}
+                {labels[current]?.label}
               </Text>
             </View>
           )}

@@ -1,9 +1,11 @@
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { Book } from '@/src/features/books/domain/book';
+import { useAppDispatch, useGetState } from '@/src/infrastructure/store/state';
 
+import { gridScrolled } from '../../data/libraryPlaceSlice';
 import { rowOfBook, type GridRow } from '../../domain/grid';
 
 interface GridState {
@@ -12,18 +14,33 @@ interface GridState {
   shape: string;
   /** Changes when other books, or another order, are asked for, which starts from the top. */
   request: string;
+  /** Whether the next launch shows the same books, so that the place is worth keeping. */
+  lasting: boolean;
+  onTopRow: (index: number) => void;
 }
 
+const SAVE_AFTER_MS = 200;
+
 /** Keeps the grid's place, and moves it to a book. */
-export function useGridPlace({ rows, shape, request }: GridState) {
+export function useGridPlace({ rows, shape, request, lasting, onTopRow }: GridState) {
+  const dispatch = useAppDispatch();
+  const getState = useGetState();
   const focused = useIsFocused();
   const list = useRef<FlashListRef<GridRow>>(null);
   useScrollToTop(list);
   /** The book at the top, or null at the very start. */
-  const anchor = useRef<string | null>(null);
-  const anchoredShape = useRef(shape);
+  const anchor = useRef(getState().libraryPlace.topBookId);
+  const anchored = useRef({ shape: anchor.current ? '' : shape, request });
   /** The list moves in steps for a while after a jump, and those scroll events are not the user's. */
   const jumpsUnderWay = useRef(0);
+  const lastJump = useRef<string | null>(null);
+  const saving = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function anchorAt(bookId: string | null) {
+    anchor.current = bookId;
+    clearTimeout(saving.current);
+    saving.current = setTimeout(() => dispatch(gridScrolled(lasting ? bookId : null)), SAVE_AFTER_MS);
+  }
 
   /** The first row of which at least half shows. */
   const firstVisibleRow = () => {
@@ -34,35 +51,53 @@ export function useGridPlace({ rows, shape, request }: GridState) {
   };
 
   const scrollToBook = (bookId: string) => {
-    const row = rowOfBook(rows, bookId);
-    if (row < 0 || !list.current) return;
-    anchor.current = bookId;
+    const index = rowOfBook(rows, bookId);
+    if (index < 0 || !list.current) return;
+    anchorAt(bookId);
     jumpsUnderWay.current++;
-    const index = rows[row - 1]?.kind === 'heading' ? row - 1 : row;
-    void list.current.scrollToIndex({ index, animated: false }).then(() => jumpsUnderWay.current--);
+    void list.current.scrollToIndex({ index, animated: false }).then(() => {
+      jumpsUnderWay.current--;
+      onTopRow(firstVisibleRow());
+    });
   };
 
   const onScroll = () => {
-    if (jumpsUnderWay.current > 0 || anchoredShape.current !== shape) return;
     const index = firstVisibleRow();
+    onTopRow(index);
+    if (jumpsUnderWay.current > 0 || anchored.current.shape !== shape) return;
     const row = rows[index]?.kind === 'heading' ? rows[index + 1] : rows[index];
-    if (index === 0 || row?.kind !== 'books') anchor.current = null;
+    if (index === 0 || row?.kind !== 'books') anchorAt(null);
     // Taking each new row's first book would creep backwards over a series of resizes.
-    else if (!row.books.some(({ id }) => id === anchor.current)) anchor.current = row.books[0]?.id ?? null;
+    else if (row.books.some(({ id }) => id === anchor.current)) return;
+    else anchorAt(row.books[0]?.id ?? null);
+    lastJump.current = null;
   };
 
-  useEffect(() => {
-    anchor.current = null;
+  const startAgain = useEffectEvent(() => {
+    lastJump.current = null;
+    anchorAt(null);
     list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => {
+    if (anchored.current.request !== request) startAgain();
+    anchored.current.request = request;
   }, [request]);
 
+  const [loaded, setLoaded] = useState(false);
   const returnToAnchor = useEffectEvent(() => anchor.current && scrollToBook(anchor.current));
   useEffect(() => {
     // A list behind another screen cannot be scrolled, so it catches up on coming back.
-    if (!focused || anchoredShape.current === shape) return;
-    anchoredShape.current = shape;
+    if (!loaded || !focused || anchored.current.shape === shape) return;
+    anchored.current.shape = shape;
     returnToAnchor();
-  }, [shape, focused]);
+  }, [shape, focused, loaded]);
 
-  return { list, onScroll, firstVisibleRow, jumpTo: (book: Book) => scrollToBook(book.id) };
+  /** Goes to the first of these books, or to the one after that which the last jump went to. */
+  function jumpThrough(books: readonly Book[]) {
+    const book = books[(books.findIndex(({ id }) => id === lastJump.current) + 1) % books.length];
+    lastJump.current = book?.id ?? null;
+    if (book) scrollToBook(book.id);
+  }
+
+  return { list, onScroll, onLoad: () => setLoaded(true), jumpThrough };
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { SearchBar } from '@/components/form/SearchBar';
 import { Button } from '@/components/ui/Button';
@@ -6,19 +6,21 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
-import { useImportPicker } from '@/src/features/importing/presentation/useImportPicker';
 import { t } from '@/src/infrastructure/localization';
-import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
+import { radius, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { usePalette } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
+import { LIBRARY_VIEWS, viewChosen } from '../../data/libraryViewSlice';
 import type { Sort } from '../../domain/sort';
 import type { Picking } from '../usePicking';
 import type { Shelf } from '../useShelf';
 import { FilterChips } from './FilterChips';
 
-export type LibrarySheet = 'sideMenu' | 'sort' | 'gridSize';
+export type LibrarySheet = 'sideMenu' | 'sort' | 'gridSize' | 'import';
 
 interface LibraryHeaderProps {
   shelf: Shelf;
@@ -27,7 +29,7 @@ interface LibraryHeaderProps {
 }
 
 /** From these widths, a short window saves a line by moving the summary, then the search, beside the title. */
-const INLINE_FROM = { summary: 520, search: 640 };
+const INLINE_FROM = { summary: 640, search: 800 };
 
 function SelectionActions({ shelf, picking }: Omit<LibraryHeaderProps, 'onOpen'>) {
   const { ids } = picking;
@@ -50,54 +52,74 @@ function SelectionActions({ shelf, picking }: Omit<LibraryHeaderProps, 'onOpen'>
   );
 }
 
-/** The words and the arrow before the button answer to it too. */
-const SORT_REACH = { left: 64 };
-
 function SortButton({ sort, flush, onPress }: { sort: Sort; flush: boolean; onPress: () => void }) {
   const colors = usePalette();
   return (
     <View style={[styles.sort, flush && styles.flush]}>
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="primary" numberOfLines={1} style={styles.shrinking}>
         {t(`library.field.${sort.field}`)}
       </Text>
-      <Icon name={sort.direction === 'ascending' ? 'arrowUp' : 'arrowDown'} size={14} color={colors.muted} />
-      <IconButton icon="sort" label={t('library.sort.title')} hitSlop={SORT_REACH} onPress={onPress} />
+      <Icon
+        name={sort.direction === 'ascending' ? 'arrowUp' : 'arrowDown'}
+        size={18}
+        color={colors.primary}
+      />
+      <Pressable
+        role="button"
+        aria-label={t('library.sort.title')}
+        onPress={onPress}
+        style={({ pressed }) => [styles.sortTarget, pressed && { backgroundColor: colors.primaryTint }]}
+      />
     </View>
   );
 }
 
 export function LibraryHeader({ shelf, picking, onOpen }: LibraryHeaderProps) {
   const { width, wide, short, fontScale } = useWindowClass();
-  const pickFiles = useImportPicker();
+  const dispatch = useAppDispatch();
   const { sort, filters } = shelf;
   const hasBooks = shelf.all.length > 0;
-  const summaryInline = short && width >= INLINE_FROM.summary * fontScale;
+  const summaryInline = short && !picking.ids && width >= INLINE_FROM.summary * fontScale;
   const searchInline = short && width >= INLINE_FROM.search * fontScale;
 
   const search = (
-    <SearchBar
-      testID="library-search"
-      label={t('library.search')}
-      value={shelf.query}
-      onChangeText={shelf.setQuery}
-      style={searchInline && styles.inlineSearch}
-      trailing={
-        !wide &&
-        hasBooks && (
-          <IconButton
-            icon="sliders"
-            label={t('library.sideMenu.title')}
-            count={filters.length}
-            onPress={() => onOpen('sideMenu')}
-          />
-        )
-      }
+    <View style={[styles.search, searchInline && styles.inlineSearch]}>
+      {!wide && hasBooks && (
+        <IconButton
+          active
+          icon="filter"
+          label={t('library.sideMenu.open')}
+          count={filters.length}
+          onPress={() => onOpen('sideMenu')}
+        />
+      )}
+      <SearchBar
+        testID="library-search"
+        label={t('library.search')}
+        value={shelf.query}
+        onChangeText={shelf.setQuery}
+        style={styles.field}
+      />
+    </View>
+  );
+  const views = shelf.view && !picking.ids && (
+    <Segments
+      tabs
+      testID="view"
+      label={t('library.view.label')}
+      options={LIBRARY_VIEWS}
+      labelOf={(view) => t(`library.view.${view}`)}
+      value={shelf.view}
+      onChange={(view) => dispatch(viewChosen(view))}
     />
   );
   const count = (
-    <Text testID="library-count" aria-live="polite" variant="small" tone="muted">
-      {t('library.count', { count: shelf.shown.length })}
-    </Text>
+    <View style={styles.search}>
+      {views}
+      <Text testID="library-count" aria-live="polite" variant="small" tone="muted">
+        {t('library.count', { count: shelf.shown.length })}
+      </Text>
+    </View>
   );
   const shelfActions = picking.ids ? (
     <SelectionActions shelf={shelf} picking={picking} />
@@ -110,7 +132,7 @@ export function LibraryHeader({ shelf, picking, onOpen }: LibraryHeaderProps) {
     <View style={[styles.group, styles.flush]}>
       <IconButton icon="grid" label={t('library.gridSize.title')} onPress={() => onOpen('gridSize')} />
       <IconButton icon="select" label={t('library.select.start')} onPress={picking.start} />
-      <IconButton icon="import" label={t('tabs.import')} onPress={() => pickFiles()} />
+      <IconButton icon="import" label={t('tabs.import')} onPress={() => onOpen('import')} />
     </View>
   );
 
@@ -143,7 +165,17 @@ export function LibraryHeader({ shelf, picking, onOpen }: LibraryHeaderProps) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center' },
-  sort: { flexDirection: 'row', alignItems: 'center', gap: 2, marginLeft: space.md },
+  sort: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+  },
+  sortTarget: { ...StyleSheet.absoluteFill, borderRadius: radius.control },
+  shrinking: { flexShrink: 1 },
+  search: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  field: { flex: 1 },
   flush: { marginRight: -space.md },
   inlineSearch: { flex: 2, marginLeft: space.md, marginRight: space.xs },
   summary: {
@@ -155,5 +187,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
   },
-  tucked: { marginTop: -space.sm },
+  tucked: { marginTop: -space.xs, marginBottom: space.sm },
 });

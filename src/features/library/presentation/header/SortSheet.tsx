@@ -1,22 +1,14 @@
-import { useEffect } from 'react';
-
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { t } from '@/src/infrastructure/localization';
-import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
+import { useAppDispatch } from '@/src/infrastructure/store/state';
 
 import { sortChosen } from '../../data/libraryViewSlice';
-import { prepareOrders } from '../../data/sortedBooks';
 import { SORT_DIRECTIONS, SORT_FIELDS, usualSort, type Sort } from '../../domain/sort';
 
 export function SortSheet({ sort, onClose }: { sort: Sort; onClose: () => void }) {
   const dispatch = useAppDispatch();
-  const table = useAppSelector((state) => state.books);
-  useEffect(() => {
-    const turnedRound = SORT_DIRECTIONS.map((direction) => ({ ...sort, direction }));
-    return prepareOrders(table, [...SORT_FIELDS.map(usualSort), ...turnedRound]);
-  }, [table, sort]);
   return (
     <Sheet peek compact title={t('library.sort.title')} onClose={onClose}>
       <ChoiceChips

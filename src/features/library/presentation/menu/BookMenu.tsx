@@ -10,6 +10,8 @@ import { booksChanged, selectBook } from '@/src/features/books/data/booksSlice';
 import { isFileAbsent, READING_STATUSES, type Book } from '@/src/features/books/domain/book';
 import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { useBookActions } from '@/src/features/books/presentation/useBookActions';
+import { bookState, fullName } from '@/src/features/books/presentation/wording';
+import { cancelDownload } from '@/src/features/cloud/data/download';
 import { isDownload } from '@/src/features/cloud/domain/eviction';
 import { useCloudActions } from '@/src/features/cloud/presentation/useCloudActions';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
@@ -18,8 +20,6 @@ import { t } from '@/src/infrastructure/localization';
 import { formatBytes } from '@/src/infrastructure/localization/format';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
-
-import { bookState, byline } from '../wording';
 
 interface BookMenuProps {
   bookId: string;
@@ -34,7 +34,7 @@ function Summary({ book }: { book: Book }) {
       <BookCover book={book} width={36} />
       <View style={styles.words}>
         <Text variant="small" numberOfLines={2}>
-          {byline(book)}
+          {book.author.join(', ') || book.fileName}
         </Text>
         <Text variant="note" tone="muted">
           {[...file, ...bookState(book)].join(' · ')}
@@ -53,10 +53,11 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
   const book = useAppSelector((state) => selectBook(state, bookId));
   if (!book) return null;
 
-  const entry = (title: string, icon: IconName, act: () => unknown) => (
+  const entry = (title: string, icon: IconName, act: () => unknown, note?: string) => (
     <Row
       flush
       title={title}
+      note={note}
       icon={icon}
       danger={icon === 'delete'}
       onPress={() => {
@@ -66,7 +67,7 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
     />
   );
   return (
-    <Sheet compact testID="book-menu" title={book.title} onClose={onClose}>
+    <Sheet compact centred testID="book-menu" title={fullName(book)} onClose={onClose}>
       <Summary book={book} />
       <View>
         {entry(t('library.menu.open'), 'book', () => onOpen(book))}
@@ -74,10 +75,13 @@ export function BookMenu({ bookId, onOpen, onClose }: BookMenuProps) {
         {book.localPath !== null && entry(t('library.menu.share'), 'share', () => shareBookFile(book))}
         {book.storageState === 'cloudOnly' &&
           entry(t('library.menu.download'), 'download', () => cloud.download(bookId))}
+        {book.storageState === 'downloading' &&
+          entry(t('cloud.cancelDownload'), 'close', () => cancelDownload(bookId))}
         {isDownload(book) &&
           entry(t('library.menu.removeDownload'), 'cloudOff', () => cloud.removeDownload(bookId))}
         {isFileAbsent(book) && entry(t('library.menu.relink'), 'link', () => relink(book))}
-        {book.storageState !== 'ghost' && entry(t('library.menu.ghost'), 'ghost', () => makeGhosts([book]))}
+        {book.storageState !== 'ghost' &&
+          entry(t('library.menu.ghost'), 'ghost', () => makeGhosts([book]), t('library.menu.ghostNote'))}
         {entry(t('common.delete'), 'delete', () => deleteBooks([book]))}
       </View>
       <View style={styles.status}>

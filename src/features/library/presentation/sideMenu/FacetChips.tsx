@@ -5,10 +5,9 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import type { Book } from '@/src/features/books/domain/book';
 import { countFacet, isSameFilter, type Facet, type Filter } from '@/src/features/books/domain/filters';
+import { filterName } from '@/src/features/books/presentation/wording';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
-
-import { filterName } from '../wording';
 
 export interface FacetProps {
   facet: Facet;

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { SearchBar } from '@/components/form/SearchBar';
 import { IconButton } from '@/components/ui/IconButton';
 import { countFacet, findValues, isSameFilter, type Facet } from '@/src/features/books/domain/filters';
+import { filterName } from '@/src/features/books/presentation/wording';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { filterName } from '../wording';
 import type { FacetProps } from './FacetChips';
 import { ValueRow } from './ValueRow';
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { Book } from '@/src/features/books/domain/book';
+import type { SeriesOf } from '@/src/features/books/domain/series';
 import { t } from '@/src/infrastructure/localization';
 import { formatBytes, formatDate, formatNumber } from '@/src/infrastructure/localization/format';
 import { space } from '@/src/infrastructure/theme/scales';
@@ -19,10 +20,12 @@ function bandName({ from, below }: Band, format: (amount: number) => string) {
   return t('library.navigator.band', { from: format(from), to: format(below - 1) });
 }
 
-function stopName(book: Book, field: SortField): string {
+function stopName(book: Book, field: SortField, seriesOf: SeriesOf): string {
   if (sortKey(book, field) === null)
     return t(field === 'openedAt' ? 'library.navigator.neverOpened' : 'library.navigator.noValue');
   switch (field) {
+    case 'title':
+      return seriesOf(book)?.name ?? book.title;
     case 'author':
       return book.author[0] ?? '';
     case 'addedAt':
@@ -42,12 +45,12 @@ function stopName(book: Book, field: SortField): string {
 interface NavigatorProps {
   shelf: Shelf;
   clearance: number;
-  onJump: (book: Book) => void;
+  onJump: (books: readonly Book[]) => void;
 }
 
 /** The values of the sort field, in the grid's order. */
 export function Navigator({ shelf, clearance, onJump }: NavigatorProps) {
-  const { shown, sort } = useDeferredValue(shelf);
+  const { shown, sort, seriesOf } = useDeferredValue(shelf);
   return (
     <>
       <Text role="heading" variant="overline" tone="muted" style={styles.heading}>
@@ -55,15 +58,15 @@ export function Navigator({ shelf, clearance, onJump }: NavigatorProps) {
       </Text>
       <FlashList
         key={sort.field}
-        data={navigatorStops(shown, sort.field)}
+        data={navigatorStops(shown, sort, seriesOf)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: clearance }}
-        renderItem={({ item: { first, count } }) => (
+        renderItem={({ item: { sample, books } }) => (
           <ValueRow
             testID="navigator-value"
-            name={stopName(first, sort.field)}
-            count={count}
-            onPress={() => onJump(first)}
+            name={stopName(sample, sort.field, seriesOf)}
+            count={books.length}
+            onPress={() => onJump(books)}
           />
         )}
       />

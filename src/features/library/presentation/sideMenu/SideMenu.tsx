@@ -29,7 +29,7 @@ interface SideMenuProps {
   /** Whether it has been slid over a narrow window. */
   open: boolean;
   handlers: BookHandlers;
-  onJump: (book: Book) => void;
+  onJump: (books: readonly Book[]) => void;
   onClose: () => void;
 }
 
@@ -47,10 +47,12 @@ export function SideMenu({ shelf, open, handlers, onJump, onClose }: SideMenuPro
 
   const pane = chosenPane === 'navigator' && !hasNavigator ? 'filters' : chosenPane;
   const clearance = wide ? tabClearance : space.lg;
-  const closingFirst = (act: (book: Book) => void) => (book: Book) => {
-    onClose();
-    act(book);
-  };
+  const closingFirst =
+    <Target,>(act: (target: Target) => void) =>
+    (target: Target) => {
+      onClose();
+      act(target);
+    };
   const content = (
     <>
       <View style={styles.switches}>

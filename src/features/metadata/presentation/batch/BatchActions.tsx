@@ -13,9 +13,9 @@ import { lastBatch, undoBatchEdit } from '../../data/edits';
 export function useUndo(): () => void {
   const dispatch = useAppDispatch();
   return () => {
-    dispatch(undoBatchEdit());
+    const count = dispatch(undoBatchEdit());
     flushStorage().then(
-      () => showToast(t('metadata.batch.undone')),
+      () => showToast(count > 0 ? t('metadata.batch.undoneExcept', { count }) : t('metadata.batch.undone')),
       () => showToast(t('metadata.notSaved')),
     );
   };
@@ -40,8 +40,8 @@ export function BatchActions({ books }: { books: Book[] }) {
       {books.some(({ storageState }) => storageState !== 'ghost') && (
         <Row
           icon="ghost"
-          title={t('metadata.batch.ghost')}
-          note={t('metadata.batch.ghostNote')}
+          title={t('library.menu.ghost')}
+          note={t('library.menu.ghostNote')}
           onPress={() => makeGhosts(books)}
         />
       )}

@@ -2,11 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { Book } from '@/src/features/books/domain/book';
+import { BookName } from '@/src/features/books/presentation/BookName';
 import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
 
 const SHOWN = 4;
+const NAMED = 3;
 
 /** A reminder of which books are being edited. */
 export function BatchSummary({ books }: { books: readonly Book[] }) {
@@ -21,11 +23,11 @@ export function BatchSummary({ books }: { books: readonly Book[] }) {
         ))}
       </View>
       <View style={styles.words}>
-        <Text variant="label" numberOfLines={2}>
-          {shown.map(({ title }) => title).join(', ')}
-          {books.length > SHOWN && '…'}
-        </Text>
+        {books.slice(0, NAMED).map((book) => (
+          <BookName key={book.id} book={book} variant="label" />
+        ))}
         <Text variant="note" tone="muted">
+          {books.length > NAMED && t('metadata.batch.more', { count: books.length - NAMED })}
           {t('metadata.batch.intro')}
         </Text>
       </View>

@@ -14,7 +14,7 @@ interface RulesRowProps {
 export function RulesRow({ books, rules, value, onChange }: RulesRowProps) {
   const note = value
     ? t('metadata.batch.rulesMatched', {
-        matched: books.filter(({ fileName, format }) => matchRules(fileName, rules, format)).length,
+        matched: books.filter((book) => matchRules(book, rules)).length,
         total: books.length,
       })
     : t('metadata.batch.rulesNote');

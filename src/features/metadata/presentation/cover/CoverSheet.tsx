@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { confirm } from '@/components/ui/Dialog';
 import { Row, SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { WHOLE_PAGE } from '@/src/engine/protocol/values';
 import { fileOf, type Book } from '@/src/features/books/domain/book';
 import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { toFileError } from '@/src/infrastructure/files/failures';
@@ -13,7 +15,7 @@ import { pickImage } from '@/src/infrastructure/pickers/pickImage';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
-import { chooseCover, replaceCover } from '../../data/customCover';
+import { chooseCover, replaceCover, type CoverChoice } from '../../data/customCover';
 import { CropSheet } from './CropSheet';
 
 function showPictureFailure(error: unknown) {
@@ -28,21 +30,38 @@ export function CoverSheet({ book, onClose }: { book: Book; onClose: () => void 
   const file = book.pageCount > 0 ? fileOf(book) : null;
   const { id, coverAuto, coverCrop, customCover } = book;
 
+  const mayLose = async (what: 'picture' | 'crop' | null) =>
+    what === null ||
+    confirm({
+      title: t(`metadata.cover.lose.${what}.title`),
+      message: t(`metadata.cover.lose.${what}.message`),
+      confirmLabel: t('common.replace'),
+      danger: true,
+    });
+
+  async function choose(choice: CoverChoice) {
+    const lost = customCover ? 'picture' : coverCrop && choice.coverCrop === null ? 'crop' : null;
+    if (!(await mayLose(lost))) return;
+    setCropping(false);
+    await dispatch(chooseCover(id, choice));
+  }
+
   const chooseImage = () =>
     pickImage()
-      .then((picture) => (picture ? dispatch(replaceCover(id, picture)) : undefined))
+      .then(
+        async (picture) =>
+          picture && (await mayLose(customCover ? 'picture' : null)) && dispatch(replaceCover(id, picture)),
+      )
       .catch(showPictureFailure);
 
   if (cropping && file)
     return (
       <CropSheet
         file={file}
-        initial={coverCrop}
+        page={book.coverPage}
+        initial={coverCrop ?? WHOLE_PAGE}
         onClose={() => setCropping(false)}
-        onApply={(rect) => {
-          setCropping(false);
-          void dispatch(chooseCover(id, { coverCrop: rect }));
-        }}
+        onApply={(rect) => choose({ coverCrop: rect })}
       />
     );
 
@@ -59,7 +78,7 @@ export function CoverSheet({ book, onClose }: { book: Book; onClose: () => void 
           note={t('metadata.cover.autoNote')}
           disabled={!file}
           value={coverAuto && !coverCrop && !customCover}
-          onChange={(on) => dispatch(chooseCover(id, { coverAuto: on, coverCrop: null }))}
+          onChange={(on) => choose({ coverAuto: on, coverCrop: null })}
         />
         <Row
           flush
@@ -83,7 +102,7 @@ export function CoverSheet({ book, onClose }: { book: Book; onClose: () => void 
             flush
             icon="undo"
             title={t(customCover ? 'metadata.cover.reset' : 'metadata.cover.removeCrop')}
-            onPress={() => dispatch(chooseCover(id, customCover ? {} : { coverCrop: null }))}
+            onPress={() => choose(customCover ? {} : { coverCrop: null })}
           />
         )}
       </View>

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { confirmDiscard } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import type { PagePicture } from '@/src/engine/protocol/calls';
@@ -24,19 +25,20 @@ const PRESETS = [
 
 interface CropSheetProps {
   file: BookFile;
-  initial: Rect | null;
+  page: number;
+  initial: Rect;
   onApply: (rect: Rect) => void;
   onClose: () => void;
 }
 
-function useFirstPage({ path, size, hash }: BookFile) {
+function usePagePicture({ path, size, hash }: BookFile, number: number) {
   const [page, setPage] = useState<{ picture?: PagePicture; failure?: EngineErrorCode }>({});
   useEffect(() => {
     const job = new AbortController();
     engineClient
       .picture(
         { path, size, hash },
-        { page: 1, box: PICTURE_BOX },
+        { page: number, box: PICTURE_BOX },
         { priority: 'screen', signal: job.signal },
       )
       .then(
@@ -44,20 +46,21 @@ function useFirstPage({ path, size, hash }: BookFile) {
         (error: unknown) => job.signal.aborted || setPage({ failure: engineErrorCode(error) }),
       );
     return () => job.abort();
-  }, [path, size, hash]);
+  }, [path, size, hash, number]);
   return page;
 }
 
-export function CropSheet({ file, initial, onApply, onClose }: CropSheetProps) {
-  const { picture, failure } = useFirstPage(file);
-  const [rect, setRect] = useState(initial ?? WHOLE_PAGE);
+export function CropSheet({ file, page, initial, onApply, onClose }: CropSheetProps) {
+  const { picture, failure } = usePagePicture(file, page);
+  const [rect, setRect] = useState(initial);
+  const leave = async () => (rect === initial || (await confirmDiscard())) && onClose();
   const [stage, setStage] = useState<Size | null>(null);
 
   return (
     <Sheet
       list
       title={t('metadata.cover.manual')}
-      onClose={onClose}
+      onClose={leave}
       testID="crop-sheet"
       action={<Button small label={t('common.done')} disabled={!picture} onPress={() => onApply(rect)} />}
     >

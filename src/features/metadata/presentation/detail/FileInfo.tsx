@@ -21,6 +21,8 @@ export function FileInfo({ book, onRelink }: FileInfoProps) {
     <RowGroup title={t('metadata.detail.file')}>
       <View style={styles.facts}>
         <Fact name={t('library.field.fileName')} value={book.fileName} />
+        {book.folder !== null && <Fact name={t('metadata.detail.folder')} value={book.folder} />}
+        {book.failure && <Fact name={t('library.failed')} value={t(`cause.${book.failure}`)} />}
         <Fact name={t('metadata.detail.storage')} value={t(`library.storage.${book.storageState}`)} />
         <Fact name={t('library.field.addedAt')} value={formatDate(book.addedAt)} />
         <Fact

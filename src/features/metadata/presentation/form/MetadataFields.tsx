@@ -42,8 +42,9 @@ export function MetadataFields({ control, propsFor }: MetadataFieldsProps) {
       {line('title')}
       {line('author', { hint: t('metadata.authorHint') })}
       <View style={styles.pair}>
-        {line('series', { containerStyle: width(170, 3) })}
-        {line('volume', { containerStyle: width(124), inputMode: 'decimal' })}
+        {line('series', { containerStyle: width(240, 3) })}
+        {line('volume', { containerStyle: width(110), inputMode: 'decimal' })}
+        {line('chapter', { containerStyle: width(110), inputMode: 'decimal' })}
       </View>
       <View style={styles.pair}>
         {line('genre', { containerStyle: width(190) })}

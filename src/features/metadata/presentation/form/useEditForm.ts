@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { t } from '@/src/infrastructure/localization';
@@ -24,13 +25,18 @@ export function useEditForm(stored: FormText) {
   const text = { ...stored, ...useWatch({ control }) };
   const changed = METADATA_FIELDS.filter((field) => text[field] !== stored[field]);
 
+  const [fromRules, setFromRules] = useState<Partial<FormText>>({});
+  const automatic = changed.filter((field) => text[field] === fromRules[field]);
+
   return {
     control,
+    automatic,
     text,
     changed,
     dirty: changed.length > 0 || text.status !== stored.status || text.typedTags.trim() !== '',
 
-    fill(field: MetadataField, value: string) {
+    fill(field: MetadataField, value: string, byRule = false) {
+      setFromRules((before) => ({ ...before, [field]: byRule ? value : undefined }));
       setValue(field, value, { shouldDirty: true, shouldValidate: true });
     },
 
@@ -39,6 +45,7 @@ export function useEditForm(stored: FormText) {
       return handleSubmit((values) =>
         onValid({
           values: Object.fromEntries([...changed, ...also].map((field) => [field, values[field]])),
+          automatic,
           addedTags: values.typedTags,
           status: values.status === stored.status ? undefined : (values.status ?? undefined),
         }),

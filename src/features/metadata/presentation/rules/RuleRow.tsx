@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { SwitchMark } from '@/components/ui/SwitchMark';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
+import { offerUndo } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch } from '@/src/infrastructure/store/state';
@@ -11,13 +11,15 @@ import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
 import { rulePlaced, ruleRemoved } from '../../data/rulesSlice';
-import type { ExtractionRule } from '../../domain/rules';
+import { sampleOf, type ExtractionRule } from '../../domain/rules';
 
 interface RuleRowProps {
   rule: ExtractionRule;
   last: boolean;
   /** It is the rule that reads the sample name. */
   matches: boolean;
+  /** Asked before a press that moves rows. */
+  isMeant: () => boolean;
   onEdit: () => void;
 }
 
@@ -37,16 +39,19 @@ function PatternText({ pattern, enabled }: ExtractionRule) {
   );
 }
 
-export function RuleRow({ rule, last, matches, onEdit }: RuleRowProps) {
+export function RuleRow({ rule, last, matches, isMeant, onEdit }: RuleRowProps) {
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const { order, pattern, enabled } = rule;
   const names = { number: order + 1, pattern };
   const change = (changes: Partial<ExtractionRule>) => dispatch(rulePlaced({ ...rule, ...changes }));
 
+  const sample = sampleOf(rule);
+
   function remove() {
+    if (!isMeant()) return;
     dispatch(ruleRemoved(rule.id));
-    showToast(t('metadata.rules.removed'), { label: t('common.undo'), onPress: () => change({}) });
+    offerUndo(t('metadata.rules.removed'), () => change({}));
   }
 
   return (
@@ -59,6 +64,11 @@ export function RuleRow({ rule, last, matches, onEdit }: RuleRowProps) {
         </View>
         <View style={styles.words}>
           <PatternText {...rule} />
+          {sample !== undefined && (
+            <Text variant="note" tone="muted">
+              {sample}
+            </Text>
+          )}
         </View>
       </Touchable>
       <View style={styles.controls}>
@@ -66,13 +76,13 @@ export function RuleRow({ rule, last, matches, onEdit }: RuleRowProps) {
           icon="arrowUp"
           label={t('metadata.rules.up', names)}
           disabled={order === 0}
-          onPress={() => change({ order: order - 1 })}
+          onPress={() => isMeant() && change({ order: order - 1 })}
         />
         <IconButton
           icon="arrowDown"
           label={t('metadata.rules.down', names)}
           disabled={last}
-          onPress={() => change({ order: order + 1 })}
+          onPress={() => isMeant() && change({ order: order + 1 })}
         />
         <IconButton icon="delete" tone="muted" label={t('metadata.rules.remove', names)} onPress={remove} />
         <Touchable

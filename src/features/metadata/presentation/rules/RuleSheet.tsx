@@ -41,8 +41,8 @@ export function RuleSheet({ rule, sample, onSample, onClose }: RuleSheetProps) {
     'problem' in parsed && (triedToSave || !UNFINISHED.includes(parsed.problem))
       ? t(`metadata.rules.problem.${parsed.problem}`, { token: parsed.token ?? '' })
       : undefined;
-  const match = matchRules(sample, [{ ...rule, pattern, enabled: true }]);
-  const earlier = match && matchRules(sample, rules.slice(0, rule.order))?.rule;
+  const match = matchRules({ fileName: sample }, [{ ...rule, pattern, enabled: true }]);
+  const earlier = match && matchRules({ fileName: sample }, rules.slice(0, rule.order))?.rule;
   const verdict = 'problem' in parsed ? 'patternPending' : match ? 'patternMatches' : 'patternMisses';
 
   function insert(token: string) {

@@ -2,36 +2,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { selectBook } from '@/src/features/books/data/booksSlice';
+import type { Book } from '@/src/features/books/domain/book';
+import { BookName, useInSeries } from '@/src/features/books/presentation/BookName';
 import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
+import { bookState, byline, fullName } from '@/src/features/books/presentation/wording';
 import { t } from '@/src/infrastructure/localization';
-import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { BookTouchable, type BookHandlers } from '../BookTouchable';
-import { bookState, byline } from '../wording';
+import { BookTouchable, type BookHandlers } from './BookTouchable';
 
-interface HistoryRowProps {
-  bookId: string;
-  compact: boolean;
+interface BookRowProps {
+  book: Book;
+  compact?: boolean;
   handlers: BookHandlers;
+  testID: string;
 }
 
-export function HistoryRow({ bookId, compact, handlers }: HistoryRowProps) {
-  const book = useAppSelector((state) => selectBook(state, bookId));
-  if (!book) return null;
+export function BookRow({ book, compact = false, handlers, testID }: BookRowProps) {
   const state = bookState(book).join(' · ');
+  const details = byline(book, useInSeries(book));
   return (
     <View style={styles.row}>
-      <BookTouchable testID="history-row" book={book} handlers={handlers} style={styles.book}>
+      <BookTouchable testID={testID} book={book} handlers={handlers} style={styles.book}>
         <BookCover book={book} width={compact ? 36 : 52} />
         <View style={styles.words}>
-          <Text variant={compact ? 'label' : 'strong'} numberOfLines={compact ? 1 : 2}>
-            {book.title}
-          </Text>
-          <Text variant="note" tone="muted" numberOfLines={1}>
-            {byline(book)}
-          </Text>
+          <BookName book={book} variant={compact ? 'label' : 'strong'} />
+          {details !== '' && (
+            <Text variant="note" tone="muted" numberOfLines={1}>
+              {details}
+            </Text>
+          )}
           {state !== '' && (
             <Text variant="caption" tone="link" numberOfLines={1}>
               {state}
@@ -43,7 +43,7 @@ export function HistoryRow({ bookId, compact, handlers }: HistoryRowProps) {
         <IconButton
           icon="more"
           tone="muted"
-          label={t('library.history.more', { title: book.title })}
+          label={t('library.history.more', { title: fullName(book) })}
           onPress={() => handlers.onMenu(book)}
         />
       )}
