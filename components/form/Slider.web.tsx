@@ -15,9 +15,20 @@ export function Slider({ label, inverted, onChange, onCommit, testID, ...range }
   useEffect(() => {
     const input = ref.current;
     if (!input) return;
-    const onRelease = () => commit(input.valueAsNumber);
-    input.addEventListener('change', onRelease);
-    return () => input.removeEventListener('change', onRelease);
+    const listening = new AbortController();
+    let moved = false;
+    input.addEventListener('input', () => (moved = true), listening);
+    // A drag that ends where it began has no `change`.
+    for (const ending of ['change', 'mouseup', 'touchend', 'touchcancel'])
+      input.addEventListener(
+        ending,
+        () => {
+          if (moved) commit(input.valueAsNumber);
+          moved = false;
+        },
+        listening,
+      );
+    return () => listening.abort();
   }, []);
 
   return (

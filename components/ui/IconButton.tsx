@@ -15,6 +15,8 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   tone?: keyof Palette;
   /** Sits on a tint, as when its panel is open. */
   active?: boolean;
+  /** It has little to offer here, and steps back. */
+  quiet?: boolean;
   /** A small count in the corner; hidden at 0. */
   count?: number;
 }
@@ -24,6 +26,7 @@ export function IconButton({
   label,
   tone = 'primary',
   active,
+  quiet,
   count = 0,
   style,
   ...props
@@ -32,7 +35,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable aria-label={label} {...props} style={[styles.button, active && styles.active, style]}>
-      <Icon name={icon} size={22} color={colors[tone]} />
+      <Icon name={icon} size={quiet ? 18 : 22} color={quiet ? `${colors.muted}b0` : colors[tone]} />
       {count > 0 && (
         <View style={styles.count}>
           <Text variant="caption" tone="onPrimary" maxFontSizeMultiplier={1}>

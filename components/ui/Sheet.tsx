@@ -11,7 +11,7 @@ import { useFocusScope } from '@/src/infrastructure/keys/useFocusScope';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
 import { radius, shadow, space } from '@/src/infrastructure/theme/scales';
-import { themedStyles } from '@/src/infrastructure/theme/theme';
+import { PaletteContext, themedStyles, usePalette } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { useEntrance } from './entrances';
@@ -50,7 +50,9 @@ export interface SheetProps extends PropsWithChildren {
 export function Sheet(props: SheetProps) {
   return (
     <Portal>
-      <SheetLayer {...props} />
+      <PaletteContext value={usePalette()}>
+        <SheetLayer {...props} />
+      </PaletteContext>
     </Portal>
   );
 }

@@ -49,12 +49,12 @@ async function bundle(entry: string): Promise<string> {
   return outputFiles.map(({ text }) => text).join('');
 }
 
-/** The page for the phones' WebView. Its policy lets it run its own script and reach nothing. */
+/** The page for the phones' WebView. Its policy lets it run its own script and reach nothing but files. */
 async function selfContainedPage(code: string, binaries: [name: string, file: string][]): Promise<string> {
   const script = code.replaceAll('<!--', '\\x3C!--');
   const digest = createHash('sha256').update(script).digest('base64');
   // UnRAR's bindings build their functions from text.
-  const policy = `default-src 'none'; script-src 'sha256-${digest}' 'unsafe-eval'; worker-src blob:; base-uri 'none'; form-action 'none'`;
+  const policy = `default-src 'none'; script-src 'sha256-${digest}' 'unsafe-eval'; worker-src blob:; connect-src file:; base-uri 'none'; form-action 'none'`;
   const blocks = await Promise.all(
     binaries.map(
       async ([name, file]) =>
@@ -70,7 +70,7 @@ async function selfContainedPage(code: string, binaries: [name: string, file: st
 }
 
 /** Fonts are too large, and are loaded only by the books that need them. */
-const isInlined = (name: string) => !name.endsWith('.otf');
+const isInlined = (name: string) => !/\.[ot]tf$/.test(name);
 
 /** Metro finds assets only through literal requires. */
 const assetList = (names: string[]) =>

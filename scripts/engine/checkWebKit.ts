@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 
-import type { EngineCalls, WebViewHostCalls } from '../../src/engine/protocol/calls';
+import { ASSET_ROOT, type EngineCalls, type WebViewHostCalls } from '@/src/engine/protocol/calls';
+
 import { fromFrame, toFrame } from '../../src/engine/protocol/frames';
 import { createPeer, type Caller, type Handlers } from '../../src/engine/protocol/peer';
 import { NEUTRAL_FILTERS, WHOLE_PAGE } from '../../src/engine/protocol/values';
@@ -23,14 +24,19 @@ const BOOKS = [...KINDS.map(fixture), QUIET_FERRY];
 const TIME_LIMIT_MS = 120_000;
 
 const cache = new Map<string, Buffer>();
+const onDisk = (path: string) => path.replace(ASSET_ROOT, 'assets/engine/');
 const rangeOf = (path: string, offset: number, length: number) =>
-  (cache.get(path) ?? readFileSync(path)).subarray(offset, offset + length);
+  (cache.get(path) ?? readFileSync(onDisk(path))).subarray(offset, offset + length);
 
 /** Stands in for the phone app, with the page cache in memory. */
 const host: Handlers<WebViewHostCalls> = {
-  read: async ({ path, offset, length }) => ({ base64: rangeOf(path, offset, length).toString('base64') }),
-  readAsset: ({ name, ...range }, signal) => host.read({ path: `assets/engine/${name}`, ...range }, signal),
-  cachedSize: async ({ path }) => cache.get(path)?.length ?? null,
+  read: async ({ ranges }) => ({
+    base64: ranges.map(({ path, offset, length }) => rangeOf(path, offset, length).toString('base64')).join(),
+  }),
+  async locate({ path }) {
+    const size = cache.get(path)?.length ?? statSync(onDisk(path), { throwIfNoEntry: false })?.size;
+    return size === undefined ? null : { size, url: null };
+  },
   async store({ path, offset, base64 }) {
     const earlier = offset > 0 ? [rangeOf(path, 0, offset)] : [];
     cache.set(path, Buffer.concat([...earlier, Buffer.from(base64, 'base64')]));
@@ -43,9 +49,10 @@ async function checkBook(call: Caller<EngineCalls>, testBook: TestBook) {
   const { path, kind, expected } = testBook;
   const book = { path, size: statSync(path).size, folder: kind };
   const { format, pageCount } = expected;
-  assert.deepEqual(await call('index', { book }), { format, pageCount });
+  const index = await call('index', { book });
+  assert.deepEqual([index.format, index.pageCount], [format, pageCount]);
   for (let page = 1; page <= pageCount; page++) {
-    const view = { book, page, region: WHOLE_PAGE, filters: NEUTRAL_FILTERS };
+    const view = { book, page, region: WHOLE_PAGE, filters: NEUTRAL_FILTERS, night: false };
     await call('jpeg', { ...view, box: { width: 600, height: 900 }, path: 'page.jpg' });
     const shown = pagesInPicture(testBook, await readPicture(rangeOf('page.jpg', 0, Infinity)));
     assert.ok(shown.includes(page), `Page ${page} of ${testBook.name} has the wrong colour`);

@@ -5,7 +5,7 @@ import { mkdir, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { CJK_FONTS, PDFIUM_WASM } from '../../src/engine/pdf/assetNames';
+import { CJK_FONTS, LETTER_FONTS, PDFIUM_WASM } from '../../src/engine/pdf/assetNames';
 
 const inPackages = (file: string) => path.resolve(__dirname, '../../node_modules', file);
 
@@ -56,6 +56,9 @@ async function suspendablePdfium(cacheFolder: string): Promise<string> {
 export async function pdfAssets(cacheFolder: string, draft = false): Promise<Record<string, string>> {
   return {
     [PDFIUM_WASM]: draft ? STOCK_PDFIUM : await suspendablePdfium(cacheFolder),
+    [LETTER_FONTS.european]: inPackages('@embedpdf/fonts-latin/fonts/NotoSans-Regular.ttf'),
+    [LETTER_FONTS.hebrew]: inPackages('@embedpdf/fonts-hebrew/fonts/NotoSansHebrew-Regular.ttf'),
+    [LETTER_FONTS.arabic]: inPackages('@embedpdf/fonts-arabic/fonts/NotoNaskhArabic-Regular.ttf'),
     [CJK_FONTS.japanese]: inPackages('@embedpdf/fonts-jp/fonts/NotoSansJP-Regular.otf'),
     [CJK_FONTS.korean]: inPackages('@embedpdf/fonts-kr/fonts/NotoSansKR-Regular.otf'),
     [CJK_FONTS.simplifiedChinese]: inPackages('@embedpdf/fonts-sc/fonts/NotoSansHans-Regular.otf'),

@@ -5,6 +5,13 @@ export class RecentMap<Key, Value> extends Map<Key, Value> {
     return super.set(key, value);
   }
 
+  keepLatest(count: number): void {
+    for (const oldest of this.keys()) {
+      if (this.size <= count) return;
+      this.delete(oldest);
+    }
+  }
+
   /** Like `get`, and makes the entry the latest. */
   use(key: Key): Value | undefined {
     const value = this.get(key);

@@ -1,4 +1,4 @@
-import type { ImageHeader } from '@/src/engine/protocol/calls';
+import type { ImageFormat, ImageHeader } from '@/src/engine/protocol/calls';
 
 import { logError } from './log';
 import { toBlob } from './toBlob';
@@ -39,6 +39,15 @@ export async function decodeReduced(
   }
 }
 
+const END_MARKERS: Partial<Record<ImageFormat, number[]>> = {
+  jpeg: [0xff, 0xd9],
+  png: [0, 0, 0, 0, 0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82],
+};
+
+/** Browsers refuse a picture that lacks its end marker, and ignore a second one. */
+export const imageBlob = (bytes: Uint8Array, format: ImageFormat) =>
+  toBlob(bytes, Uint8Array.from(END_MARKERS[format] ?? []));
+
 /** False for what only an image view shows rightly: a GIF, or a picture that its file turns. */
 export const isStill = ({ format, reoriented }: ImageHeader) => format !== 'gif' && !reoriented;
 
@@ -49,7 +58,7 @@ export async function decodeStill(
 ): Promise<ImageBitmap> {
   const reduced = format === 'jpeg' && (await decodeReduced(load, size, eighths));
   if (reduced) return reduced;
-  const blob = toBlob(await load());
+  const blob = imageBlob(await load(), format);
   const resizeWidth = Math.ceil((size.width * eighths) / 8);
   return createImageBitmap(blob, eighths < 8 ? { resizeWidth, resizeQuality: 'medium' } : {});
 }

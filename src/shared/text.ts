@@ -41,3 +41,9 @@ export function naturalKey(text: string): string {
 export function compareKeys<Key extends string | number>(a: Key, b: Key): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
+
+/** Makes the test of whether a text holds every word of a query, whatever its case and accents. */
+export function wordMatcher(query: string): (text: string) => boolean {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  return (text) => words.length === 0 || words.every((word) => foldText(text).includes(word));
+}

@@ -1,1 +1,1 @@
-export const toBlob = (bytes: Uint8Array) => new Blob([bytes as Uint8Array<ArrayBuffer>]);
+export const toBlob = (...parts: Uint8Array[]) => new Blob(parts as Uint8Array<ArrayBuffer>[]);

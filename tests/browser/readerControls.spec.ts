@@ -6,6 +6,7 @@ import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 import { writeSparseZip } from '@/tests/support/sparseZip';
 import { WINDOWS } from '@/tests/support/windows';
 
+import { PICTURES } from './support/app';
 import { expect, test } from './support/test';
 
 test('keys read the book, leave a field alone, and Esc closes one thing at a time', async ({ app, page }) => {
@@ -51,7 +52,7 @@ test('the slider previews the page while dragged, and runs leftwards in right to
   await page.mouse.down();
   await page.mouse.move(x, y + height / 2, { steps: 5 });
   await expect(page.getByTestId('slider-preview')).toHaveText('Page 60');
-  await expect(page.getByTestId('slider-preview').locator('img')).toBeVisible();
+  await expect(page.getByTestId('slider-preview').locator(PICTURES)).toBeVisible();
   await app.expectPages(1);
 
   await page.mouse.up();
@@ -81,7 +82,7 @@ test('thumbnails open at the current page of a long book, draw only what shows, 
   await page.keyboard.press('End');
   await app.showChrome();
   await page.getByTestId('reader-thumbnails').click();
-  await expect(page.getByTestId(`thumbnail-${last}`).locator('img')).toBeInViewport();
+  await expect(page.getByTestId(`thumbnail-${last}`).locator(PICTURES)).toBeInViewport();
   expect(await thumbnails.count()).toBeLessThan(60);
 
   await page.getByTestId('thumbnails-bookmarks').click();

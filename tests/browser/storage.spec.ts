@@ -1,7 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 
-import { QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
+import { ANDROID_BACKUP, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 
+import { FORMAT_1_FILES, FORMAT_1_VALUES } from '../support/format1';
+import { launchOn } from './storedLibrary';
 import { App } from './support/app';
 import { expect, test } from './support/test';
 
@@ -85,19 +87,7 @@ test('a cloud book is found, downloaded on opening, and returned to the cloud', 
   page,
   context,
 }) => {
-  await page.evaluate(
-    async ({ name, base64 }) => {
-      const root = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('Drive', { create: true });
-      const comics = await root.getDirectoryHandle('Comics', { create: true });
-      const stream = await (await comics.getFileHandle(name, { create: true })).createWritable();
-      await stream.write(Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)));
-      await stream.close();
-      globalThis.showDirectoryPicker = async () => root;
-    },
-    { name: VELVET_SIGNAL.name, base64: readFileSync(VELVET_SIGNAL.path, 'base64') },
-  );
+  await app.offerFolder([{ ...VELVET_SIGNAL, name: `Noir/${VELVET_SIGNAL.name}` }]);
   await app.press('Use cloud folder');
   await expect(app.cover('In the cloud')).toBeVisible();
 
@@ -118,4 +108,44 @@ test('a cloud book is found, downloaded on opening, and returned to the cloud', 
   await expect(app.toast).toHaveText('Cache cleared');
   await app.restart();
   await expect(app.cover('In the cloud')).toBeVisible();
+});
+
+test('a library of format 1 opens whole', async ({ app, page }) => {
+  const files = readdirSync(FORMAT_1_FILES, { recursive: true }).filter((name) => /\.\w+$/.test(name));
+  await launchOn(
+    app,
+    FORMAT_1_VALUES,
+    files.map((name) => ({ name, path: `${FORMAT_1_FILES}/${name}` })),
+  );
+  await app.restart();
+  await expect(page.getByTestId('library-count')).toHaveText('5 books');
+  await page.getByTestId('continue-book').click();
+  await app.expectPixels(QUIET_FERRY, 3);
+  await app.closeBook();
+  await app.press('Notes');
+  await expect(page.getByText('Kept without the file')).toBeVisible();
+});
+
+test('a backup from Android restores, and so does the one that it is backed up to', async ({ app, page }) => {
+  await app.pick([ANDROID_BACKUP], app.control('Restore a backup'));
+  await page.getByTestId('dialog-confirm').click();
+  await expect(app.toast).toHaveText('Backup restored: 2 books added');
+  await expect(app.cover('My Harbor').locator('img')).toBeVisible();
+  await app.import([SKY_HARBOR]);
+  await expect(app.covers).toHaveCount(2);
+
+  await app.press('Settings');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByTestId('backup-export').click(),
+  ]);
+  await app.pick(
+    [{ name: download.suggestedFilename(), path: await download.path() }],
+    page.getByTestId('backup-restore'),
+  );
+  await expect(page.getByText(/2 books, 1 bookmark, 0 highlights and 2 covers/)).toBeVisible();
+  await page.getByTestId('dialog-confirm').click();
+  await expect(app.toast).toHaveText('Backup restored');
+  await app.pick([SKY_HARBOR], page.getByTestId('backup-restore'));
+  await expect(app.toast).toContainText('not a backup from this app');
 });

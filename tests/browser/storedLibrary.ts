@@ -13,11 +13,16 @@ export async function launchWith(app: App, books: Book[], slices: Record<string,
   const values = Object.entries({ ...slices, books: table }).flatMap(([slice, fields]) =>
     Object.entries(fields).map(([field, value]) => [`${slice}/${field}`, JSON.stringify(value)]),
   );
+  await launchOn(app, values);
+}
+
+export async function launchOn(app: App, values: string[][], files = []) {
   // The store is written from a page of the same origin on which the app is not running.
   await app.page.route('**/blank', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
   );
   await app.page.goto('/blank');
   await app.page.evaluate(storeValues, values);
+  await app.storeFiles(files);
   await app.launch();
 }

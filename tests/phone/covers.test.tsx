@@ -1,38 +1,27 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { zipSync } from 'fflate';
 import sharp from 'sharp';
 
 import { fixture, QUIET_FERRY, VELVET_SIGNAL } from '@/tests/support/books';
 import { colorDistance, pagesInPicture, readPicture } from '@/tests/support/colors';
 
+import { drawPage, writeComic } from '../support/comics';
+import { writePdf } from '../support/pdfWriter';
 import { booksFromAToZ } from '../support/records';
-import { device, eventually, phone } from './support/phone';
+import { bookNamed, books, madeFile } from './support/library';
+import { eventually, phone } from './support/phone';
 
 const BACK = '#cc3333';
 const FRONT = '#3333cc';
 
 /** Each page is BACK for its first 200 pixels across, and FRONT for the next. */
-async function comicOf(title: string, sizes: number[][]) {
-  const page = ([width, height]: number[]) =>
-    sharp(
-      Buffer.from(
-        `<svg width="${width}" height="${height}"><path d="M0 0h200V2000H0" fill="${BACK}"/><path d="M200 0h200V2000H200" fill="${FRONT}"/></svg>`,
-      ),
-    )
-      .png()
-      .toBuffer();
-  const pages = await Promise.all(sizes.map(async (size, index) => [`${index}.png`, await page(size)]));
-  const file = path.join(device.disk.newFolder(), `${title}.cbz`);
-  fs.writeFileSync(file, zipSync(Object.fromEntries(pages)));
-  return { name: path.basename(file), path: file };
-}
+const comicOf = async (title: string, sizes: number[][]) =>
+  madeFile(
+    `${title}.cbz`,
+    await writeComic(sizes.map((size) => drawPage(size, BACK, [[200, 0, 200, 2000, FRONT]]))),
+  );
 
-const bookOf = ({ name }) =>
-  require('@/src/features/books/data/booksSlice')
-    .selectAllBooks(phone.store.getState())
-    .find(({ fileName }) => fileName === name);
 const coverFile = (title: string) =>
   eventually(async () => fs.realpathSync(phone.imageFiles(await phone.cover(title))[0]));
 const coverPicture = async (title: string) => readPicture(fs.readFileSync(await coverFile(title)));
@@ -47,18 +36,47 @@ test('a cover is the first page, less its margins, and the top of a strip', asyn
   await phone.launch();
   await phone.import([VELVET_SIGNAL, QUIET_FERRY, trimmed, strip]);
   const aspectOf = async (book) => {
-    const { width, height } = await coverPicture(bookOf(book).title);
+    const { width, height } = await coverPicture(bookNamed(book).title);
     return width / height;
   };
 
   for (const book of [VELVET_SIGNAL, QUIET_FERRY]) {
     const [width, height] = book.expected.sizes[0];
-    expect(pagesInPicture(book, await coverPicture(bookOf(book).title))).toContain(1);
+    expect(pagesInPicture(book, await coverPicture(bookNamed(book).title))).toContain(1);
     expect(await aspectOf(book)).toBeCloseTo(width / height);
   }
   expect(await aspectOf(trimmed)).toBeCloseTo(trimmed.expected.trim[0].w / trimmed.expected.trim[0].h);
   expect(colorDistance((await coverPicture('trim-white')).colorAt(0.02, 0.5), '#fcfcfc')).toBeGreaterThan(12);
   expect(await aspectOf(strip)).toBeCloseTo(2 / 3);
+});
+
+test('wide margins go from a scanned PDF, and a speck of dust does not keep them', async () => {
+  const page = drawPage([600, 800], '#fff', [
+    [150, 100, 300, 600, FRONT],
+    [30, 30, 3, 3, '#000'],
+  ]);
+  const data = await sharp(await page)
+    .jpeg()
+    .toBuffer();
+  const image = {
+    entries: '/Width 600/Height 800/ColorSpace/DeviceRGB/BitsPerComponent 8/Filter/DCTDecode',
+    data,
+  };
+  await phone.launch();
+  await phone.import([
+    madeFile('Scan.pdf', writePdf([{ content: '300 0 0 400 0 0 cm /Im Do', image }])),
+    madeFile('Dusty.cbz', await writeComic([page])),
+  ]);
+  for (const title of ['Scan', 'Dusty']) await expectCoverColor(title, FRONT);
+});
+
+test('a chosen cover whose picture is lost gives way to the first page', async () => {
+  await phone.launch();
+  await phone.import([await comicOf('Lost', [[200, 300]])]);
+  const { booksChanged } = require('@/src/features/books/data/booksSlice');
+  phone.store.dispatch(booksChanged([{ id: books()[0].id, changes: { customCover: 'covers/gone.jpg' } }]));
+  await phone.restart();
+  await expectCoverColor('Lost', BACK);
 });
 
 test("a wraparound's front follows the reading direction, gives way to a crop, and is made again if lost", async () => {
@@ -69,7 +87,7 @@ test("a wraparound's front follows the reading direction, gives way to a crop, a
   await phone.launch();
   await phone.import([comic]);
   await expectCoverColor('Wraparound', FRONT);
-  const { id } = bookOf(comic);
+  const { id } = bookNamed(comic);
 
   phone.store.dispatch(
     require('@/src/features/books/data/readerSettingsSlice').changeReaderSettings([id], {
@@ -98,7 +116,9 @@ test('a book that is never on screen gets its cover, and keeps it as a Ghost', a
   await phone.import([VELVET_SIGNAL]);
   const { books } = phone.store.getState();
   const { selectCover } = require('@/src/features/books/data/coversSlice');
-  await eventually(() => expect(selectCover(phone.store.getState(), bookOf(VELVET_SIGNAL).id)).toBeDefined());
+  await eventually(() =>
+    expect(selectCover(phone.store.getState(), bookNamed(VELVET_SIGNAL).id)).toBeDefined(),
+  );
   expect(phone.store.getState().books).toBe(books);
 
   await phone.type('Search books', 'velvet');

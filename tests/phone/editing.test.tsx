@@ -6,10 +6,10 @@ import { QUIET_FERRY, SKY_HARBOR } from '@/tests/support/books';
 import { WINDOWS } from '@/tests/support/windows';
 
 import { bookCalled } from '../support/records';
+import { books } from './support/library';
 import { device, eventually, fireEvent, frameOf, phone, screen } from './support/phone';
 
 const slice = () => require('@/src/features/books/data/booksSlice');
-const books = () => slice().selectAllBooks(phone.store.getState());
 const stored = ({ id }) => slice().selectBook(phone.store.getState(), id);
 const navigate = (route, params?) =>
   require('@/src/infrastructure/navigation/routes').navigationRef.navigate(route, params);
@@ -95,8 +95,17 @@ describe('Book Detail', () => {
     await phone.type('Volume', '');
     await expectText('volume', '');
     await phone.press('Apply filename rules');
+    await phone.press('Replace');
     await expectText('title', 'Lichens');
     await expectText('volume', '2');
+
+    await phone.type('Title', 'Mine');
+    await expectText('title', 'Mine');
+    await phone.press('Extract from PDF');
+    await phone.findText('Title: “Mine” becomes “Notes on Quiet Ferry”');
+    await phone.press('Keep mine');
+    await expectGone('dialog');
+    await expectText('title', 'Mine');
     expect(stored(book)).toEqual(book);
   });
 
@@ -117,8 +126,16 @@ describe('Book Detail', () => {
     await eventually(async () =>
       expect(frameOf(await phone.find('crop-area')).width).toBeLessThan(area.width),
     );
+    await phone.press('Close');
+    await phone.press('Keep editing');
+    await expectGone('dialog');
     await phone.press('Done');
+    await phone.find('cover-sheet');
     expect(stored(book).coverCrop).toEqual({ x: expect.closeTo(0.25), y: 0, w: expect.closeTo(0.75), h: 1 });
+    await phone.press('Auto crop');
+    await phone.findText('Replace your crop?');
+    await phone.press('Cancel');
+    await expectGone('dialog');
 
     const covers = () => device.disk.list(path.join(device.disk.documents, 'library')).join();
     await phone.pick([QUIET_FERRY], phone.control('Choose an image'));
@@ -128,13 +145,15 @@ describe('Book Detail', () => {
     const picture = { name: 'red.png', path: path.join(device.disk.newFolder(), 'red.png') };
     await sharp({ create: { width: 20, height: 30, channels: 3, background: 'red' } }).toFile(picture.path);
     await phone.pick([picture], phone.control('Choose an image'));
-    const reset = await phone.control('Use the first page again');
+    await phone.control('Use the first page again');
     const { customCover } = stored(book);
     expect(covers()).toContain(customCover);
 
-    await phone.press(reset);
-    await eventually(() => expect(covers()).not.toContain(customCover));
     await phone.press('Auto crop');
+    await phone.findText('Replace your cover picture?');
+    expect(stored(book).customCover).toBe(customCover);
+    await phone.press('Replace');
+    await eventually(() => expect(covers()).not.toContain(customCover));
     expect(stored(book)).toMatchObject({ customCover: null, coverCrop: null, coverAuto: true });
   });
 });
@@ -178,7 +197,8 @@ describe('Batch Edit', () => {
 
     await phone.press('Undo');
     await phone.expectToast('undone');
-    expect([LIBRARY.map(stored), settings()]).toEqual([LIBRARY, []]);
+    expect(LIBRARY.map(stored)).toEqual(LIBRARY);
+    expect(settings()).toMatchObject([0, 1].map(() => ({ direction: 'ltr', chosen: [] })));
   });
 
   test('closes when its books are deleted, even with changes pending', async () => {
@@ -195,7 +215,7 @@ describe('Batch Edit', () => {
 test('a rule is written against the preview, moved, switched off, deleted and used by the next import', async () => {
   await phone.launch();
   navigate('Rules');
-  await phone.findText('Rule 4 matches');
+  await phone.findText('Rule 3 matches');
   await phone.press('Add rule');
   await phone.findText('Finish the pattern to try it on the sample');
   await phone.type('Pattern', '[{author}]');
@@ -212,10 +232,13 @@ test('a rule is written against the preview, moved, switched off, deleted and us
   await phone.press('Move rule 1 down');
   await phone.findText('Rule 2 matches');
   await phone.press('Use rule 2');
-  await phone.findText('Rule 5 matches');
-  await phone.press('Use rule 2');
-  await phone.press('Delete rule 2');
   await phone.findText('Rule 4 matches');
+  await phone.press('Use rule 2');
+  // The second half of a double tap lands on the rule that moves up.
+  for (const bin of [await phone.control('Delete rule 2'), await phone.control('Delete rule 3')])
+    fireEvent.press(bin);
+  await phone.findText('Rule 3 matches');
+  expect(phone.store.getState().rules.list).toHaveLength(8);
   await phone.press('Undo');
   await phone.findText('Rule 2 matches');
 

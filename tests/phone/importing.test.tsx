@@ -4,12 +4,12 @@ import path from 'node:path';
 
 import { fixture, QUIET_FERRY, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 
+import { bookNamed, books, madeFile } from './support/library';
 import { device, eventually, phone, screen, within } from './support/phone';
 
 const MANGA = fixture('comicinfo-manga-rtl');
 
-const books = () => require('@/src/features/books/data/booksSlice').selectAllBooks(phone.store.getState());
-const bookNamed = ({ name }) => books().find(({ fileName }) => fileName === name);
+const DAMAGED = fixture('truncated-pdf');
 const directionOf = (book) =>
   require('@/src/features/books/data/readerSettingsSlice').selectReaderSettings(phone.store.getState(), book)
     .direction;
@@ -18,12 +18,6 @@ const makeGhost = ({ id }) =>
 const filesIn = (folder) => device.disk.list(path.join(device.disk.documents, 'library', folder));
 const expectNoLeftovers = () => eventually(() => expect(filesIn('temporary')).toEqual([]));
 const expectToast = (text) => phone.expectToast(new RegExp(`^${text}$`));
-
-function madeFile(name, content) {
-  const file = path.join(device.disk.newFolder(), name);
-  fs.writeFileSync(file, content);
-  return { name, path: file };
-}
 
 /** Holds back each native call that `matches` until the returned function is called. */
 function holdBack(matches) {
@@ -199,6 +193,77 @@ test('relinking refuses another book’s file, asks about a different one, and k
     format: 'pdf',
     pageCount: QUIET_FERRY.expected.pageCount,
   });
+});
+
+test('files that will not open always count as failed, and stay marked, filtered and deletable', async () => {
+  await phone.launch();
+  await phone.import(
+    [...'abc'].map((name) => madeFile(`${name}.cbz`, '')),
+    /^3 failed$/,
+  );
+  await phone.import([DAMAGED, VELVET_SIGNAL], /^1 imported, 1 failed$/);
+  await phone.import([DAMAGED], /^1 failed$/);
+  const { id } = bookNamed(DAMAGED);
+
+  const touched = [];
+  device.onAccess = ({ target, store }) =>
+    void (store === 'files' && target.includes(id) && touched.push(target));
+  await phone.restart();
+  await phone.find('badge-failed');
+  await phone.press('Side Menu');
+  await phone.press('Can’t open, 4 books');
+  await phone.press('Show 4 books');
+  expect([bookNamed(DAMAGED).failure, touched]).toEqual(['corrupt', []]);
+
+  await phone.import([DAMAGED], /^1 failed$/);
+  await phone.press('Details');
+  await phone.press(/^Delete the book/);
+  await phone.press(phone.find('dialog-confirm'));
+  await expectToast('1 book deleted');
+});
+
+test('Cancel at “Checking” counts the books as unchecked, and a quit in mid-import is told at the next launch', async () => {
+  await phone.launch();
+  device.webViewsStall = true;
+  await phone.pick([DAMAGED]);
+  await phone.findText('Checking 1 of 1');
+  await phone.press('Cancel import');
+  await expectToast('1 unchecked');
+
+  await phone.pick([QUIET_FERRY]);
+  await phone.findText('Checking 1 of 1');
+  await phone.restart();
+  await phone.expectToast('The last import stopped');
+});
+
+test('a damaged file cannot take over a Ghost, which its real file then reattaches', async () => {
+  await phone.launch();
+  await phone.import([QUIET_FERRY]);
+  const before = bookNamed(QUIET_FERRY);
+  await makeGhost(before);
+  await phone.press(phone.cover());
+  await phone.pick([DAMAGED], phone.control(/^Relink/));
+  await expectToast('1 failed');
+  expect(books()).toMatchObject([{ storageState: 'ghost', fileHash: before.fileHash }]);
+  await phone.key('Escape');
+  await phone.gone('reader');
+  await phone.import([QUIET_FERRY]);
+  expect(books()).toEqual([before]);
+});
+
+test('the page cache gives way to an import', async () => {
+  await phone.launch();
+  await phone.import([SKY_HARBOR]);
+  await phone.open();
+  await phone.closeBook();
+  const cached = () => device.disk.list(path.join(device.disk.cache, 'cache/pages')).length > 0;
+  expect(cached()).toBe(true);
+  device.onAccess = ({ kind, call, target }) => {
+    if (!cached()) device.onAccess = null;
+    else if (kind === 'write' && call !== 'delete' && target.includes('/temporary/'))
+      throw new Error('ENOSPC (No space left on device)');
+  };
+  await phone.import([VELVET_SIGNAL, QUIET_FERRY]);
 });
 
 test('the sample books import from the bundle', async () => {

@@ -64,3 +64,6 @@ export function corpus(): TestBook[] {
   process.stderr.write('BOOKS_DIR is unset: skipped the corpus, and used the committed books alone.\n');
   return fixtures;
 }
+
+/** Written by the Android build: Sky Harbor with a title, a note and a cover of its own, and Velvet Signal as a Ghost. */
+export const ANDROID_BACKUP = { name: 'android.backup', path: path.resolve('tests/fixtures/android.backup') };

@@ -19,6 +19,9 @@ export interface ArchiveReader<Entry extends ArchiveEntry = ArchiveEntry> {
   read(entry: Entry): Promise<Uint8Array>;
   /** At least the first `length` bytes, as cheaply as the format allows. */
   readStart(entry: Entry, length: number): Promise<Uint8Array>;
+  isStored(entry: Entry): boolean;
+  /** The archive's own comment. */
+  comment?(): Promise<string>;
   /** Where the entry lies in the book, if it is stored as it is. */
   storedRange(entry: Entry): Promise<ByteRange | null>;
   close(): void;

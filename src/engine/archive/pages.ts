@@ -4,12 +4,22 @@ import { compareKeys, naturalKey } from '../../shared/text';
 import { EngineError } from '../protocol/errors';
 import { LIMITS } from '../protocol/limits';
 import type { ArchiveEntry } from './ArchiveReader';
+import { orderKeys, pathKey, sortedByKeys } from './pageOrder';
 
-const IMAGE_EXTENSION = /\.(jpe?g|jpe|jfif|png|gif|hei[cf]|hif|webp|avif|jxl)\s*$/i;
+/** With kinds that cannot be drawn, which are pages that say so. */
+const IMAGE_EXTENSION =
+  /\.(jpe?g|jpe|jfif|png|gif|hei[cf]|hif|webp|avif|jxl|bmp|dib|tiff?|jp2|j2k|jpx|jxr|tga|pcx|p[bgpn]m|qoi)\s*$/i;
 /** Dot files, and what macOS and Synology drives leave beside real files. */
 const JUNK = /(^|\/)(\.[^/]*\.[^/.]*$|__MACOSX\/|@eaDir\/)/i;
 const HIDDEN_FOLDER = /(^|\/)\.[^./][^/]*\//;
-const ASCII = /[ -~]/g;
+/** What a ZIP is that only holds its pictures as part of a document. */
+export function documentKind(entries: readonly ArchiveEntry[]): 'epub' | 'office-document' | undefined {
+  const has = (wanted: string) => entries.some(({ name }) => name === wanted);
+  if (has('META-INF/container.xml')) return 'epub';
+  return has('[Content_Types].xml') || (has('mimetype') && has('content.xml'))
+    ? 'office-document'
+    : undefined;
+}
 
 /** The books in an archive that holds no more pictures than would serve as their covers. */
 export function listInnerBooks<Entry extends ArchiveEntry>(entries: readonly Entry[]): Entry[] {
@@ -27,24 +37,21 @@ export function listPages<Entry extends ArchiveEntry>(entries: readonly Entry[])
   const visible = images.filter(({ name }) => !HIDDEN_FOLDER.test(name));
   // A book's own folder may start with a dot, as its title does.
   const pages = visible.length > 0 ? visible : images;
-  if (pages.length === 0 && listInnerBooks(entries).length === 0) throw new EngineError('no-images');
+  if (pages.length === 0 && listInnerBooks(entries).length === 0)
+    throw new EngineError(documentKind(entries) ?? 'no-images');
   if (pages.length > LIMITS.pages) throw new EngineError('too-many-pages');
   const refusal = pages[0]?.refusal;
   if (refusal && pages.every((page) => page.refusal)) throw new EngineError(refusal);
-  return pages
-    .map((entry) => ({ entry, key: orderKey(entry.name) }))
-    .sort((a, b) => compareKeys(a.key, b.key) || compareKeys(a.entry.name, b.entry.name))
-    .map(({ entry }) => entry);
+  return sortedByKeys(pages, orderKeys(pages.map(({ name }) => name.replace(IMAGE_EXTENSION, ''))));
 }
 
-/** Puts `1/` before `1.5/` and `7.jpg` before `7-2.jpg`, whatever the separator's own place in Unicode. */
-function orderKey(name: string): string {
-  return (
-    name
-      .replace(IMAGE_EXTENSION, '')
-      .split('/')
-      // Two folders in a misread code page may differ only in accents, and must not be shuffled together.
-      .map((part) => `${naturalKey(part)}\0${part.normalize().replace(ASCII, '')}`)
-      .join('\0')
-  );
+const FIRST_RELEASE_EXTENSION = /\.(jpe?g|jpe|jfif|png|gif|hei[cf]|hif|webp|avif|jxl)\s*$/i;
+
+/** Today's number for each page as the first release, with its plain natural order, counted them. */
+export function renumbering(pages: readonly ArchiveEntry[]): number[] {
+  const counted = pages
+    .map(({ name }, index) => ({ name, page: index + 1 }))
+    .filter(({ name }) => FIRST_RELEASE_EXTENSION.test(name));
+  const keys = counted.map(({ name }) => pathKey(name.replace(IMAGE_EXTENSION, '').split('/')));
+  return sortedByKeys(counted, keys).map(({ page }) => page);
 }

@@ -14,7 +14,12 @@ export interface PageImage {
 }
 
 export type Page = { size: Size } & (
-  { image: PageImage } | { render(region: Rect, size: Size): Promise<RgbaPixels>; isScan(): Promise<boolean> }
+  | { image: PageImage }
+  | {
+      render(region: Rect, size: Size): Promise<RgbaPixels>;
+      isScan(): Promise<boolean>;
+      pictureRects(): Promise<Rect[]>;
+    }
 );
 
 /** An open book of any format. */
@@ -26,6 +31,9 @@ export interface OpenDocument {
   metadata(): Promise<EmbeddedMetadata>;
   pageSize(page: number, signal: AbortSignal): Promise<Size>;
   page(page: number, signal: AbortSignal): Promise<Page>;
+  /** Whether learning the page's size means unpacking others. */
+  isCostly?(page: number): boolean;
+  renumbering?(): number[];
   unpackBook?(position: number, path: string): Promise<void>;
   close(): Promise<void>;
 }

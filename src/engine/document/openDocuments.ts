@@ -1,10 +1,10 @@
 import { logged } from '@/src/shared/log';
 import { RecentMap } from '@/src/shared/RecentMap';
 
-import type { EngineIo } from '../io';
+import type { BookSource, EngineIo } from '../io';
 import type { BookRef } from '../protocol/calls';
 import { EngineError, engineErrorCode } from '../protocol/errors';
-import { FORMAT_HEAD_BYTES, sniffFormat } from '../protocol/format';
+import { findBook, foreignFormat, HEAD_BYTES } from '../protocol/format';
 import { openComicArchive } from './comicArchive';
 import type { OpenDocument } from './OpenDocument';
 import { openPdfDocument } from './pdfDocument';
@@ -18,11 +18,20 @@ interface Held {
   users: number;
 }
 
+const startingAt = (start: number, file: BookSource): BookSource => ({
+  size: file.size - start,
+  read: (offset, length) => file.read(start + offset, length),
+  storeRange: ({ offset, length }, path) => file.storeRange({ offset: start + offset, length }, path),
+});
+
 async function openBook(ref: BookRef, io: EngineIo): Promise<OpenDocument> {
-  const source = await io.openBook(ref);
-  if (source.size === 0) throw new EngineError('empty');
-  const format = sniffFormat(await source.read(0, FORMAT_HEAD_BYTES));
-  if (!format) throw new EngineError('unknown-format');
+  const file = await io.openBook(ref);
+  const head = await file.read(0, HEAD_BYTES.usual);
+  const found = findBook(head) ?? findBook(await file.read(0, HEAD_BYTES.most));
+  if (!found) throw new EngineError(foreignFormat(head));
+  const { format, start } = found;
+  // A ZIP is read from its end, and zip.js allows for what comes before it.
+  const source = format === 'cbz' ? file : startingAt(start, file);
   return format === 'pdf' ? openPdfDocument(ref, source, io) : openComicArchive(ref, format, source, io);
 }
 

@@ -1,10 +1,12 @@
 import { createLock } from '@/src/shared/slots';
 
 import type { ArchiveEntry, ArchiveReader } from '../archive/ArchiveReader';
+import { breathe } from '../breathing';
 import type { ByteSource } from '../byteSource';
+import { parseImageHeader } from '../image/header';
 import { memorySource, type EngineIo } from '../io';
 import { engineErrorCode } from '../protocol/errors';
-import { stopIfAborted } from '../protocol/peer';
+import type { Size } from '../protocol/values';
 
 /**
  * Reads the pages of a solid archive, where reaching one means unpacking all before it. Each page that the
@@ -15,11 +17,15 @@ export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, 
     const path = paths.get(entry);
     return path ? [{ entry, path }] : [];
   });
+  /** Of the pages that the pass has gone by. */
+  const sizes = new Map<string, Size>();
   let next = 0;
   const inTurn = createLock();
 
   async function unpack(entry: ArchiveEntry, path: string): Promise<ByteSource> {
     const bytes = await reader.read(entry);
+    const header = parseImageHeader(bytes);
+    if (header && header !== 'incomplete') sizes.set(path, header.size);
     await io.store(path, async () => bytes);
     return memorySource(bytes);
   }
@@ -43,13 +49,15 @@ export function createSolidPass(reader: ArchiveReader, paths: Map<ArchiveEntry, 
     return null;
   }
 
-  return async function openPage(path: string, signal: AbortSignal): Promise<ByteSource> {
+  async function openPage(path: string, signal: AbortSignal): Promise<ByteSource> {
     const target = stops.findIndex((stop) => stop.path === path);
     let page = await io.openCached(path);
     while (!page) {
-      stopIfAborted(signal);
+      await breathe(signal);
       page = await inTurn(() => step(target, path));
     }
     return page;
-  };
+  }
+
+  return { openPage, sizes };
 }

@@ -1,5 +1,5 @@
 import { decodeStill, eighthsFor, isStill } from '@/src/shared/decoding';
-import { logErrorsTo, logged } from '@/src/shared/log';
+import { logged } from '@/src/shared/log';
 
 import { nullIfAbsent, opfsFile, opfsFolder } from '../../shared/opfs';
 import { toBlob } from '../../shared/toBlob';
@@ -9,9 +9,10 @@ import { imageData, jpegBlob } from '../image/canvas';
 import { recycle } from '../image/spareBuffer';
 import type { EngineIo } from '../io';
 import { isCachePath, type EngineCalls } from '../protocol/calls';
-import { EngineError, toSentError } from '../protocol/errors';
+import { EngineError } from '../protocol/errors';
 import { createPeer, type Message } from '../protocol/peer';
 import type { WorkerHostCalls } from '../protocol/workerCalls.web';
+import { connectHost } from './connectHost';
 import { openOpfsBook, unlockBooks } from './opfsBooks';
 
 /** The app puts it before this script. */
@@ -117,8 +118,10 @@ const io: EngineIo = {
 
 const app = createPeer<EngineCalls, WorkerHostCalls>(send, createHandlers(io));
 
-logErrorsTo((during, error) => send({ kind: 'log', during, error: toSentError(error) }));
-addEventListener('message', ({ data }: MessageEvent<Message>) => app.receive(data));
+const receive = connectHost(send, app);
+
+addEventListener('message', ({ data }: MessageEvent<Message>) => receive(data));
+send({ kind: 'alive' });
 
 // A worker's first use of storage asks the app's thread for leave, so it is made before a book is opened.
 opfsFolder('').catch(logged('Opening storage'));

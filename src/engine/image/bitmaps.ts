@@ -1,5 +1,6 @@
+import { imageBlob } from '@/src/shared/decoding';
+
 import { RecentMap } from '../../shared/RecentMap';
-import { toBlob } from '../../shared/toBlob';
 import type { AssetLoader } from '../byteSource';
 import type { PageImage } from '../document/OpenDocument';
 import { EngineError } from '../protocol/errors';
@@ -22,7 +23,7 @@ export function createBitmaps(loadAsset: AssetLoader) {
   const recent = new RecentMap<string, Decoded>();
 
   async function decode({ header, load }: PageImage): Promise<ImageBitmap> {
-    const blob = toBlob(await load());
+    const blob = imageBlob(await load(), header.format);
     return createImageBitmap(blob).catch(async (refusal: unknown) => {
       const pixels = await decodeWithWasm(header.format, blob, loadAsset);
       if (!pixels) throw new EngineError('bad-page', String(refusal));

@@ -13,6 +13,9 @@ export const isUprightJpeg = ({ format, reoriented }: ImageHeader) => format ===
 /** A camera's EXIF block and an editor's profile can push the size far into the file. */
 const HEAD_LENGTHS = [4096, 128 * 1024, 2 * 1024 ** 2, Infinity];
 
+/** TIFF, JPEG XR, JPEG 2000, Netpbm and QOI. */
+const UNDRAWN_KIND = /^(II[*+\xbc]|MM\0[*+]|\0\0\0\x0cjP|\xff\x4f\xff\x51|P[1-7]\s|qoif)/;
+
 /** Reads as little of an image as its size needs. Rejects with 'bad-page' when it is no image. */
 export async function readImageHeader(
   byteLength: number,
@@ -21,6 +24,8 @@ export async function readImageHeader(
   for (const length of HEAD_LENGTHS) {
     const head = await readStart(Math.min(length, byteLength));
     const header = parseImageHeader(head);
+    if (header === null && UNDRAWN_KIND.test(String.fromCharCode(...head.subarray(0, 8))))
+      throw new EngineError('unsupported-picture');
     if (header === null) break;
     if (header !== 'incomplete') return header;
     if (head.length >= byteLength) break;
@@ -49,6 +54,7 @@ function imageFormat(head: Uint8Array): ImageFormat | null {
   if (start.startsWith('\xff\xd8\xff')) return 'jpeg';
   if (start.startsWith('\x89PNG\r\n\x1a\n')) return 'png';
   if (/^GIF8[79]a/.test(start)) return 'gif';
+  if (start.startsWith('BM')) return 'bmp';
   if (/^RIFF.{4}WEBP/s.test(start)) return 'webp';
   return isJxl(start) ? 'jxl' : isoFormat(start);
 }
@@ -62,7 +68,15 @@ const SIZE_READERS: Record<ImageFormat, (view: DataView) => OrientedSize | null>
   avif: isoSize,
   heif: isoSize,
   jxl: jxlSize,
+  bmp: bmpSize,
 };
+
+function bmpSize(view: DataView): Size {
+  const isOs2 = view.getUint32(14, true) === 12;
+  if (isOs2) return { width: view.getUint16(18, true), height: view.getUint16(20, true) };
+  // Rows that are stored from the top have a negative height.
+  return { width: view.getInt32(18, true), height: Math.abs(view.getInt32(22, true)) };
+}
 
 function webpSize(view: DataView): Size | null {
   switch (ascii(view, 12)) {

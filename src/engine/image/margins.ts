@@ -3,6 +3,8 @@ import { WHOLE_PAGE, type Rect } from '../protocol/values';
 
 const TRIM_TOLERANCE = 8;
 const EDGE_SHARE = 0.02;
+/** Less than this both ways is a page number or an ornament, which would fill the screen as a blur. */
+const SMALLEST_CONTENT = 0.25;
 
 /** The picture without its uniform margins, each side with a colour of its own. A blank one is left whole. */
 export function findContent({ data, width, height }: RgbaPixels): Rect {
@@ -12,12 +14,8 @@ export function findContent({ data, width, height }: RgbaPixels): Rect {
   const left = uniformLines(data, 0, 4, width, rowBytes, height);
   const right = uniformLines(data, rowBytes - 4, -4, width, rowBytes, height);
   if (top + bottom >= height || left + right >= width) return WHOLE_PAGE;
-  return {
-    x: left / width,
-    y: top / height,
-    w: (width - left - right) / width,
-    h: (height - top - bottom) / height,
-  };
+  const [w, h] = [(width - left - right) / width, (height - top - bottom) / height];
+  return Math.max(w, h) < SMALLEST_CONTENT ? WHOLE_PAGE : { x: left / width, y: top / height, w, h };
 }
 
 /** How many rows or columns, from the one at `first` inwards, keep that line's mean colour. */

@@ -1,9 +1,11 @@
+import { RecentMap } from '@/src/shared/RecentMap';
+
 import { decodeReduced, eighthsFor } from '../../shared/decoding';
-import type { Page } from '../document/OpenDocument';
+import { breathe } from '../breathing';
+import { originalPath, type Page } from '../document/OpenDocument';
 import type { EngineIo } from '../io';
 import type { RgbaPixels } from '../pdf/PdfBook';
-import type { DrawRequest, ImageFormat, PageTile, PageView, StoredPicture } from '../protocol/calls';
-import { stopIfAborted } from '../protocol/peer';
+import type { DrawRequest, ImageFormat, PageRef, PageTile, PageView, StoredPicture } from '../protocol/calls';
 import {
   isNeutral,
   isWholePage,
@@ -12,12 +14,15 @@ import {
   type Rect,
   type Size,
 } from '../protocol/values';
+import { findRegions, isTextPage, searchBox } from '../regions/findRegions';
+import { findInk } from '../regions/ink';
 import { findArtwork } from './artwork';
 import type { Bitmaps } from './bitmaps';
 import { cropPixels } from './canvas';
 import { applyFilters } from './filters';
 import { isUprightJpeg } from './header';
 import { averageEdgeColor, findContent } from './margins';
+import { darken, findPhotographs, isLightPage } from './night';
 import { onOneCanvas, planImage, planVector, rowsOf, slices, untouchedUse, type Drawing } from './plan';
 
 /** A larger image is searched for margins at half size or less: far quicker, and out by about a thousandth. */
@@ -25,10 +30,16 @@ const MAX_EXACT_TRIM_PIXELS = 4_000_000;
 const TRIM_BOX: Size = { width: 2048, height: 8192 };
 const EDGE_BOX: Size = { width: 400, height: 2000 };
 
+/** A PDF page whose pictures cover this much is judged by its pixels, as a scan is. */
+const SCAN_COVER = 0.7;
+const PAGES_JUDGED = 16;
+
 type Painter = (drawing: Drawing) => Promise<RgbaPixels>;
 
 /** Everything that is made from a page's pixels. */
 export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
+  const judged = new RecentMap<string, Rect[] | null>();
+
   function painting<Result>(page: Page, work: (paint: Painter) => Promise<Result>): Promise<Result> {
     if ('render' in page) return work(({ rect, size }) => page.render(rect, size));
     return bitmaps.using(page.image, (bitmap) => work((drawing) => cropPixels(bitmap, drawing)));
@@ -45,13 +56,35 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
     return painting(page, (paint) => paint(drawing));
   }
 
+  async function judge(page: Page, drawn?: RgbaPixels): Promise<Rect[] | null> {
+    const pictures = 'render' in page ? await page.pictureRects() : [WHOLE_PAGE];
+    if (pictures.reduce((sum, { w, h }) => sum + w * h, 0) < SCAN_COVER)
+      return isLightPage(drawn ?? (await pixelsOf(page, WHOLE_PAGE, EDGE_BOX)), pictures) ? pictures : null;
+    const pixels = await pixelsOf(page, WHOLE_PAGE, searchBox(page.size));
+    const ink = isLightPage(pixels, []) && findInk(pixels);
+    return ink && (!ink.cells.includes(1) || isTextPage(ink)) ? findPhotographs(ink) : null;
+  }
+
+  /** The pictures to leave as they are on a page that Night darkens; null for a page that it leaves whole. */
+  async function keptAtNight(page: Page, ref: PageRef, drawn?: RgbaPixels): Promise<Rect[] | null> {
+    const key = originalPath(ref.book, ref.page);
+    if (!judged.has(key)) judged.set(key, await judge(page, drawn)).keepLatest(PAGES_JUDGED);
+    return judged.get(key) ?? null;
+  }
+
   return {
     async picture(
       page: Page,
-      { region, box, filters, path, shownAsIs }: DrawRequest & { shownAsIs: readonly ImageFormat[] },
+      request: DrawRequest & { shownAsIs: readonly ImageFormat[] },
       signal: AbortSignal,
     ): Promise<StoredPicture> {
-      if ('image' in page && isNeutral(filters) && shownAsIs.includes(page.image.header.format)) {
+      const { region, box, filters, night, path, shownAsIs } = request;
+      if (
+        'image' in page &&
+        isNeutral(filters) &&
+        shownAsIs.includes(page.image.header.format) &&
+        !(night && (await keptAtNight(page, request)))
+      ) {
         const untouchedFor = untouchedUse(page.image.header.size);
         if (untouchedFor === 'any-region' || (untouchedFor && isWholePage(region))) {
           const { header } = page.image;
@@ -72,9 +105,12 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
       await painting(page, async (paint) => {
         const parts = slices(drawing);
         for (const [index, part] of parts.entries()) {
-          stopIfAborted(signal);
+          await breathe(signal);
           const joins = { above: index > 0, below: index < parts.length - 1 };
           const pixels = await paintFiltered(paint, part, filters, joins);
+          const kept =
+            night && (await keptAtNight(page, request, isWholePage(part.rect) ? pixels : undefined));
+          if (kept) darken(pixels, part.rect, kept);
           const tile = jpegTile(`${path}-${index}.jpg`, part.rect, part.size);
           await (parts.length === 1 ? io.deliverDrawn(tile.path, pixels) : io.storeJpeg(tile.path, pixels));
           tiles.push(tile);
@@ -91,6 +127,9 @@ export function createPictures(io: EngineIo, bitmaps: Bitmaps) {
     },
 
     contentRect: async (page: Page) => findContent(await pixelsOf(page, WHOLE_PAGE, trimBox(page))),
+
+    regions: async (page: Page, rightToLeft: boolean) =>
+      findRegions(await pixelsOf(page, WHOLE_PAGE, searchBox(page.size)), rightToLeft),
 
     // A typeset page's margins are its design, and its crop box has already removed any others.
     artworkRect: async (page: Page) =>

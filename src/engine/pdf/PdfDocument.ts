@@ -1,7 +1,10 @@
+import { perObject } from '@/src/shared/memo';
+
 import { EngineError } from '../protocol/errors';
 import { LIMITS } from '../protocol/limits';
 import type { Size } from '../protocol/values';
 import type { BlockCache } from './BlockCache';
+import { annotationKinds } from './pageObjects';
 import type { Pdfium } from './Pdfium';
 
 const FPDF_ERR_PASSWORD = 4;
@@ -12,9 +15,16 @@ const MAX_STREAM_BYTES = 32 * 1024 ** 2;
 /** Walking past this many pages costs about as much as loading one. */
 const SHORT_WALK = 8;
 
+const WIDGET_ANNOTATION = 20;
+
+/** It has no callbacks, so a form can run nothing. */
+const formInfoFor = perObject(({ api }: Pdfium) => api.PDFiumExt_OpenFormFillInfo());
+
 /** A PDF as loaded in one instance of PDFium. */
 export class PdfDocument {
   handle = 0;
+  /** What draws filled fields, ticks and signatures. 0 until a page of a form is loaded. */
+  forms = 0;
   /** Where in the file the streams read so far start, by their length. */
   readonly streamOffsets = new Map<number, number[]>();
   private readonly readCallback: number;
@@ -74,11 +84,23 @@ export class PdfDocument {
     // Only now, because fonts and their drawn glyphs live just as long as a page that uses them is open.
     this.closePage();
     this.loaded = { page, handle };
+    await this.loadFields(handle);
     return handle;
+  }
+
+  private async loadFields(page: number): Promise<void> {
+    const { pdfium, handle } = this;
+    const { api } = pdfium;
+    if (this.forms === 0 && (await annotationKinds(pdfium, page)).has(WIDGET_ANNOTATION)) {
+      const info = formInfoFor(pdfium);
+      this.forms = await pdfium.run(() => api.PDFiumExt_InitFormFillEnvironment(handle, info));
+    }
+    if (this.forms !== 0) await pdfium.run(() => api.FORM_OnAfterLoadPage(page, this.forms));
   }
 
   close(): void {
     this.closePage();
+    if (this.forms !== 0) this.pdfium.api.PDFiumExt_ExitFormFillEnvironment(this.forms);
     if (this.handle !== 0) this.pdfium.api.FPDF_CloseDocument(this.handle);
     this.pdfium.api.free(this.fileAccess);
     this.pdfium.releaseCallback(this.readCallback);
@@ -118,6 +140,8 @@ export class PdfDocument {
   }
 
   private closePage(): void {
+    if (this.loaded && this.forms !== 0)
+      this.pdfium.api.FORM_OnBeforeClosePage(this.loaded.handle, this.forms);
     if (this.loaded) this.pdfium.api.FPDF_ClosePage(this.loaded.handle);
     this.loaded = null;
   }

@@ -1,5 +1,7 @@
 import { init, type Functions, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
+import { EngineError } from '../protocol/errors';
+
 type AsyncifyExport = `asyncify_${'start' | 'stop'}_${'unwind' | 'rewind'}`;
 type WasmFunction = (...args: number[]) => number;
 
@@ -15,6 +17,17 @@ interface Glue {
 
 const SAVED_STACK_BYTES = 1024 * 1024;
 const SCRATCH_BYTES = 256;
+
+const utf16 = new TextDecoder('utf-16le');
+
+/** A few kilobytes of a file can unpack to gigabytes, and a phone would end the engine long before that. */
+function limitHeap({ env = {} }: WebAssembly.Imports, maxBytes: number) {
+  const resize = env.emscripten_resize_heap as WasmFunction;
+  env.emscripten_resize_heap = (wanted: number) => {
+    if (wanted >>> 0 > maxBytes) throw new EngineError('page-too-large');
+    return resize(wanted);
+  };
+}
 
 /** One instance of PDFium, whose callbacks can wait for bytes. It runs one call at a time. */
 export class Pdfium {
@@ -32,10 +45,11 @@ export class Pdfium {
     this.savedStack = this.allocate(SAVED_STACK_BYTES);
   }
 
-  static async start(module: WebAssembly.Module): Promise<Pdfium> {
+  static async start(module: WebAssembly.Module, maxHeapBytes: number): Promise<Pdfium> {
     const { pdfium } = await new Promise<WrappedPdfiumModule>((resolve, reject) => {
       init({
         instantiateWasm(imports: WebAssembly.Imports, receive: (instance: WebAssembly.Instance) => void) {
+          limitHeap(imports, maxHeapBytes);
           WebAssembly.instantiate(module, imports).then(receive).catch(reject);
           return {};
         },
@@ -120,6 +134,17 @@ export class Pdfium {
   /** The floats that the last call left in the scratch area. */
   floats(length: number): Float32Array {
     return new Float32Array(this.api.memory.buffer, this.scratch, length);
+  }
+
+  /** A dictionary key as a C string, valid until the scratch area is used again. */
+  name(key: string): number {
+    this.bytes(this.scratch, key.length + 1).set(new TextEncoder().encode(`${key}\0`));
+    return this.scratch;
+  }
+
+  /** Like `output`, for UTF-16 text. */
+  async text(call: (buffer: number, length: number) => number): Promise<string> {
+    return utf16.decode(await this.output(call)).replace(/\p{Cc}+$/u, '');
   }
 
   /** For the calls that give a length when passed no buffer, and fill the buffer when passed one. */

@@ -1,12 +1,17 @@
+import { breathe } from '../breathing';
 import type { AssetLoader, ByteSource } from '../byteSource';
 import { memorySource } from '../io';
-import { EngineError, type EngineErrorCode } from '../protocol/errors';
+import { EngineError, engineErrorCode, type EngineErrorCode } from '../protocol/errors';
 import { LIMITS } from '../protocol/limits';
-import { WHOLE_PAGE, type Rect, type Size } from '../protocol/values';
+import { WHOLE_PAGE, type Destination, type PdfComment, type Rect, type Size } from '../protocol/values';
 import { BlockCache } from './BlockCache';
-import { readInfoField, readOutline } from './documentFacts';
+import { readComments } from './comments';
+import { declaresRightToLeft, readInfoField, readPageLabels } from './documentFacts';
 import { flatPageObjects } from './flatPageTree';
-import { IMAGE_OBJECT, visibleObjects } from './pageObjects';
+import { readLinks, spotOnPage } from './links';
+import { readOutline, readOutlineDestinations } from './outline';
+import { placerFor } from './pageGeometry';
+import { IMAGE_OBJECT, imagesOn, isStencil, visibleObjects } from './pageObjects';
 import { readPageText } from './pageText';
 import type { PdfBook } from './PdfBook';
 import { PdfDocument } from './PdfDocument';
@@ -40,19 +45,61 @@ class PdfiumBook implements PdfBook {
     return this.withDocument('corrupt', async (document) => ({
       title: await readInfoField(document, 'Title'),
       author: await readInfoField(document, 'Author'),
+      rightToLeft: await declaresRightToLeft(document),
     }));
   }
 
-  outline() {
-    return this.withDocument('corrupt', readOutline);
+  outline(signal?: AbortSignal) {
+    return this.withDocument('corrupt', (document) => readOutline(document, signal));
+  }
+
+  destinations(positions: readonly number[], signal?: AbortSignal) {
+    return this.withDocument('corrupt', (document) => readOutlineDestinations(document, positions, signal));
+  }
+
+  async spot(destination: Destination) {
+    if (destination.top === undefined) return null;
+    return this.withPage(destination.page, ({ pdfium }, handle) => spotOnPage(pdfium, handle, destination));
+  }
+
+  links(page: number, signal?: AbortSignal) {
+    return this.withPage(page, (document, handle) => readLinks(document, handle, signal));
+  }
+
+  pageLabels(signal?: AbortSignal) {
+    return this.withDocument('corrupt', (document) => readPageLabels(document, this.pageCount, signal));
+  }
+
+  async comments(signal?: AbortSignal) {
+    const comments: PdfComment[] = [];
+    for (let page = 1; page <= this.pageCount; page++) {
+      await breathe(signal);
+      const found = await this.withDocument('corrupt', (document) => readComments(document, page));
+      // Only a page that has any is loaded, to learn where they show.
+      const place =
+        found.length > 0 && (await this.withPage(page, ({ pdfium }, handle) => placerFor(pdfium, handle)));
+      if (place) comments.push(...found.map(({ box, ...words }) => ({ ...words, page, rect: place(box) })));
+    }
+    return comments;
+  }
+
+  pictureRects(page: number) {
+    return this.withPage(page, async ({ pdfium }, handle) => {
+      const place = await placerFor(pdfium, handle);
+      return imagesOn(pdfium, handle)
+        .filter(({ image }) => !isStencil(pdfium, image))
+        .map(({ box }) => place(box));
+    });
   }
 
   pageSize(page: number) {
     return this.withDocument('bad-page', (document) => document.pageSize(page));
   }
 
-  render(page: number, region: Rect, size: Size) {
-    return this.withPage(page, ({ pdfium }, handle) => renderPage(pdfium, handle, region, size));
+  render(page: number, region: Rect, size: Size, signal?: AbortSignal) {
+    return this.withPage(page, (document, handle) =>
+      renderPage(document, handle, { rect: region, size }, signal),
+    );
   }
 
   scannedJpeg(page: number) {
@@ -75,7 +122,7 @@ class PdfiumBook implements PdfBook {
     try {
       return (await this.withPage(page, ({ pdfium }, handle) => readPageText(pdfium, handle, false))).text;
     } catch (error) {
-      if (error instanceof EngineError && ['bad-page', 'page-too-large'].includes(error.code)) return '';
+      if (engineErrorCode(error) === 'bad-page') return '';
       throw error;
     }
   }

@@ -36,3 +36,18 @@ export function displayedRect(box: PdfBox, visible: PdfBox, quarterTurns: number
   }
   return rect;
 }
+
+/** Gives the function that tells where a box shows on this page, whichever way round its corners are. */
+export async function placerFor(pdfium: Pdfium, page: number): Promise<(box: PdfBox) => Rect> {
+  const visible = visibleBox(pdfium, page);
+  const quarterTurns = await pdfium.run(() => pdfium.api.FPDFPage_GetRotation(page));
+  return ({ left, top, right, bottom }) =>
+    displayedRect(boxAround([left, right], [top, bottom]), visible, quarterTurns);
+}
+
+export const boxAround = (xs: number[], ys: number[]): PdfBox => ({
+  left: Math.min(...xs),
+  top: Math.max(...ys),
+  right: Math.max(...xs),
+  bottom: Math.min(...ys),
+});

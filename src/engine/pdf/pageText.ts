@@ -2,6 +2,8 @@ import { EngineError } from '../protocol/errors';
 import type { PageText, Rect } from '../protocol/values';
 import { displayedRect, scratchBox, visibleBox, type PdfBox } from './pageGeometry';
 import type { Pdfium } from './Pdfium';
+import { characterOfRadical, isRadical } from './radicals';
+import { inWrittenOrder, SHAPED_SCRIPT, type Placed } from './shapedText';
 
 const LINE_FEED = 0x0a;
 const TAB = 0x09;
@@ -15,6 +17,7 @@ const utf16 = new TextDecoder('utf-16le', { ignoreBOM: true });
 
 /** The code point to keep for one of PDFium's characters, or 0 for none. */
 function keptCode(code: number): number {
+  if (isRadical(code)) return characterOfRadical(code);
   if (code >= SPACE) return code === 0xfffe || code > 0x10ffff ? 0 : code;
   if (code === LINE_END_HYPHEN) return SOFT_HYPHEN;
   if (code === TAB) return SPACE;
@@ -25,31 +28,31 @@ const rounded = (fraction: number) => Math.round(fraction * 1e5) / 1e5;
 
 const isOffPage = ({ x, y, w, h }: Rect) => x > 1 || y > 1 || x + w < 0 || y + h < 0;
 
-/** A whole-book search runs this loop millions of times, so it measures characters only when it must. */
-function collectText(
-  { api }: Pdfium,
-  textPage: number,
-  rectOf: ((index: number) => Rect) | null,
-  isCropped: boolean,
-): PageText {
+/** A whole-book search runs this loop millions of times, so it measures nothing. */
+function plainText({ api }: Pdfium, textPage: number): string {
   const codeAt = api.FPDFText_GetUnicode;
   const count = Math.max(0, api.FPDFText_CountChars(textPage));
   const units = new Uint16Array(count * 2);
-  const boxes: number[] = [];
   let length = 0;
   for (let index = 0; index < count; index++) {
     const code = keptCode(codeAt(textPage, index));
-    if (code === 0) continue;
-    const rect = rectOf && code !== LINE_FEED ? rectOf(index) : null;
-    if (isCropped && rect && isOffPage(rect)) continue;
-
     if (code > 0xffff) units[length++] = 0xd7c0 + (code >> 10);
-    units[length++] = code > 0xffff ? 0xdc00 + (code & 0x3ff) : code;
-    while (rectOf && boxes.length < length * 4) {
-      boxes.push(...(rect ? [rounded(rect.x), rounded(rect.y), rounded(rect.w), rounded(rect.h)] : NO_BOX));
-    }
+    if (code !== 0) units[length++] = code > 0xffff ? 0xdc00 + (code & 0x3ff) : code;
   }
-  return { text: utf16.decode(units.subarray(0, length)), boxes };
+  return utf16.decode(units.subarray(0, length));
+}
+
+function placedCharacters(pdfium: Pdfium, textPage: number): Placed[] {
+  const { api, scratch } = pdfium;
+  const characters: Placed[] = [];
+  for (let index = 0, count = api.FPDFText_CountChars(textPage); index < count; index++) {
+    const code = keptCode(api.FPDFText_GetUnicode(textPage, index));
+    if (code === 0) continue;
+    api.FPDFText_GetLooseCharBox(textPage, index, scratch);
+    const guessed = code <= SPACE && api.FPDFText_IsGenerated(textPage, index) === 1;
+    characters.push({ letter: String.fromCodePoint(code), box: scratchBox(pdfium), guessed });
+  }
+  return characters;
 }
 
 /** Many PDFs have a CropBox that is merely their MediaBox again. */
@@ -65,7 +68,7 @@ async function isCutDown(pdfium: Pdfium, page: number, visible: PdfBox): Promise
 
 /** The text is the same with and without boxes, so a search hit's offsets find its boxes. */
 export async function readPageText(pdfium: Pdfium, page: number, withBoxes: boolean): Promise<PageText> {
-  const { api, scratch } = pdfium;
+  const { api } = pdfium;
   const textPage = await pdfium.run(() => api.FPDFText_LoadPage(page));
   if (textPage === 0) throw new EngineError('bad-page');
 
@@ -73,12 +76,19 @@ export async function readPageText(pdfium: Pdfium, page: number, withBoxes: bool
   const quarterTurns = await pdfium.run(() => api.FPDFPage_GetRotation(page));
   // Books made by cutting spreads in two keep the other half's text outside the CropBox.
   const isCropped = await isCutDown(pdfium, page, visible);
-  const rectOf = (index: number) => {
-    api.FPDFText_GetLooseCharBox(textPage, index, scratch);
-    return displayedRect(scratchBox(pdfium), visible, quarterTurns);
-  };
-
-  const text = collectText(pdfium, textPage, withBoxes || isCropped ? rectOf : null, isCropped);
+  const text = plainText(pdfium, textPage);
+  const isShaped = SHAPED_SCRIPT.test(text);
+  const characters = withBoxes || isCropped || isShaped ? placedCharacters(pdfium, textPage) : null;
   api.FPDFText_ClosePage(textPage);
-  return text;
+  if (!characters) return { text, boxes: [] };
+
+  const placed: PageText = { text: '', boxes: [] };
+  for (const { letter, box } of isShaped ? inWrittenOrder(characters) : characters) {
+    const rect = letter === '\n' ? null : displayedRect(box, visible, quarterTurns);
+    if (isCropped && rect && isOffPage(rect)) continue;
+    placed.text += letter;
+    while (withBoxes && placed.boxes.length < placed.text.length * 4)
+      placed.boxes.push(...(rect ? [rect.x, rect.y, rect.w, rect.h].map(rounded) : NO_BOX));
+  }
+  return placed;
 }

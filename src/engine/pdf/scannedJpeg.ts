@@ -1,7 +1,7 @@
 import type { ByteRange } from '../byteSource';
 import { latin1 } from './BlockCache';
 import { displayedRect, visibleBox } from './pageGeometry';
-import { IMAGE_OBJECT, imageSize, visibleObjects } from './pageObjects';
+import { annotationKinds, IMAGE_OBJECT, imageSize, visibleObjects } from './pageObjects';
 import type { ScannedJpeg } from './PdfBook';
 import type { PdfDocument } from './PdfDocument';
 import type { Pdfium } from './Pdfium';
@@ -26,17 +26,8 @@ function soleImage(pdfium: Pdfium, page: number): number | null {
   return image && !other && api.FPDFPageObj_GetType(image) === IMAGE_OBJECT ? image : null;
 }
 
-async function hasDrawnAnnotations(pdfium: Pdfium, page: number): Promise<boolean> {
-  const { api } = pdfium;
-  const count = await pdfium.run(() => api.FPDFPage_GetAnnotCount(page));
-  for (let index = 0; index < count; index++) {
-    const annotation = await pdfium.run(() => api.FPDFPage_GetAnnot(page, index));
-    const subtype = await pdfium.run(() => api.FPDFAnnot_GetSubtype(annotation));
-    api.FPDFPage_CloseAnnot(annotation);
-    if (subtype !== LINK_ANNOTATION) return true;
-  }
-  return false;
-}
+const hasDrawnAnnotations = async (pdfium: Pdfium, page: number) =>
+  [...(await annotationKinds(pdfium, page))].some((kind) => kind !== LINK_ANNOTATION);
 
 /** Upright, unstretched, unclipped and from edge to edge. */
 function fillsPage(pdfium: Pdfium, page: number, image: number): boolean {

@@ -9,6 +9,10 @@ import { Pdfium } from './Pdfium';
 /** A WASM heap never shrinks, so an instance that one huge page has blown up is replaced. */
 const MAX_HEAP_BYTES = 256 * 1024 ** 2;
 
+/** No heap grows past these. A page that is too much for a text worker is read by the engine itself. */
+const HEAP_LIMITS = { engine: 448 * 1024 ** 2, textWorker: 96 * 1024 ** 2 };
+
+let heapLimit = HEAP_LIMITS.engine;
 let compiled: WebAssembly.Module | null = null;
 let current: Pdfium | null = null;
 const inTurn = createLock();
@@ -20,11 +24,12 @@ export async function compiledPdfium(loadAsset: AssetLoader): Promise<WebAssembl
 /** Threads that share a module share the browser's work in optimising it. */
 export function adoptPdfium(module: WebAssembly.Module): void {
   compiled = module;
+  heapLimit = HEAP_LIMITS.textWorker;
 }
 
 async function start(loadAsset: AssetLoader): Promise<Pdfium> {
   try {
-    const pdfium = await Pdfium.start(await compiledPdfium(loadAsset));
+    const pdfium = await Pdfium.start(await compiledPdfium(loadAsset), heapLimit);
     installFallbackFonts(pdfium, loadAsset);
     return pdfium;
   } catch (error) {

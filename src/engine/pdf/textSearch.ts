@@ -10,6 +10,10 @@ const NON_ASCII = /[^\0-\x7f]/;
 const FOLDABLE = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]+|[^\0-\x7f]/gu;
 /** Accents that TeX sets as characters of their own, and characters without width. */
 const IGNORED = /[¨¯´¸ˆˇ˘-˝\u200b-\u200f\u2060\ufeff]/g;
+/** The vowel marks of Hebrew and Arabic, and the stroke that stretches an Arabic word. */
+const UNWRITTEN =
+  /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u0610-\u061a\u0640\u064b-\u065f\u0670]/g;
+const DOT_LEADER = /\s*(?:[.·…_]\s*){4,}/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 /** Scripts without spaces, where a line may break between any two letters. */
 const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
@@ -17,7 +21,7 @@ const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc
 const WORD_GAP = '(?:[\\u00ad`]\\n?|- ?\\n)?';
 
 function foldPiece(piece: string): string {
-  return foldText(piece.replace(IGNORED, '')).replace(DASHES, '-');
+  return foldText(piece.replace(IGNORED, '')).replace(UNWRITTEN, '').replace(DASHES, '-');
 }
 
 function fold(text: string): string {
@@ -66,14 +70,15 @@ export function findHits(page: number, text: string, pattern: RegExp): SearchHit
     while (offsets[next] === offsets[next - 1]) next++;
     const end = offsets[next] ?? text.length;
 
-    const before = joinLines(text.slice(Math.max(0, start - CONTEXT_BEFORE), start));
-    const after = joinLines(text.slice(end, end + CONTEXT_AFTER));
+    const context = (from: number, to: number) => joinLines(text.slice(from, to)).replace(DOT_LEADER, ' · ');
+    const before = context(Math.max(0, start - CONTEXT_BEFORE), start);
+    const after = context(end, end + CONTEXT_AFTER);
     return {
       page,
       start,
       end,
       before: start > CONTEXT_BEFORE ? `…${before.replace(/^\S{0,15} |^\p{Cs}/u, '')}` : before.trimStart(),
-      match: joinLines(text.slice(start, end)),
+      match: joinLines(text.slice(start, end), text),
       after:
         end + CONTEXT_AFTER < text.length ? `${after.replace(/ \S{0,15}$|\p{Cs}$/u, '')}…` : after.trimEnd(),
     };

@@ -1,4 +1,7 @@
+import { clamp } from '@/src/shared/numbers';
+
 import { toBlob } from '../../shared/toBlob';
+import { breathe } from '../breathing';
 import type { AssetLoader, ByteRange, ByteSource } from '../byteSource';
 import { EngineError } from '../protocol/errors';
 import { createPeer, type Caller, type Message } from '../protocol/peer';
@@ -21,14 +24,28 @@ interface TextWorker {
   pagesInHand: number;
 }
 
-const MOST_WORKERS = 4;
+/** Each holds a PDFium of its own. WebKit does not tell the device's memory. */
+const GIGABYTES_PER_WORKER = 2;
+const WORKERS = { fewest: 1, unknown: 2, most: 4 };
 const PICTURE_PAGE_BYTES = 500_000;
 const IDLE_MS = 2000;
+
+export function workersFor({
+  hardwareConcurrency,
+  deviceMemory,
+}: {
+  hardwareConcurrency: number;
+  deviceMemory?: number;
+}): number {
+  const borne =
+    deviceMemory === undefined ? WORKERS.unknown : Math.floor(deviceMemory / GIGABYTES_PER_WORKER);
+  return clamp(Math.min(borne, hardwareConcurrency), WORKERS.fewest, WORKERS.most);
+}
 
 /** Reads pages' text on all cores, which leaves the engine's thread to the pages being turned. */
 export function createTextWorkers(source: ByteSource, pageCount: number, loadAsset: AssetLoader) {
   // A scan's pages wait on reading, not on a core, and each worker would hold its pictures.
-  const most = source.size / pageCount > PICTURE_PAGE_BYTES ? 1 : MOST_WORKERS;
+  const most = () => (source.size / pageCount > PICTURE_PAGE_BYTES ? 1 : workersFor(navigator));
   let workers: TextWorker[] = [];
   let ending = new AbortController();
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -60,7 +77,7 @@ export function createTextWorkers(source: ByteSource, pageCount: number, loadAss
 
   return async function readText(page: number, gently: boolean): Promise<string> {
     clearTimeout(idleTimer);
-    const count = gently ? 1 : Math.min(navigator.hardwareConcurrency, most);
+    const count = gently ? 1 : most();
     while (workers.length < count) {
       workers.push({ call: start(ending.signal), pagesInHand: 0 });
     }
@@ -70,7 +87,7 @@ export function createTextWorkers(source: ByteSource, pageCount: number, loadAss
     worker.pagesInHand++;
     try {
       const call = await worker.call;
-      return await call('text', { page });
+      return await call('text', { page }).finally(breathe);
     } finally {
       worker.pagesInHand--;
       if (workers.every(({ pagesInHand }) => pagesInHand === 0)) idleTimer = setTimeout(end, IDLE_MS);

@@ -1,11 +1,15 @@
 import type {
   BookFormat,
   BookIndex,
+  Destination,
   EmbeddedMetadata,
   ImageFilters,
+  Link,
   OutlineEntry,
   PageText,
+  PdfComment,
   Rect,
+  Region,
   SearchBatch,
   Size,
 } from './values';
@@ -14,7 +18,7 @@ export const CACHE_ROOT = 'cache/pages';
 
 export const isCachePath = (path: string) => path.startsWith(`${CACHE_ROOT}/`);
 
-export type ImageFormat = 'jpeg' | 'png' | 'gif' | 'webp' | 'avif' | 'heif' | 'jxl';
+export type ImageFormat = 'jpeg' | 'png' | 'gif' | 'webp' | 'avif' | 'heif' | 'jxl' | 'bmp';
 
 export interface BookRef {
   path: string;
@@ -31,6 +35,8 @@ export interface PageRef {
 export interface PageView extends PageRef {
   region: Rect;
   filters: ImageFilters;
+  /** Text comes out light on dark. */
+  night: boolean;
 }
 
 export interface DrawRequest extends PageView {
@@ -83,7 +89,10 @@ export interface EngineCalls {
   warmUp(params: { formats: BookFormat[] }): void;
   index(params: { book: BookRef }): BookIndex;
   metadata(params: { book: BookRef }): EmbeddedMetadata;
-  pageSizes(params: { book: BookRef; pages: number[] }): (Size | null)[];
+  /** Today's number for each page as the first release counted them. */
+  renumbering(params: { book: BookRef }): number[];
+  /** A survey leaves out the pages of a solid archive that are yet to be unpacked. */
+  pageSizes(params: { book: BookRef; pages: number[]; survey: boolean }): (Size | null)[];
   picture(params: DrawRequest & { shownAsIs: readonly ImageFormat[] }): StoredPicture;
   /** Always one JPEG, at `path`. */
   jpeg(params: DrawRequest): PageTile;
@@ -92,18 +101,35 @@ export interface EngineCalls {
   /** Writes one of the index's inner books to `path`. */
   unpackBook(params: { book: BookRef; position: number; path: string }): void;
   edgeColor(params: PageView): string;
+  regions(params: PageRef & { rightToLeft: boolean }): Region[];
   outline(params: { book: BookRef }): OutlineEntry[];
+  destinations(params: { book: BookRef; positions: number[] }): (Destination | null)[];
+  spot(params: { book: BookRef; destination: Destination }): Rect | null;
+  links(params: PageRef): Link[];
+  pageLabels(params: { book: BookRef }): string[];
+  comments(params: { book: BookRef }): PdfComment[];
   pageText(params: PageRef): PageText;
   search(params: SearchRequest & { book: BookRef }): SearchBatch;
   /** Closes one book, or with null all of them. */
   close(params: { folder: string | null }): void;
 }
 
+export interface FileRange {
+  path: string;
+  offset: number;
+  length: number;
+}
+
+/** Paths under this name the files that are bundled with the engine. */
+export const ASSET_ROOT = 'assets/';
+
 /** What the WebView asks of the phone app. Only strings cross, so bytes go in chunks of base64. */
 export interface WebViewHostCalls {
-  read(params: { path: string; offset: number; length: number }): { base64: string };
-  readAsset(params: { name: string; offset: number; length: number }): { base64: string };
-  cachedSize(params: { path: string }): number | null;
+  /** Null for a cached file that is not there whole. `url` is given where the WebView may read files itself. */
+  locate(params: { path: string }): { size: number; url: string | null } | null;
+  /** Each range's base64, with commas between. */
+  read(params: { ranges: FileRange[] }): { base64: string };
+  /** A file's chunks are sent in a row, and must be written in that order. */
   store(params: { path: string; offset: number; size: number; base64: string }): void;
   storeRange(params: { path: string; from: string; offset: number; length: number }): void;
 }

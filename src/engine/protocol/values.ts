@@ -28,6 +28,14 @@ export function isWholePage({ x, y, w, h }: Rect): boolean {
   return x <= 0 && y <= 0 && x + w >= 1 && y + h >= 1;
 }
 
+export const rectHolds = (rect: Rect, x: number, y: number) =>
+  x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
+
+/** A comic's panel, or a column of text. */
+export interface Region extends Rect {
+  text: boolean;
+}
+
 export interface ImageFilters {
   brightness: number;
   contrast: number;
@@ -53,6 +61,8 @@ export interface BookIndex {
   pageCount: number;
   /** Set for an archive of books, whose pictures, if any, are only their covers. */
   innerBooks?: { name: string; size: number }[];
+  /** Why an archive is no comic, whatever pictures it holds. One that a library already has still opens. */
+  objection?: 'holds-books' | 'epub' | 'office-document';
 }
 
 export interface EmbeddedMetadata {
@@ -61,13 +71,34 @@ export interface EmbeddedMetadata {
   author: string | null;
   /** The text of each top-level element of an archive's ComicInfo.xml, by lower-case name. */
   comicInfo: Record<string, string> | null;
+  coverPage?: number;
+  /** A PDF's own /Direction. */
+  rightToLeft?: boolean;
+  /** The sizes of a few of an archive's pages. */
+  sampleSizes?: Size[];
 }
 
+/** Where it leads is asked for apart, as that can cost far more than its title. */
 export interface OutlineEntry {
   title: string;
-  /** Null when the entry leads nowhere in this book. */
-  page: number | null;
   level: number;
+}
+
+/** A place in a PDF. Its point is in the page's own units, which the engine turns into a spot. */
+export interface Destination {
+  page: number;
+  left?: number;
+  top?: number;
+}
+
+export type Link = { rect: Rect } & ({ destination: Destination } | { address: string });
+
+/** A note that another app made in a PDF. */
+export interface PdfComment {
+  page: number;
+  rect: Rect;
+  note: string;
+  author: string;
 }
 
 export interface PageText {
@@ -91,3 +122,5 @@ export interface SearchBatch {
   /** Whether any page of the batch holds text at all. */
   hasText: boolean;
 }
+
+export const isStrip = ({ width, height }: Size) => height > 3 * width;

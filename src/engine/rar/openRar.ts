@@ -18,6 +18,8 @@ async function listRar(source: ByteSource): Promise<RarEntry[]> {
   return entries;
 }
 
+const isStored = ({ method, size, packedSize }: RarEntry) => method === 'stored' && packedSize === size;
+
 export async function openRar(
   source: ByteSource,
   loadAsset: AssetLoader,
@@ -48,9 +50,10 @@ export async function openRar(
           ? source.read(entry.dataOffset, Math.min(length, entry.size))
           : unpacker.start(entry, length),
       ),
-    async storedRange({ refusal, method, size, packedSize, dataOffset }) {
-      if (refusal) throw new EngineError(refusal);
-      return method === 'stored' && packedSize === size ? { offset: dataOffset, length: size } : null;
+    isStored,
+    async storedRange(entry) {
+      if (entry.refusal) throw new EngineError(entry.refusal);
+      return isStored(entry) ? { offset: entry.dataOffset, length: entry.size } : null;
     },
     close: () => unpacker.release(),
   };

@@ -1,9 +1,9 @@
 import {
   ERR_ENCRYPTED_CENTRAL_DIRECTORY,
   ERR_SPLIT_ZIP_FILE,
-  type FileEntry,
   Reader,
   ZipReader,
+  type FileEntry,
 } from '@zip.js/zip.js/index-native.js';
 
 import type { ArchiveEntry } from '../archive/ArchiveReader';
@@ -47,7 +47,7 @@ class SourceReader extends Reader<ByteSource> {
   }
 }
 
-export async function zipFiles(source: ByteSource): Promise<FileEntry[]> {
+export async function zipFiles(source: ByteSource): Promise<{ files: FileEntry[]; comment: string }> {
   const zip = new ZipReader(new SourceReader(source), {
     strictness: 'tolerant',
     maxAppendedDataSize: MAX_TRAILING_BYTES,
@@ -66,15 +66,15 @@ export async function zipFiles(source: ByteSource): Promise<FileEntry[]> {
     if (message === ERR_ENCRYPTED_CENTRAL_DIRECTORY) throw new EngineError('password');
     throw error;
   }
-  return files;
+  return { files, comment: new TextDecoder().decode(zip.comment) };
 }
 
-export async function listZip(source: ByteSource): Promise<ZipEntry[]> {
-  const files = await zipFiles(source);
+export async function listZip(source: ByteSource): Promise<{ entries: ZipEntry[]; comment: string }> {
+  const { files, comment } = await zipFiles(source);
   const decode = legacyNameDecoder(
     files.filter((file) => !file.filenameUTF8).map((file) => file.rawFilename),
   );
-  return files.map((file) => ({
+  const entries = files.map((file) => ({
     name: withForwardSlashes(file.filenameUTF8 ? file.filename : decode(file.rawFilename)),
     size: file.uncompressedSize,
     refusal: refusalOf(file.encrypted, Object.values(METHOD).includes(file.compressionMethod)),
@@ -83,4 +83,5 @@ export async function listZip(source: ByteSource): Promise<ZipEntry[]> {
     method: file.compressionMethod,
     crc: file.crc32 ?? null,
   }));
+  return { entries, comment };
 }

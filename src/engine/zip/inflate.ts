@@ -5,7 +5,7 @@ import type { ByteRange, ByteSource } from '../byteSource';
 /** Deflate grows at most 1,032 times, so this also bounds what a lying entry can make us hold. */
 const STEP_BYTES = 64 * 1024;
 /** One call is twice as fast as a stream, but cannot be stopped if the entry lies about its size. */
-const ONE_CALL_BYTES = 2 * 1024 ** 2;
+const ONE_CALL_BYTES = 3 * 1024 ** 2;
 
 /** The first `length` bytes of a deflate stream, or fewer if it ends before. */
 export async function inflate(source: ByteSource, packed: ByteRange, length: number): Promise<Uint8Array> {

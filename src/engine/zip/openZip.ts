@@ -15,11 +15,15 @@ const HEADER_ALLOWANCE = 1024;
 /** One deflate block of raw bytes, which yields nothing until all of it is there. */
 const BLOCK_ALLOWANCE = 64 * 1024;
 
+const isStored = ({ method, size, packedSize }: ZipEntry) => method === METHOD.stored && packedSize === size;
+
 export async function openZip(
   source: ByteSource,
   cachedEntries?: readonly ZipEntry[],
 ): Promise<ArchiveReader<ZipEntry>> {
-  const entries = cachedEntries ?? (await listZip(source));
+  let listing: ReturnType<typeof listZip> | undefined;
+  const list = () => (listing ??= listZip(source));
+  const entries = cachedEntries ?? (await list()).entries;
   const dataOffsets = new Map<number, number>();
   let libraryFiles: ReturnType<typeof zipFiles> | undefined;
 
@@ -39,7 +43,7 @@ export async function openZip(
   /** Windows writes Deflate64 into archives over 2 GB, and fflate does not read it. */
   async function inflate64(entry: ZipEntry): Promise<Uint8Array> {
     libraryFiles ??= zipFiles(source);
-    const file = (await libraryFiles).find(({ offset }) => offset === entry.headerOffset);
+    const file = (await libraryFiles).files.find(({ offset }) => offset === entry.headerOffset);
     if (!file) throw new Error('The entry is not in the directory');
     return file.getData(new Uint8ArrayWriter());
   }
@@ -56,13 +60,14 @@ export async function openZip(
   return {
     entries,
     solid: false,
+    isStored,
+    comment: async () => (await list()).comment,
     read: (entry) => failingAs('bad-page', async () => verified(await unpack(entry, entry.size), entry)),
     readStart: (entry, length) => failingAs('bad-page', () => unpack(entry, Math.min(length, entry.size))),
     storedRange: (entry) =>
       failingAs('bad-page', async () => {
         if (entry.refusal) throw new EngineError(entry.refusal);
-        const asItIs = entry.method === METHOD.stored && entry.packedSize === entry.size;
-        return asItIs ? packedRange(readAhead(source, 0), entry) : null;
+        return isStored(entry) ? packedRange(readAhead(source, 0), entry) : null;
       }),
     close() {},
   };

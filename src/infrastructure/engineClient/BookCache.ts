@@ -1,5 +1,5 @@
 import type { PageTile, StoredPicture } from '@/src/engine/protocol/calls';
-import type { BookIndex, Rect, Size } from '@/src/engine/protocol/values';
+import type { BookIndex, Rect, Region, Size } from '@/src/engine/protocol/values';
 import { logError } from '@/src/shared/log';
 import { RecentMap } from '@/src/shared/RecentMap';
 
@@ -10,6 +10,8 @@ export interface Answers {
   thumbnail: PageTile;
   contentRect: Rect;
   edgeColor: string;
+  regions: Region[];
+  pageLabels: string[];
 }
 
 interface Saved {
@@ -87,10 +89,6 @@ export class BookCache {
   }
 
   setAnswer<Kind extends keyof Answers>(kind: Kind, key: string, answer: Answers[Kind]) {
-    this.answers.set(`${kind} ${key}`, answer);
-    for (const [oldest] of this.answers) {
-      if (this.answers.size <= MAX_ANSWERS) break;
-      this.answers.delete(oldest);
-    }
+    this.answers.set(`${kind} ${key}`, answer).keepLatest(MAX_ANSWERS);
   }
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { enginePage, type EnginePage } from './link';
+import { ENGINE_READS_FILES } from './nativeCalls';
 
 /** The hidden WebView that the engine runs in. Each start gets a new one, since a dead one cannot be reused. */
 export function EngineView() {
@@ -25,6 +26,7 @@ function EngineWebView({ page }: { page: EnginePage }) {
         source={{ uri }}
         originWhitelist={['*']}
         allowFileAccess
+        allowFileAccessFromFileURLs={ENGINE_READS_FILES}
         allowingReadAccessToURL={uri}
         focusable={false}
         onMessage={({ nativeEvent }) =>

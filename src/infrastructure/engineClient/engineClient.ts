@@ -1,5 +1,6 @@
 import { EngineError } from '@/src/engine/protocol/errors';
 import { files } from '@/src/infrastructure/files/files';
+import { inSteps } from '@/src/shared/inSteps';
 import { logged } from '@/src/shared/log';
 
 import type { Answers } from './BookCache';
@@ -10,8 +11,8 @@ import { ask, bookRef, fromCache, queue, supervisor } from './jobs';
 import { pageCache } from './pageCache';
 import { pageView, picture, saveJpeg, thumbnail, viewKey } from './pictures';
 
-/** Small enough that more urgent work never waits long for its turn. */
-const SIZES_PER_JOB = 32;
+/** What a job has learnt is kept only at its end, and more urgent work may stop it. */
+export const SIZES_PER_JOB = 64;
 
 async function remembered<Kind extends keyof Answers>(
   folder: string,
@@ -26,6 +27,24 @@ async function remembered<Kind extends keyof Answers>(
   await pageCache.update(folder, (cache) => cache.setAnswer(kind, key, answer));
   return answer;
 }
+
+const sizing =
+  (survey: boolean): EngineClient['pageSizes'] =>
+  async (file, firstPage, lastPage, job) => {
+    const book = bookRef(file);
+    const sizes = (await fromCache(pageCache.book(book.folder), job)).pageSizes(firstPage, lastPage);
+    const unknown = sizes.flatMap((size, index) => (size ? [] : [firstPage + index]));
+    for (const pages of inSteps(unknown, SIZES_PER_JOB)) {
+      const learnt = await ask('pageSizes', { book, pages, survey }, job);
+      await pageCache.update(book.folder, (cache) =>
+        pages.forEach((page, index) => {
+          const size = learnt[index];
+          if (size) cache.setPageSize(page, (sizes[page - firstPage] = size));
+        }),
+      );
+    }
+    return sizes;
+  };
 
 export const engineClient: EngineClient = {
   warmUp(formats) {
@@ -51,21 +70,16 @@ export const engineClient: EngineClient = {
 
   knownPageSizes: async (file) => (await pageCache.book(cacheFolder(file.hash))).pageSizes(),
 
-  async pageSizes(file, firstPage, lastPage, job) {
+  pageSizes: sizing(false),
+  surveySizes: sizing(true),
+
+  renumbering: (file, job) => ask('renumbering', { book: bookRef(file) }, job),
+
+  regions(file, page, rightToLeft, job) {
     const book = bookRef(file);
-    const sizes = (await fromCache(pageCache.book(book.folder), job)).pageSizes(firstPage, lastPage);
-    const unknown = sizes.flatMap((size, index) => (size ? [] : [firstPage + index]));
-    for (let start = 0; start < unknown.length; start += SIZES_PER_JOB) {
-      const pages = unknown.slice(start, start + SIZES_PER_JOB);
-      const learnt = await ask('pageSizes', { book, pages }, job);
-      await pageCache.update(book.folder, (cache) =>
-        pages.forEach((page, index) => {
-          const size = learnt[index];
-          if (size) cache.setPageSize(page, (sizes[page - firstPage] = size));
-        }),
-      );
-    }
-    return sizes;
+    return remembered(book.folder, 'regions', `${page} ${rightToLeft}`, job, () =>
+      ask('regions', { book, page, rightToLeft }, job),
+    );
   },
 
   picture,
@@ -89,6 +103,19 @@ export const engineClient: EngineClient = {
   },
 
   outline: (file, job) => ask('outline', { book: bookRef(file) }, job),
+
+  destinations: (file, positions, job) => ask('destinations', { book: bookRef(file), positions }, job),
+
+  spot: (file, destination, job) => ask('spot', { book: bookRef(file), destination }, job),
+
+  links: (file, page, job) => ask('links', { book: bookRef(file), page }, job),
+
+  pageLabels(file, job) {
+    const book = bookRef(file);
+    return remembered(book.folder, 'pageLabels', '', job, () => ask('pageLabels', { book }, job));
+  },
+
+  comments: (file, job) => ask('comments', { book: bookRef(file) }, job),
 
   pageText: (file, page, job) => ask('pageText', { book: bookRef(file), page }, job),
 

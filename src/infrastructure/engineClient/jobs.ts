@@ -11,9 +11,12 @@ import { createJobQueue } from './jobQueue';
 import { openLink } from './link';
 import { createSupervisor } from './supervisor';
 
-export const supervisor = createSupervisor(openLink, () => AppState.currentState !== 'background');
+export const supervisor = createSupervisor(openLink, {
+  inForeground: () => AppState.currentState !== 'background',
+  screenIsWaiting: (): boolean => queue.screenIsWaiting(),
+});
 
-export const queue = createJobQueue();
+export const queue = createJobQueue(supervisor.isUp);
 
 export const bookRef = ({ path, size, hash }: BookFile): BookRef => ({
   path,

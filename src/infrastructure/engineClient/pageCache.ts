@@ -1,3 +1,4 @@
+import { isCachePath } from '@/src/engine/protocol/calls';
 import { engineErrorCode } from '@/src/engine/protocol/errors';
 import { toFileError } from '@/src/infrastructure/files/failures';
 import { files } from '@/src/infrastructure/files/files';
@@ -12,6 +13,7 @@ export const pageCache = createPageCache({ ...files, remove: removeCached }, PAG
 
 /** False for a file that has vanished or was cut short. */
 export async function isCached(path: string): Promise<boolean> {
+  if (!isCachePath(path)) return false;
   return isCachedWhole(path, await pageCache.fileBytes(path)).catch(logged('Checking the page cache', false));
 }
 

@@ -17,15 +17,15 @@ const MAX_THUMBNAIL_HEIGHT = 4096;
 const PAGES_IN_HAND = 6;
 
 export function pageView(file: BookFile, request: Omit<PictureRequest, 'box'>): PageView {
-  const { page, region = WHOLE_PAGE, filters = NEUTRAL_FILTERS } = request;
-  return { book: bookRef(file), page, region, filters };
+  const { page, region = WHOLE_PAGE, filters = NEUTRAL_FILTERS, night = false } = request;
+  return { book: bookRef(file), page, region, filters, night };
 }
 
 /** Names a view of a page, within its book. */
-export function viewKey({ page, region: { x, y, w, h }, filters }: PageView, box?: Size): string {
+export function viewKey({ page, region: { x, y, w, h }, filters, night }: PageView, box?: Size): string {
   const { brightness, contrast, gamma, grayscale, sharpen } = filters;
   const look = isNeutral(filters) ? [] : [brightness, contrast, gamma, grayscale, sharpen];
-  return [page, x, y, w, h, box?.width, box?.height, ...look].join();
+  return [page, x, y, w, h, box?.width, box?.height, night, ...look].join();
 }
 
 async function ifCached({ pageSize, tiles }: StoredPicture): Promise<PagePicture | null> {
@@ -33,11 +33,11 @@ async function ifCached({ pageSize, tiles }: StoredPicture): Promise<PagePicture
   return found.every(Boolean) ? { pageSize, tiles } : null;
 }
 
-async function cachedPicture(view: PageView, box: Size): Promise<PagePicture | null> {
+async function cachedPicture(view: PageView, key: string, plain: boolean): Promise<PagePicture | null> {
   const cache = await pageCache.book(view.book.folder);
-  const untouched = isNeutral(view.filters) ? cache.answer('picture', `${view.page}`) : undefined;
+  const untouched = plain ? cache.answer('picture', `${view.page}`) : undefined;
   const fits = untouched && (untouched.untouchedFor === 'any-region' || isWholePage(view.region));
-  const stored = fits ? untouched : cache.answer('picture', viewKey(view, box));
+  const stored = fits ? untouched : cache.answer('picture', key);
   return stored ? ifCached(stored) : null;
 }
 
@@ -54,22 +54,24 @@ export function picture(file: BookFile, request: PictureRequest, job: JobOptions
   const view = pageView(file, request);
   const { folder } = view.book;
   const box = { width: Math.round(request.box.width), height: Math.round(request.box.height) };
-  const key = viewKey(view, box);
+  const shownAsIs = request.redrawn ? [] : SHOWN_AS_IS;
+  const key = viewKey(view, box) + (request.redrawn ? ' redrawn' : '');
+  const plain = isNeutral(view.filters) && !view.night && !request.redrawn;
   if (job.priority === 'screen' || job.priority === 'neighbour') noteShown(`${folder} ${view.page}`);
   pageCache.markShown(folder);
 
   const draw = async (signal: AbortSignal) => {
     // A new name each time, as image views remember a picture by its URI.
     const path = `${folder}/${view.page}-${newId().slice(0, 8)}`;
-    const stored = await supervisor.call('picture', { ...view, box, path, shownAsIs: SHOWN_AS_IS }, signal);
+    const stored = await supervisor.call('picture', { ...view, box, path, shownAsIs }, signal);
     await pageCache.update(folder, (cache) => {
       cache.setPageSize(view.page, stored.pageSize);
-      cache.setAnswer('picture', stored.untouchedFor ? `${view.page}` : key, stored);
+      cache.setAnswer('picture', plain && stored.untouchedFor ? `${view.page}` : key, stored);
     });
     return ifCached(stored);
   };
 
-  return cachedOrScheduled(['picture', view.book, key], job, () => cachedPicture(view, box), draw);
+  return cachedOrScheduled(['picture', view.book, key], job, () => cachedPicture(view, key, plain), draw);
 }
 
 export function thumbnail(file: BookFile, page: number, width: number, job: JobOptions): Promise<PageTile> {

@@ -7,6 +7,10 @@ import { createLock } from '@/src/shared/slots';
 /** How long a working engine may say nothing. A WASM decoder may need much of it for a very large page. */
 export const SILENCE_LIMIT_SECONDS = 30;
 
+const TICK_MS = 50;
+/** How long unwanted work may keep the screen waiting. Where a start takes longer, so may that. */
+const LEAST_PATIENCE_MS = 400;
+
 export interface LinkEvents {
   onMessage(): void;
   onDeath(): void;
@@ -19,17 +23,28 @@ export interface EngineLink {
 }
 
 /** Starts the engine when it is first needed, and again when it dies or hangs. */
-export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, inForeground: () => boolean) {
+export function createSupervisor(
+  openLink: (events: LinkEvents) => EngineLink,
+  app: { inForeground(): boolean; screenIsWaiting(): boolean },
+) {
   let link: EngineLink | null = null;
-  let callsInFlight = 0;
-  let silentSeconds = 0;
+  const inFlight = new Set<{ signal?: AbortSignal }>();
+  /** Engines that were ended only to be rid of unwanted work. */
+  const interrupted = new WeakSet<EngineLink>();
+  let silentMs = 0;
+  /** Null until this engine has first spoken. */
+  let startMs: number | null = null;
   let watchdog: ReturnType<typeof setInterval> | undefined;
   const inTurn = createLock();
 
   function start(): EngineLink {
-    silentSeconds = 0;
+    silentMs = 0;
+    startMs = null;
     const started: EngineLink = openLink({
-      onMessage: () => void (silentSeconds = 0),
+      onMessage() {
+        startMs ??= silentMs;
+        silentMs = 0;
+      },
       onDeath: () => stop(started),
     });
     return started;
@@ -42,26 +57,37 @@ export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, i
     stopping.peer.close(new EngineError('engine-stopped'));
   }
 
+  // Ticks, not the clock: a WebView is paused in the background, and so is this timer.
   function watch() {
-    silentSeconds = 0;
-    // Ticks, not the clock: a WebView is paused in the background, and so is this timer.
-    watchdog = setInterval(() => {
-      if (inForeground() && ++silentSeconds >= SILENCE_LIMIT_SECONDS) stop(link);
-    }, 1000);
+    if (!link || !app.inForeground()) return;
+    silentMs += TICK_MS;
+    const isStuck =
+      silentMs >= Math.max(LEAST_PATIENCE_MS, startMs ?? Infinity) &&
+      [...inFlight].some(({ signal }) => signal?.aborted);
+    if (isStuck && app.screenIsWaiting()) interrupted.add(link);
+    if (interrupted.has(link) || silentMs >= SILENCE_LIMIT_SECONDS * 1000) stop(link);
   }
 
   const attempt: Caller<EngineCalls> = async (method, params, signal) => {
     stopIfAborted(signal);
     const used = (link ??= start());
-    if (callsInFlight++ === 0) watch();
+    const flight = { signal };
+    if (inFlight.add(flight).size === 1) {
+      silentMs = 0;
+      watchdog = setInterval(watch, TICK_MS);
+    }
     try {
       return await used.peer.call(method, params, signal);
     } catch (error) {
+      if (interrupted.has(used)) return attempt(method, params, signal);
       logError(`The engine's ${method}`, error);
-      if (hasStopped(error)) stop(used);
+      // A page that was too large leaves a full heap behind.
+      if (hasStopped(error) || (engineErrorCode(error) === 'page-too-large' && inFlight.size === 1))
+        stop(used);
       throw error;
     } finally {
-      if (--callsInFlight === 0) clearInterval(watchdog);
+      inFlight.delete(flight);
+      if (inFlight.size === 0) clearInterval(watchdog);
     }
   };
 
@@ -82,8 +108,9 @@ export function createSupervisor(openLink: (events: LinkEvents) => EngineLink, i
     call,
     close,
     /** Only ending the engine gives its WASM memory back. */
-    releaseMemory: () => (callsInFlight === 0 ? stop(link) : void close(null)),
+    releaseMemory: () => (inFlight.size === 0 ? stop(link) : void close(null)),
     stop: () => stop(link),
+    isUp: () => link !== null && startMs !== null && app.inForeground(),
   };
 }
 

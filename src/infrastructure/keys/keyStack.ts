@@ -4,6 +4,8 @@ export interface KeyPress {
   /** As in the DOM, with letters in lower case: `ArrowLeft`, `PageDown`, ` `, `b`. */
   key: string;
   shift: boolean;
+  /** The Escape is Android's Back. */
+  systemBack?: boolean;
 }
 
 /** 'used' ends the key's journey; 'blocked' keeps it from the layers beneath but not from the platform. */

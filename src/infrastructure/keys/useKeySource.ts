@@ -26,7 +26,7 @@ export function useKeySource(): void {
       // The newest Back listener is asked first, so this keeps ours ahead of the navigator's.
       back?.remove();
       back = BackHandler.addEventListener('hardwareBackPress', () =>
-        offerKey({ key: 'Escape', shift: false }),
+        offerKey({ key: 'Escape', shift: false, systemBack: true }),
       );
 
       // The module hears keys only while its own view has focus, and takes that focus when started.

@@ -6,7 +6,7 @@ import { nativeUri } from '../files/location';
 import type { NativePdfPage, NativePdfPagesProps } from './contract';
 import { markDanger, trustsNativePdf } from './crashMarker';
 
-export const hasNativePdf: boolean = true;
+export const drawsRestingPages: boolean = true;
 
 /** Each view opens its own copy of the document, and on Android its own thread. */
 const MOST_VIEWS = 4;

@@ -23,7 +23,7 @@ const SLOTS = Array.from({ length: SLOT_COUNT }, (_, slot) => <View key={slot} c
  * The platform's own paging: its drag, fling and settling, reported on the UI thread. Its slots are empty and
  * the caller draws the pages over it, so recentring shows no flash and detaches no picture.
  */
-export function Pager({ axis, reversed, enabled, onGrab, onMove }: PagerProps) {
+export function Pager({ reversed, enabled, onGrab, onMove }: PagerProps) {
   const pager = useRef<PagerView>(null);
   const state = useSharedValue<StateChange['pageScrollState']>('idle');
   const scrolled = useSharedValue(MIDDLE);
@@ -69,9 +69,9 @@ export function Pager({ axis, reversed, enabled, onGrab, onMove }: PagerProps) {
   return (
     <AnimatedPagerView
       ref={pager}
-      aria-hidden
+      accessibilityElementsHidden
+      importantForAccessibility="no-hide-descendants"
       style={StyleSheet.absoluteFill}
-      orientation={axis}
       layoutDirection="ltr"
       initialPage={MIDDLE}
       scrollEnabled={enabled}

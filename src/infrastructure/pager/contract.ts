@@ -1,5 +1,4 @@
 export interface PagerProps {
-  axis: 'horizontal' | 'vertical';
   /** Later pages lie to the left. */
   reversed: boolean;
   enabled: boolean;

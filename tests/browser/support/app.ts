@@ -146,20 +146,28 @@ export class App {
 
   /** Makes the next folder picker grant a folder that holds these books. A test cannot drive the real one. */
   async offerFolder(books: BookFile[]) {
-    const contents = books.map((book) => ({
-      name: book.name,
-      bytes: new Uint8Array(readFileSync(book.path)),
-    }));
+    await this.storeFiles(books.map((book) => ({ ...book, name: `Comics/${book.name}` })));
+    await this.page.evaluate(() => {
+      window.showDirectoryPicker = async () =>
+        (await navigator.storage.getDirectory()).getDirectoryHandle('Comics');
+    });
+  }
+
+  /** Writes files into the site's private file system. */
+  async storeFiles(books: BookFile[]) {
+    const contents = books.map((book) => ({ name: book.name, base64: readFileSync(book.path, 'base64') }));
     await this.page.evaluate(async (files) => {
-      const folder = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('Cloud', { create: true });
-      for (const { name, bytes } of files) {
-        const output = await (await folder.getFileHandle(name, { create: true })).createWritable();
+      const folder = await navigator.storage.getDirectory();
+      for (const { name, base64 } of files) {
+        const names = name.split('/');
+        let parent = folder;
+        for (const each of names.slice(0, -1))
+          parent = await parent.getDirectoryHandle(each, { create: true });
+        const output = await (await parent.getFileHandle(names.at(-1), { create: true })).createWritable();
+        const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
         await output.write(bytes);
         await output.close();
       }
-      window.showDirectoryPicker = async () => folder;
     }, contents);
   }
 

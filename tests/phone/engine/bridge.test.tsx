@@ -82,7 +82,7 @@ test('after a restart the last page read is shown without starting the engine', 
   await expectPage(first, book, file, 7);
   device.setAppState('background');
   await eventually(() =>
-    expect(fs.readFileSync(onDisk(`cache/pages/${file.hash}.1/book.json`), 'utf8')).toContain('"picture 7"'),
+    expect(fs.readFileSync(onDisk(`cache/pages/${file.hash}.2/book.json`), 'utf8')).toContain('"picture 7"'),
   );
   phone.kill();
   device.disk.moveAppFolder();
@@ -122,7 +122,7 @@ test('a purged or damaged cache is rebuilt, and a full disk or a lost book is na
   device.disk.freeBytes = 1024 ** 3;
   await expectPage(engine, VELVET_SIGNAL, file, 1);
 
-  const solidFolder = onDisk(`cache/pages/${solidFile.hash}.1`);
+  const solidFolder = onDisk(`cache/pages/${solidFile.hash}.2`);
   expect(fs.existsSync(solidFolder)).toBe(true);
   await engine.forget(solidFile);
   expect(fs.existsSync(solidFolder)).toBe(false);

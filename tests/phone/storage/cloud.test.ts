@@ -4,7 +4,7 @@ import path from 'node:path';
 import { fixture } from '@/tests/support/books';
 
 import { device, eventually, isAndroid, phone } from '../support/phone';
-import { bookFiles, filesIn, managed, relaunch } from './headless';
+import { bookFiles, filesIn, managed, pictureOf, relaunch } from './headless';
 import { PlainCloudFolder } from './plainCloudFolder';
 
 const named = (name: string, kind: string) => ({ name, path: fixture(kind).path });
@@ -77,7 +77,68 @@ describe('scanning', () => {
   });
 });
 
+describe('identity', () => {
+  const put = (folder, name, { path: source }) => {
+    fs.mkdirSync(path.dirname(path.join(folder.directory, name)), { recursive: true });
+    fs.writeFileSync(path.join(folder.directory, name), fs.readFileSync(source));
+  };
+
+  test('a file that moves stays the same book, downloaded or not', async () => {
+    const { app, folder, idOf, scan, download, states } = await synced([A, B]);
+    await download(A);
+    const ids = [A, B].map(idOf);
+    for (const file of [A, B]) {
+      folder.remove(file.name);
+      put(folder, `Read/${file.name}`, file);
+    }
+    expect(await scan()).toBe(0);
+    expect([[A, B].map(idOf), states(), app.books().length]).toEqual([ids, ['local', 'cloudOnly'], 2]);
+    expect(await download(B)).toBe('done');
+  });
+
+  test('another file under a known name is a new book, and takes over no note', async () => {
+    const { app, folder, idOf, scan, download } = await synced([B]);
+    const id = idOf(B);
+    await download(B);
+    app.addNote(id, 'old');
+    await app.dispatch(app.clearCache(folder));
+    put(folder, B.name, C);
+    expect(await scan()).toBe(1);
+    expect(
+      app
+        .books()
+        .map((book) => [book.storageState, app.notesOf(book.id)])
+        .sort(),
+    ).toEqual([
+      ['cloudOnly', []],
+      ['missing', ['old']],
+    ]);
+  });
+
+  test('a different file appears under the name of a deleted book', async () => {
+    const { app, folder, idOf, scan } = await synced([B]);
+    await app.dispatch(app.deleteBooks([idOf(B)]));
+    put(folder, B.name, C);
+    expect([await scan(), await scan()]).toEqual([1, 0]);
+  });
+
+  test('importing a download moves it among the imported books', async () => {
+    const { app, idOf, download } = await synced([B]);
+    await download(B);
+    await app.import([B]);
+    expect(bookFiles()).toEqual([`books/${idOf(B)}.pdf`]);
+  });
+});
+
 describe('downloading', () => {
+  test('Cancel does not wait for a provider that hangs', async () => {
+    const { app, folder, idOf, download, states } = await synced([A]);
+    folder.download = () => new Promise(() => {});
+    const result = download(A);
+    await eventually(() => expect(states()).toEqual(['downloading']));
+    app.cancelDownload(idOf(A));
+    expect([await result, states()]).toEqual(['cancelled', ['cloudOnly']]);
+  });
   test('a slow download reports progress and can be cancelled', async () => {
     const { app, folder, idOf, download, states } = await synced([A]);
     const progress = jest.fn();
@@ -127,8 +188,11 @@ describe('downloading', () => {
       openedAt: '2024-01-01T00:00:00.000Z',
       lastPage: 2,
       tags: ['sea'],
-      editedFields: ['tags'],
+      title: 'My Title',
+      editedFields: ['tags', 'title'],
     });
+    change(A, { tags: ['sky'] });
+    await app.giveCover(idOf(mine), 'chosen');
     app.addNote(cloudId, 'cloud');
     app.addNote(idOf(mine), 'mine');
 
@@ -138,15 +202,17 @@ describe('downloading', () => {
     expect(app.books()).toMatchObject([
       {
         id: cloudId,
-        title: 'Sky Harbor',
+        title: 'My Title',
+        author: ['Kim'],
         lastPage: 2,
-        tags: ['sea'],
+        tags: ['sky', 'sea'],
         importedDirectly: true,
         storageState: 'local',
       },
     ]);
     expect(app.notesOf(cloudId).sort()).toEqual(['cloud', 'mine']);
-    expect(bookFiles()).toEqual([app.books()[0].localPath]);
+    expect([bookFiles(), pictureOf(app.books()[0])]).toEqual([[app.books()[0].localPath], 'chosen']);
+    expect(app.getState().history.added).toMatchObject([{ bookId: cloudId }]);
   });
 
   test('two cloud copies of one file end as one book, which either keeps alive', async () => {
@@ -171,7 +237,10 @@ describe('the cache', () => {
     ] as const) {
       await cloud.download(file);
       await eventually(() => expect(cloud.app.book(file.name).pageCount).toBeGreaterThan(0));
-      cloud.change(file, { openedAt: `${year}-01-01T00:00:00.000Z` });
+      cloud.change(file, {
+        openedAt: `${year}-01-01T00:00:00.000Z`,
+        downloadedAt: '2020-01-01T00:00:00.000Z',
+      });
     }
     const { app, folder } = cloud;
     const trimTo = (bytes: number) => {
@@ -189,6 +258,19 @@ describe('the cache', () => {
     await trimTo(0);
     expect(states()).toEqual(['local', 'cloudOnly', 'cloudOnly']);
     expect([bookFiles().length, filesIn('covers').length]).toEqual([1, 2]);
+  });
+
+  test('a book downloaded for later outlasts older ones, and an eviction is announced', async () => {
+    const { app, change, states, trimTo } = await downloaded();
+    const evicted = jest.fn();
+    require('@/src/features/cloud/data/cloudEvents').cloudEvents.on('evicted', evicted);
+    change(B, {
+      openedAt: null,
+      addedAt: '2019-01-01T00:00:00.000Z',
+      downloadedAt: '2024-01-01T00:00:00.000Z',
+    });
+    await trimTo(app.selectDownloadedBytes(app.getState()) - 1);
+    expect([states(), evicted.mock.calls]).toEqual([['cloudOnly', 'local', 'local'], [[1]]]);
   });
 
   test('a copy stays if its cloud file is unreachable, gone or replaced, or if it was imported by hand', async () => {

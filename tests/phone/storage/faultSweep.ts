@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 
-import { fixture, QUIET_FERRY } from '@/tests/support/books';
+import { ANDROID_BACKUP, fixture, QUIET_FERRY, SKY_HARBOR } from '@/tests/support/books';
 
 import { device, phone } from '../support/phone';
-import { bookFiles, filesIn, ghosts, managed, relaunch } from './headless';
+import { bookFiles, filesIn, ghosts, managed, pictureOf, relaunch } from './headless';
 
 const KEPT = QUIET_FERRY;
 const TARGET = fixture('single-page-voyage.cbz');
@@ -48,6 +48,21 @@ const OPERATIONS = {
     run: (app) => app.dispatch(app.deleteBooks([app.book(TARGET.name).id])).then(() => save(app)),
     done: (app) => !app.book(TARGET.name),
   },
+  Relink: {
+    async run(app) {
+      const [{ result }] = await app.import([FRESH[0]], {
+        bookId: app.book('Old 7.cbz').id,
+        accepts: async () => true,
+      });
+      return result === 'imported';
+    },
+    done: (app) => app.book(FRESH[0].name).title === 'Old 7' && app.book(FRESH[0].name).pageCount === 3,
+  },
+  Restore: {
+    run: (app) => app.restore(fs.readFileSync(ANDROID_BACKUP.path)).then(() => true),
+    done: (app) =>
+      pictureOf(app.book(SKY_HARBOR.name)) !== null && app.notesOf(app.book(SKY_HARBOR.name).id).length === 1,
+  },
   download: {
     run: (app) => download(app, CLOUD),
     done: (app) => app.book(CLOUD.name).storageState === 'local',
@@ -90,7 +105,7 @@ async function stockLibrary() {
 }
 
 /** Each fault strikes at the nth write. A kill resolves at once; after a full disk the operation runs on. */
-const FAULTS = {
+export const FAULTS = {
   'a kill': (nth: number, onStrike: () => void) => device.killAtWrite(nth).then(onStrike),
   'a full disk'(nth: number, onStrike: () => void) {
     let writes = 0;
@@ -125,6 +140,7 @@ function expectWhole(app, before, operation: string, fault: string) {
   const notes = [KEPT, TARGET, CLOUD, CLOUD_TWIN]
     .map(({ name }) => name)
     .filter((name) => !deleted.includes(name));
+  if (operation === 'Restore') notes.push(...app.notesOf(app.book(SKY_HARBOR.name)?.id));
   expect(books.flatMap(({ id }) => app.notesOf(id)).sort()).toEqual(notes.sort());
   expect(app.bookmarks.selectAll(app.getState())).toHaveLength(notes.length);
 

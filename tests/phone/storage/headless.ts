@@ -7,7 +7,7 @@ import { device, phone } from '../support/phone';
 // These tests restart hundreds of times and never look at a page, so every book has three blank ones.
 jest.mock('@/src/infrastructure/engineClient/engineClient', () => ({
   engineClient: {
-    index: async ({ path: file }) => ({ format: file.split('.').pop(), pageCount: 3 }),
+    index: async ({ path: file }) => ({ format: file.endsWith('.pdf') ? 'pdf' : 'cbz', pageCount: 3 }),
     metadata: async () => ({}),
     pageSizes: async () => [null],
     async saveJpeg(_file, _request, to) {
@@ -35,6 +35,9 @@ export async function relaunch() {
     ...require('@/src/features/storage/data/recovery'),
     ...require('@/src/features/books/data/removal'),
     ...require('@/src/features/metadata/data/edits'),
+    ...require('@/src/features/metadata/data/customCover'),
+    ...require('@/src/features/storage/data/backup/backup'),
+    ...require('@/src/features/storage/data/backup/restore'),
     ...require('@/src/features/reader/data/session'),
     ...require('@/src/features/settings/data/appSettingsSlice'),
     ...require('@/src/infrastructure/files/folderAccess'),
@@ -44,6 +47,7 @@ export async function relaunch() {
   await dispatch(modules.recoverRecords());
   await dispatch(modules.recoverFiles());
 
+  fs.mkdirSync(path.join(device.disk.cache, 'cache'), { recursive: true });
   const books = () => modules.selectAllBooks(getState());
   return {
     ...modules,
@@ -54,7 +58,7 @@ export async function relaunch() {
     notesOf: (id: string) => modules.bookmarks.selectOfBook(getState(), id).map(({ note }) => note),
     cloudFolder: () => modules.grantedCloudFolder(getState().cloud.folder),
 
-    import: (offered: { name: string; path: string }[]) =>
+    import: (offered: { name: string; path: string }[], relink?) =>
       dispatch(
         modules.importFiles(
           offered.map((file) => {
@@ -62,8 +66,25 @@ export async function relaunch() {
             const { size } = fs.statSync(file.path);
             return { name: file.name, size, source, disposable: source.startsWith('file:') };
           }),
+          relink,
         ),
       ),
+
+    async giveCover(bookId: string, picture: string) {
+      const customCover = `covers/${bookId}/${picture}.jpg`;
+      await require('@/src/infrastructure/files/files').files.writeText(customCover, picture);
+      await dispatch(modules.chooseCover(bookId, { customCover }));
+    },
+
+    backUp: async () =>
+      fs.readFileSync(path.join(device.disk.cache, await modules.writeBackup(getState(), () => {}))),
+
+    async restore(bytes: Buffer) {
+      fs.writeFileSync(path.join(device.disk.cache, 'cache/picked'), bytes);
+      return dispatch(
+        modules.restoreBackup(await modules.readBackup('cache/picked', bytes.length, () => {}), () => {}),
+      );
+    },
 
     addNote: (bookId: string, note: string) => dispatch(modules.bookmarks.saved([bookmarkOf(bookId, note)])),
 
@@ -89,6 +110,8 @@ export const ghosts = (count: number) =>
   Array.from({ length: count }, (_, index) => bookCalled(`Old ${index}`));
 
 export const managed = (storedPath = '') => path.join(device.disk.documents, 'library', storedPath);
+
+export const pictureOf = ({ customCover }) => customCover && fs.readFileSync(managed(customCover), 'utf8');
 
 export const filesIn = (folder: string) => device.disk.list(managed(folder));
 

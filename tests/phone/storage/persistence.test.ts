@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import { fixture, QUIET_FERRY } from '@/tests/support/books';
 
 import { bookCalled } from '../../support/records';
+import { madeFile } from '../support/library';
 import { device, eventually, phone } from '../support/phone';
 import { bookFiles, bookmarkOf, filesIn, ghosts, managed, relaunch } from './headless';
 
@@ -79,9 +80,9 @@ describe('reading', () => {
 
   test('a library from a newer version is refused and left as it is', async () => {
     await libraryOf(ghosts(3));
-    device.values.set('index', '{"format":2}');
+    device.values.set('index', '{"format":3}');
     const writes = recordWrites();
-    await expect(relaunch()).rejects.toThrow('format 2');
+    await expect(relaunch()).rejects.toThrow('format 3');
     expect(writes).toEqual([]);
   });
 
@@ -215,6 +216,39 @@ describe('files', () => {
     await app.dispatch(app.deleteBooks([bookId]));
     expect(filesIn('covers')).toEqual([]);
     expect([...device.values.values()].filter((text) => text.includes(bookId))).toEqual([]);
+  });
+
+  test('no Ghost is made without its cover, even on a full disk', async () => {
+    const app = await relaunch();
+    const [{ bookId }] = await app.import([COMIC]);
+    device.disk.freeBytes = 0;
+    await app.dispatch(app.makeGhosts([bookId]));
+    expect(app.books()).toMatchObject([{ storageState: 'local' }]);
+  });
+
+  test('making many Ghosts frees space as it goes, and stops at Cancel', async () => {
+    const app = await relaunch();
+    const outcomes = await app.import(
+      Array.from({ length: 20 }, (_, index) => madeFile(`${index}.pdf`, `%PDF-${index}`)),
+    );
+    const stop = new AbortController();
+    const steps = [];
+    function onProgress(done) {
+      steps.push([done, bookFiles().length]);
+      if (done === 10) stop.abort();
+    }
+    await app.dispatch(
+      app.makeGhosts(
+        outcomes.map(({ bookId }) => bookId),
+        { signal: stop.signal, onProgress },
+      ),
+    );
+    expect(steps.slice(0, 2)).toEqual([
+      [5, 15],
+      [10, 10],
+    ]);
+    await relaunch();
+    expect(bookFiles()).toHaveLength(10);
   });
 
   test('a book can be deleted to make room on a full disk', async () => {

@@ -29,7 +29,15 @@ export class PlainCloudFolder implements CloudFolder {
       const name = path.basename(file);
       const format = formatOfName(name);
       return format
-        ? [{ path: file, name, format, size: fs.statSync(path.join(this.directory, file)).size }]
+        ? [
+            {
+              path: file,
+              name,
+              folder: path.dirname(`Cloud/${file}`),
+              format,
+              size: fs.statSync(path.join(this.directory, file)).size,
+            },
+          ]
         : [];
     });
   }

@@ -1,4 +1,6 @@
-import { VELVET_SIGNAL } from '@/tests/support/books';
+import fs from 'node:fs';
+
+import { ANDROID_BACKUP, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 
 import { bookCalled } from '../../support/records';
 import { device, eventually, isAndroid, phone } from '../support/phone';
@@ -100,4 +102,36 @@ test('a merge that a kill cut in two leaves the older record alone with the file
   await eventually(() => expect(phone.covers()).toHaveLength(1));
   await phone.open();
   await phone.expectPixels(VELVET_SIGNAL, 1);
+});
+
+test('a backup from Android restores into an empty library, whose books reattach on import', async () => {
+  await phone.launch();
+  await phone.pick([ANDROID_BACKUP], phone.control('Restore a backup'));
+  await phone.findText(/^It holds 2 books, 1 bookmark, 0 highlights and 2 covers/);
+  await phone.press(phone.find('dialog-confirm'));
+  await phone.expectToast('2 books added');
+  for (const label of ['My Harbor, volume 3, by Kim, Sky Harbor, Missing', 'Velvet Signal, Ghost'])
+    await eventually(async () =>
+      expect(phone.imageFiles(await phone.cover(label)).filter(fs.existsSync)).toHaveLength(1),
+    );
+
+  await phone.import([SKY_HARBOR]);
+  await phone.open('My Harbor');
+  await phone.expectPixels(SKY_HARBOR, 7);
+  await phone.closeBook();
+  await phone.press('Settings');
+  await phone.press(phone.find('backup-export'));
+  await eventually(() => expect(String(device.shared[0].bytes)).toContain('From the old tablet'));
+});
+
+test('the notice that saving fails comes back with the next change', async () => {
+  await phone.launch();
+  await phone.press('Settings');
+  device.disk.freeBytes = 0;
+  for (const setting of ['Genre sections', 'Index labels']) {
+    await phone.press(setting);
+    await phone.find('storage-notice');
+    await phone.press('Close');
+    await phone.gone('storage-notice');
+  }
 });

@@ -33,6 +33,8 @@ export class Device {
   window = { ...WINDOWS.phone, scale: 2, fontScale: 1 };
   appState = 'active';
   online = true;
+  /** A WebView gets no messages, as when its thread is busy. */
+  webViewsStall = false;
 
   /** What the user will choose in the next picker; nothing means backing out. */
   nextPick: OfferedFile[] = [];

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { readComicInfo } from '@/src/engine/archive/comicInfo';
+import { readComicTags } from '@/src/engine/archive/comicInfo';
 import { listPages } from '@/src/engine/archive/pages';
 import { corpus } from '@/tests/support/books';
 
@@ -25,7 +25,7 @@ test.each(archives.filter(({ expected }) => expected.opens))('$name gives its pa
   }
 
   const fields = Object.entries(expected.comicInfo ?? {}).map(([name, text]) => [name.toLowerCase(), text]);
-  expect((await readComicInfo(reader)) ?? {}).toMatchObject(Object.fromEntries(fields));
+  expect((await readComicTags(reader)).comicInfo ?? {}).toMatchObject(Object.fromEntries(fields));
 });
 
 test.each(archives.filter(({ expected }) => !expected.opens))('$name is refused', async (book) => {

@@ -1,10 +1,10 @@
-import { readComicInfo } from '@/src/engine/archive/comicInfo';
+import { readComicTags } from '@/src/engine/archive/comicInfo';
 
 import { open, pack } from './support';
 
 async function infoOf(files) {
   const entries = Object.entries(files).map(([name, content]) => ({ name, data: Buffer.from(content) }));
-  return readComicInfo((await open(pack('zip stored', entries))).reader);
+  return (await readComicTags((await open(pack('zip stored', entries))).reader)).comicInfo;
 }
 
 const info = (content) => infoOf({ 'ComicInfo.xml': content });

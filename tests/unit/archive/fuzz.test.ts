@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
-import { readComicInfo } from '@/src/engine/archive/comicInfo';
+import { readComicTags } from '@/src/engine/archive/comicInfo';
 import { crc32 } from '@/src/engine/archive/guards';
 import { listPages } from '@/src/engine/archive/pages';
 import { EngineError } from '@/src/engine/protocol/errors';
@@ -85,7 +85,7 @@ test.each(['comicinfo-utf8', 'comicinfo-utf16'])('%s, damaged, gives text or not
   await fc.assert(
     fc.asyncProperty(edits(span(0, xml.length)), async (changes) => {
       const book = await open(pack('zip stored', [{ name: 'ComicInfo.xml', data: edited(xml, changes) }]));
-      const fields = Object.values((await readComicInfo(book.reader)) ?? {});
+      const fields = Object.values((await readComicTags(book.reader)).comicInfo ?? {});
       expect(fields.filter((field) => typeof field !== 'string')).toEqual([]);
     }),
     RUNS,

@@ -2,7 +2,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { readComicInfo } from '@/src/engine/archive/comicInfo';
+import { readComicTags } from '@/src/engine/archive/comicInfo';
 import { legacyNameDecoder } from '@/src/engine/archive/names';
 import { listPages } from '@/src/engine/archive/pages';
 import { LIMITS } from '@/src/engine/protocol/limits';
@@ -61,7 +61,7 @@ test('a plain folder of images reads as a book', async () => {
     const reader = await openFolder(folder);
     const pages = await Promise.all(listPages(reader.entries).map(reader.read));
     expect(pages.map(String)).toEqual(['part 1/9.png', 'part 1/10.png']);
-    expect(await readComicInfo(reader)).toEqual({ title: 'Loose' });
+    expect((await readComicTags(reader)).comicInfo).toEqual({ title: 'Loose' });
   } finally {
     rmSync(folder, { recursive: true });
   }

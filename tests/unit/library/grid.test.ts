@@ -4,6 +4,7 @@ import {
   cellGeometry,
   columnRange,
   columnsFor,
+  firstInEachSection,
   gridRows,
   rowOfBook,
 } from '@/src/features/library/domain/grid';
@@ -52,15 +53,9 @@ test('rows hold every book once, and each can be found again', () => {
   );
 });
 
-test('a row knows the books of its genre section', () => {
+test('a jump stops at the first of its books in each genre section', () => {
   const books = [...'ABCDE'].map((title) => bookCalled(title, { genre: title === 'C' ? 'Art' : 'Noir' }));
-  const rows = gridRows(books, 3, true);
-  expect(rows.map((_, index) => titlesOf(booksAround(rows, index)).join(''))).toEqual([
-    'C',
-    'C',
-    'ABDE',
-    'ABDE',
-    'ABDE',
-  ]);
-  expect(booksAround(gridRows(books, 3, false), 1)).toEqual(books);
+  const wanted = new Set(books.slice(1).map(({ id }) => id));
+  expect(titlesOf(firstInEachSection(gridRows(books, 3, true), wanted))).toEqual(['C', 'B']);
+  expect(titlesOf(firstInEachSection(gridRows(books, 3, false), wanted))).toEqual(['B']);
 });

@@ -1,7 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 
-import { booksAdded, booksReducer, booksRemoved, selectBook } from '@/src/features/books/data/booksSlice';
+import {
+  booksAdded,
+  booksChanged,
+  booksReducer,
+  booksRemoved,
+  selectBook,
+} from '@/src/features/books/data/booksSlice';
 import {
   changeReaderSettings,
   readerSettingsReducer,
@@ -15,7 +21,8 @@ import { sharedValues } from '@/src/features/metadata/domain/bookEdit';
 import { CORNERS, dragCrop } from '@/src/features/metadata/domain/crop';
 import { DEFAULT_RULES } from '@/src/features/metadata/domain/rules';
 import { sharedSettings } from '@/src/features/metadata/domain/sharedSettings';
-import { appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
+import { appSettingsChanged, appSettingsReducer } from '@/src/features/settings/data/appSettingsSlice';
+import { DEFAULT_READER_SETTINGS } from '@/src/features/settings/domain/readerSettings';
 
 const IDS = ['a', 'b'];
 
@@ -47,7 +54,7 @@ function library() {
   );
   dispatch(changeReaderSettings(['a'], { sizing: 'fitWidth', filters: { gamma: 2 } }));
   const books = () => IDS.map((id) => selectBook(getState(), id));
-  const settings = () => IDS.map((id) => selectReaderSettings(getState(), selectBook(getState(), id)));
+  const settings = () => books().map((book) => book && selectReaderSettings(getState(), book));
   return { dispatch, getState, books, settings };
 }
 
@@ -107,7 +114,7 @@ describe('a batch edit', () => {
     const { dispatch, getState, books } = library();
     dispatch(batchEdit(IDS, { values: { series: 'Sky' } }, {}));
     const before = getState();
-    expect(dispatch(batchEdit(IDS, { values: { publisher: 'Drift' } }, {}))).toBe(0);
+    expect(dispatch(batchEdit(IDS, { values: { publisher: 'Drift' } }, { direction: 'ltr' }))).toBe(0);
     expect(getState()).toBe(before);
     dispatch(undoBatchEdit());
     expect(books()).toMatchObject([{ series: null }, { series: null }]);
@@ -120,7 +127,8 @@ describe('a batch edit', () => {
     dispatch(batchEdit(IDS, edit, { direction: 'rtl' }));
     dispatch(undoBatchEdit());
     expect([books(), settings()]).toEqual(before);
-    expect(selectOwnReaderSettings(getState(), 'b')).toBeUndefined();
+    dispatch(appSettingsChanged({ defaultReader: { ...DEFAULT_READER_SETTINGS, direction: 'rtl' } }));
+    expect(settings()[1].direction).toBe('rtl');
     const undone = getState();
     dispatch(undoBatchEdit());
     expect(getState()).toBe(undone);
@@ -137,8 +145,47 @@ describe('a batch edit', () => {
       undefined,
       { series: 'Later', genre: null, editedFields: ['title', 'series'] },
     ]);
-    expect(settings()[1].trim).toBe(true);
+    expect(settings()[1]).toMatchObject({ trim: true, direction: 'ltr' });
     expect(selectOwnReaderSettings(getState(), 'a')).toBeUndefined();
+  });
+
+  test('takes its tag back from a book that has gained another since', () => {
+    const { dispatch, books } = library();
+    dispatch(batchEdit(IDS, { values: {}, addedTags: ['batch'] }, {}));
+    dispatch(editBooks(['a'], { values: {}, addedTags: ['own'] }));
+    expect(dispatch(undoBatchEdit())).toBe(0);
+    expect(books()).toMatchObject([{ tags: ['Western', 'own'] }, { tags: ['old'] }]);
+  });
+
+  test('removes every spelling of a tag', () => {
+    const { dispatch, books } = library();
+    dispatch(editBooks(['a'], { values: { tags: ['shōnen'] } }));
+    dispatch(editBooks(['b'], { values: { tags: ['shonen'] } }));
+    dispatch(batchEdit(IDS, { values: {}, removedTags: ['shōnen'] }, {}));
+    expect(books()).toMatchObject([{ tags: [] }, { tags: [] }]);
+  });
+
+  test('with rules leaves what ComicInfo.xml says', () => {
+    const { dispatch, books } = library();
+    const embedded = { title: 'Landfall', publishedDate: '2019-04-02' };
+    dispatch(booksChanged([{ id: 'a', changes: { ...embedded, embedded, fileName: 'Sky v01 (2020).cbz' } }]));
+    dispatch(batchEdit(['a'], { values: {}, rules: DEFAULT_RULES }, {}));
+    expect(books()[0]).toMatchObject({ ...embedded, volume: 1 });
+  });
+
+  test('with a corrected rule keeps nothing of the wrong one', () => {
+    const { dispatch, books } = library();
+    for (const pattern of ['{publisher} - {series}', '{author} - {title}'])
+      dispatch(
+        batchEdit(['a'], { values: {}, rules: [{ id: 'own', order: 0, pattern, enabled: true }] }, {}),
+      );
+    expect(books()[0]).toMatchObject({
+      title: 'Sky v01',
+      author: ['Kim'],
+      publisher: null,
+      series: null,
+      editedFields: [],
+    });
   });
 });
 

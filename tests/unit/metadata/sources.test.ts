@@ -3,17 +3,23 @@ import fc from 'fast-check';
 import { createBook } from '@/src/features/books/domain/book';
 import { automaticChanges, METADATA_FIELDS } from '@/src/features/metadata/domain/fields';
 import { createFormSchemas, formTextOf } from '@/src/features/metadata/domain/formSchema';
-import { DEFAULT_RULES } from '@/src/features/metadata/domain/rules';
-import { automaticMetadata, readsRightToLeft } from '@/src/features/metadata/domain/sources';
+import { DEFAULT_RULES, matchRules } from '@/src/features/metadata/domain/rules';
+import { automaticMetadata, embeddedFields, readsRightToLeft } from '@/src/features/metadata/domain/sources';
+import { formatOfName } from '@/src/shared/fileName';
 
 const embedded = (facts) => ({ title: null, author: null, comicInfo: null, ...facts });
-const read = (name, facts) => automaticMetadata(name, DEFAULT_RULES, { embedded: embedded(facts) });
+function read(fileName, facts) {
+  const file = { fileName, format: formatOfName(fileName) };
+  const named = matchRules(file, DEFAULT_RULES)?.fields;
+  return automaticMetadata({ ...file, embedded: embeddedFields(embedded(facts), named) }, DEFAULT_RULES);
+}
 const comic = (comicInfo) => read('plain.cbz', { comicInfo });
 
 describe('precedence', () => {
   test('ComicInfo wins field by field, and the rule fills the rest', () => {
     expect(read('Kim - Sky Harbor v03.cbz', { comicInfo: { title: 'Landfall', writer: ' ' } })).toEqual({
       title: 'Landfall',
+      series: 'Sky Harbor',
       author: ['Kim'],
       volume: 3,
     });
@@ -22,6 +28,7 @@ describe('precedence', () => {
   test('a rule wins over PDF info, which fills the rest', () => {
     expect(read('Lichens, Volume 2.pdf', { title: 'Other', author: 'Roe, Ana; Kim' })).toEqual({
       title: 'Lichens',
+      series: 'Lichens',
       volume: 2,
       author: ['Roe, Ana', 'Kim'],
     });
@@ -45,6 +52,10 @@ describe('PDF titles', () => {
     'Microsoft Word - report',
     'Document1',
     'a.DOCX',
+    'Layout 1',
+    'Adobe Photoshop PDF',
+    '<4D6963726F736F6674>',
+    'ForÃªt',
     '---',
     ' ',
   ])('%j is junk', (title) => expect(read('Good Name.pdf', { title }).title).toBe('Good Name'));
@@ -55,7 +66,19 @@ describe('PDF titles', () => {
   );
 });
 
+test.each([
+  ['Ann Lee, Bob Roe', ['Ann Lee', 'Bob Roe']],
+  ['Lee, Ann', ['Lee, Ann']],
+  ['Ann Lee, Jr.', ['Ann Lee, Jr.']],
+])('the PDF author %j', (author, expected) => expect(read('a.pdf', { author }).author).toEqual(expected));
+
 describe('ComicInfo', () => {
+  test('has the chapter as its Number where the file name says so', () => {
+    expect(read('Moths Ch.12.cbz', { comicInfo: { number: '12', volume: '3' } })).toMatchObject({
+      volume: 3,
+      chapter: 12,
+    });
+  });
   test('gives every field', () => {
     const info = { title: 'A', series: 'B', number: '026', volume: '2', writer: 'C, D', publisher: 'E' };
     const more = { genre: 'Mystery, Noir', tags: 'x, X,y,', year: '2009', month: '7', day: '27' };

@@ -1,5 +1,5 @@
 import { highlightAt } from '@/src/features/annotations/domain/annotation';
-import { currentSection } from '@/src/features/annotations/domain/outline';
+import { latestBegun } from '@/src/features/annotations/domain/outline';
 import {
   gripAt,
   letterAround,
@@ -76,6 +76,6 @@ test('a tap finds the topmost highlight of its own page', () => {
 });
 
 test('the current section is the latest to begin, in an outline of any order', () => {
-  const outline = [2, 5, 5, null, 3].map((page) => ({ page }));
-  expect([1, 2, 4, 9].map((page) => currentSection(outline, page))).toEqual([-1, 0, 4, 2]);
+  const outline = [2, 5, 5, undefined, 3];
+  expect([1, 2, 4, 9].map((page) => latestBegun(outline, page))).toEqual([-1, 0, 4, 2]);
 });

@@ -1,4 +1,4 @@
-import type { Rect } from '@/src/engine/protocol/values';
+import { rectHolds, type Rect } from '@/src/engine/protocol/values';
 
 export const MAX_TITLE_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
@@ -14,6 +14,7 @@ export interface Annotation {
 
 export interface Bookmark extends Annotation {
   title: string;
+  renumbered?: boolean;
 }
 
 export interface Highlight extends Annotation {
@@ -48,7 +49,7 @@ export function highlightAt(
   x: number,
   y: number,
 ): Highlight | undefined {
-  const covers = (rect: Rect) => x >= rect.x && x <= rect.x + rect.w && y >= rect.y && y <= rect.y + rect.h;
+  const covers = (rect: Rect) => rectHolds(rect, x, y);
   return highlights.findLast(
     (highlight) => highlight.page === page && highlight.rects.map(rectOf).some(covers),
   );

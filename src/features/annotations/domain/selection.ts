@@ -108,7 +108,7 @@ export function lineRects(text: PageText, { start, end }: TextRange): Rect[] {
 
 /** The words as a reader would quote them: lines joined, and hyphens at their ends gone. */
 export function quotedText({ text }: PageText, { start, end }: TextRange): string {
-  return joinLines(text.slice(start, end)).trim();
+  return joinLines(text.slice(start, end), text).trim();
 }
 
 export interface Grip {

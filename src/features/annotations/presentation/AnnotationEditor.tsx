@@ -1,29 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Field } from '@/components/form/Field';
-import { Swatches } from '@/components/form/Swatches';
 import { FormTextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/Dialog';
 import { Sheet } from '@/components/ui/Sheet';
 import { offerUndo } from '@/components/ui/Toast';
+import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
 import { t } from '@/src/infrastructure/localization';
 import { formatNumber } from '@/src/infrastructure/localization/format';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
-import { space } from '@/src/infrastructure/theme/scales';
 
 import { removeAnnotation, saveAnnotation, selectAnnotation } from '../data/editAnnotations';
 import {
-  HIGHLIGHT_COLORS,
   isHighlight,
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
   type Bookmark,
   type Highlight,
 } from '../domain/annotation';
+import { HighlightColors } from './HighlightColors';
 import { Quote } from './Quote';
 
 const upTo = (limit: number) =>
@@ -34,8 +32,6 @@ const upTo = (limit: number) =>
 const resolver = zodResolver(
   z.object({ title: upTo(MAX_TITLE_LENGTH), note: upTo(MAX_NOTE_LENGTH), color: z.string() }),
 );
-
-const COLOR_NAMES = Object.keys(HIGHLIGHT_COLORS) as (keyof typeof HIGHLIGHT_COLORS)[];
 
 interface AnnotationEditorProps {
   annotation: Bookmark | Highlight;
@@ -60,6 +56,7 @@ export function AnnotationEditor({ annotation: opened, isNew = false, onClose }:
   const save = handleSubmit(({ title, note, color }) => {
     const edited = { ...annotation, note, editedAt: new Date().toISOString() };
     dispatch(saveAnnotation(isHighlight(edited) ? { ...edited, color } : { ...edited, title }));
+    if (color !== stored.color) dispatch(appSettingsChanged({ highlightColor: color }));
     onClose();
   });
   const remove = () => {
@@ -78,12 +75,8 @@ export function AnnotationEditor({ annotation: opened, isNew = false, onClose }:
       testID="annotation-editor"
       title={isNew ? t('annotations.editor.newHighlight') : t(`annotations.list.edit.${kind}`)}
       onClose={leave}
-      footer={
-        <View style={styles.buttons}>
-          {!isNew && <Button variant="danger" label={t('common.delete')} onPress={remove} />}
-          <Button label={t('common.save')} onPress={() => save()} style={styles.save} />
-        </View>
-      }
+      // Not in a footer, which would leave a phone on its side no room above the keyboard.
+      action={<Button small label={t('common.save')} onPress={() => save()} />}
     >
       {isHighlight(annotation) ? (
         <Controller
@@ -91,17 +84,9 @@ export function AnnotationEditor({ annotation: opened, isNew = false, onClose }:
           name="color"
           render={({ field: { value, onChange } }) => (
             <>
-              <Quote text={annotation.text} color={value} />
+              <Quote whole text={annotation.text} color={value} />
               <Field label={t('annotations.editor.color')}>
-                <Swatches
-                  label={t('annotations.editor.color')}
-                  swatches={COLOR_NAMES.map((name) => ({
-                    color: HIGHLIGHT_COLORS[name],
-                    label: t(`annotations.editor.colors.${name}`),
-                  }))}
-                  value={value}
-                  onChange={onChange}
-                />
+                <HighlightColors {...{ value, onChange }} />
               </Field>
             </>
           )}
@@ -111,7 +96,7 @@ export function AnnotationEditor({ annotation: opened, isNew = false, onClose }:
           control={control}
           name="title"
           label={t('annotations.editor.title')}
-          placeholder={t('common.page', { page: annotation.page })}
+          placeholder={t('annotations.editor.optional')}
         />
       )}
       <FormTextField
@@ -121,11 +106,7 @@ export function AnnotationEditor({ annotation: opened, isNew = false, onClose }:
         label={t('annotations.editor.note')}
         placeholder={t('annotations.editor.optional')}
       />
+      {!isNew && <Button small variant="danger" label={t('common.delete')} onPress={remove} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  save: { flexGrow: 1 },
-});

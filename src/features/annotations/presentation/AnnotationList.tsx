@@ -1,24 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { selectBook } from '@/src/features/books/data/booksSlice';
+import type { Rect } from '@/src/engine/protocol/values';
+import type { Book } from '@/src/features/books/domain/book';
+import { BookName } from '@/src/features/books/presentation/BookName';
+import { BookCover } from '@/src/features/books/presentation/cover/BookCover';
 import { t } from '@/src/infrastructure/localization';
-import { formatDate } from '@/src/infrastructure/localization/format';
-import { useAppSelector } from '@/src/infrastructure/store/state';
 import { space } from '@/src/infrastructure/theme/scales';
 
-import { isHighlight, type AnnotationKind, type Bookmark, type Highlight } from '../domain/annotation';
+import type { AnnotationKind, Bookmark, Highlight } from '../domain/annotation';
+import { AnnotationCard, type Note } from './AnnotationCard';
 import { AnnotationEditor } from './AnnotationEditor';
-import { Quote } from './Quote';
+import { ShareNotesButton } from './ShareNotesButton';
 
-type Row = Bookmark | Highlight;
+/** Without a note, it is the heading above a book's notes. */
+export interface NoteRow {
+  book: Book;
+  note?: Note;
+}
 
 export function KindSwitch({
   kind,
@@ -42,21 +44,13 @@ export function KindSwitch({
 
 interface AnnotationListProps {
   kind: AnnotationKind;
-  rows: readonly Row[];
-  /** Each row names its book. */
-  allBooks?: boolean;
+  rows: readonly NoteRow[];
   clearance?: number;
-  onJump: (row: Row) => void;
+  onJump: (book: Book, page: number, spot?: Rect) => void;
 }
 
-export function AnnotationList({
-  kind,
-  rows,
-  allBooks = false,
-  clearance = space.lg,
-  onJump,
-}: AnnotationListProps) {
-  const [edited, setEdited] = useState<Row | null>(null);
+export function AnnotationList({ kind, rows, clearance = space.lg, onJump }: AnnotationListProps) {
+  const [edited, setEdited] = useState<Bookmark | Highlight | null>(null);
   return (
     <>
       {rows.length === 0 ? (
@@ -69,13 +63,21 @@ export function AnnotationList({
         <FlashList
           key={kind}
           data={rows}
-          keyExtractor={({ id }) => id}
+          getItemType={({ note }) => Number(note === undefined)}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: space.lg, paddingBottom: clearance }}
-          renderItem={({ item }) => (
-            <AnnotationCard row={item} {...{ kind, allBooks, onJump }} onEdit={setEdited} />
-          )}
+          renderItem={({ item: { book, note } }) =>
+            note ? (
+              <AnnotationCard
+                {...{ book, note }}
+                onJump={(page, spot) => onJump(book, page, spot)}
+                onEdit={setEdited}
+              />
+            ) : (
+              <BookHeading book={book} />
+            )
+          }
         />
       )}
       {edited && <AnnotationEditor annotation={edited} onClose={() => setEdited(null)} />}
@@ -83,52 +85,25 @@ export function AnnotationList({
   );
 }
 
-interface AnnotationCardProps extends Pick<AnnotationListProps, 'kind' | 'allBooks' | 'onJump'> {
-  row: Row;
-  onEdit: (row: Row) => void;
-}
-
-function AnnotationCard({ row, kind, allBooks, onJump, onEdit }: AnnotationCardProps) {
-  const bookTitle = useAppSelector((state) => (allBooks ? selectBook(state, row.bookId)?.title : undefined));
-  const page = t('common.page', { page: row.page });
-  const words = isHighlight(row) ? row.text : row.title;
-  const joined = (separator: string, ...parts: (string | undefined)[]) =>
-    parts.filter(Boolean).join(separator);
+function BookHeading({ book }: { book: Book }) {
   return (
-    <Card style={styles.card}>
-      <Touchable
-        testID="annotation-row"
-        aria-label={joined(', ', page, words, row.note, bookTitle)}
-        onPress={() => onJump(row)}
-        style={styles.body}
-      >
-        {isHighlight(row) ? (
-          <Quote text={words} color={row.color} />
-        ) : (
-          <Text variant="strong">{words || page}</Text>
-        )}
-        {row.note !== '' && (
-          <Text variant="small" numberOfLines={4}>
-            {row.note}
-          </Text>
-        )}
-        <Text variant="note" tone="muted" numberOfLines={2}>
-          {joined(' · ', bookTitle, words && page, formatDate(row.createdAt))}
-        </Text>
-      </Touchable>
-      <IconButton
-        icon="edit"
-        tone="muted"
-        label={t(`annotations.list.edit.${kind}`)}
-        onPress={() => onEdit(row)}
-        style={styles.edit}
-      />
-    </Card>
+    <View testID="notes-book" style={styles.heading}>
+      <BookCover book={book} width={26} />
+      <View style={styles.name}>
+        <BookName book={book} role="heading" variant="strong" />
+      </View>
+      <ShareNotesButton book={book} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0, marginBottom: space.md },
-  body: { flex: 1, gap: 6, padding: space.lg, paddingRight: 0 },
-  edit: { margin: 6 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingRight: 7,
+  },
+  name: { flex: 1 },
 });

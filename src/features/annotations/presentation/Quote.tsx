@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/src/infrastructure/theme/scales';
 
-export function Quote({ text, color }: { text: string; color: string }) {
+export function Quote({ text, color, whole }: { text: string; color: string; whole?: boolean }) {
   return (
     <View style={{ borderLeftWidth: 4, borderLeftColor: color, paddingLeft: space.md }}>
-      <Text numberOfLines={4}>{text}</Text>
+      <Text numberOfLines={whole ? undefined : 4}>{text}</Text>
     </View>
   );
 }

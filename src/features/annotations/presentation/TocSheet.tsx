@@ -1,119 +1,109 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { SearchBar } from '@/components/form/SearchBar';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
-import type { BookFormat, OutlineEntry } from '@/src/engine/protocol/values';
+import { Sheet, SheetHead } from '@/components/ui/Sheet';
+import type { BookFormat, Destination } from '@/src/engine/protocol/values';
+import type { PageLabels } from '@/src/features/books/domain/pageLabels';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
-import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
+import { useAnswer } from '@/src/infrastructure/engineClient/useAnswer';
 import { t } from '@/src/infrastructure/localization';
-import { radius, space } from '@/src/infrastructure/theme/scales';
-import { themedStyles } from '@/src/infrastructure/theme/theme';
 
-import { currentSection } from '../domain/outline';
+import { openContents, type Contents } from '../data/contents';
+import { outlineRows, unfoldedAround } from '../domain/outline';
 import { NotForImages } from './NotForImages';
+import { TocEntry } from './TocEntry';
 
-const MAX_INDENTS = 6;
 const ROWS_ABOVE_CURRENT = 4;
 
-interface OutlineProps {
+interface TocProps {
   file: BookFile;
   page: number;
-  onJump: (page: number) => void;
+  labels: PageLabels;
+  onFollow: (destination: Destination) => void;
 }
 
 export function TocSheet({
   format,
   onClose,
-  ...outline
-}: OutlineProps & { format: BookFormat; onClose: () => void }) {
+  ...toc
+}: TocProps & { format: BookFormat; onClose: () => void }) {
   return (
     <Sheet list beside title={t('annotations.toc.title')} onClose={onClose}>
-      {format === 'pdf' ? <Outline {...outline} /> : <NotForImages />}
+      {format === 'pdf' ? <Toc {...toc} /> : <NotForImages />}
     </Sheet>
   );
 }
 
-function Outline({ file, page, onJump }: OutlineProps) {
-  const styles = useStyles();
-  const [outline, setOutline] = useState<OutlineEntry[] | EngineErrorCode>();
-  useEffect(() => {
-    engineClient
-      .outline(file, { priority: 'screen' })
-      .then(setOutline, (error: unknown) => setOutline(engineErrorCode(error)));
-  }, [file]);
-
-  if (outline === undefined)
-    return <ActivityIndicator aria-label={t('annotations.toc.title')} style={styles.waiting} />;
-  if (typeof outline === 'string')
+function Toc(props: TocProps) {
+  const { answer, failure } = useAnswer(props.file.hash, async (signal) => {
+    const contents = await openContents(props.file, { priority: 'screen', signal });
+    return { contents, openedAt: await contents.sectionAt(props.page) };
+  });
+  if (failure)
     return (
-      <EmptyState danger icon="error" title={t('annotations.unreadable')} message={t(`cause.${outline}`)} />
+      <EmptyState danger icon="error" title={t('annotations.unreadable')} message={t(`cause.${failure}`)} />
     );
-  if (outline.length === 0) return <EmptyState icon="contents" title={t('annotations.toc.empty')} />;
-
-  const current = currentSection(outline, page);
-  return (
-    <FlashList
-      data={outline}
-      renderItem={({ item, index }) => <Entry {...item} isCurrent={index === current} onJump={onJump} />}
-      initialScrollIndex={current > 2 * ROWS_ABOVE_CURRENT ? current - ROWS_ABOVE_CURRENT : undefined}
-    />
-  );
+  if (!answer) return <ActivityIndicator aria-label={t('annotations.toc.title')} style={{ flex: 1 }} />;
+  if (answer.contents.entries.length === 0)
+    return <EmptyState icon="contents" title={t('annotations.toc.empty')} />;
+  return <Entries {...props} {...answer} />;
 }
 
-function Entry({
-  title: written,
-  level,
+function Entries({
+  contents,
+  openedAt,
   page,
-  isCurrent,
-  onJump,
-}: OutlineEntry & Pick<OutlineProps, 'onJump'> & { isCurrent: boolean }) {
-  const styles = useStyles();
-  const title = written.trim() || t('annotations.toc.untitled');
+  labels,
+  onFollow,
+}: TocProps & { contents: Contents; openedAt: number }) {
+  const [filter, setFilter] = useState('');
+  const [unfolded, setUnfolded] = useState(() => unfoldedAround(contents.entries, openedAt));
+  const current = useAnswer(String(page), () => contents.sectionAt(page)).answer;
+  const rows = outlineRows(contents.entries, unfolded, filter);
+  const openingRow = filter ? 0 : rows.findIndex(({ position }) => position === openedAt);
+
+  function toggle(position: number) {
+    const next = new Set(unfolded);
+    if (!next.delete(position)) next.add(position);
+    setUnfolded(next);
+  }
+
   return (
-    <Touchable
-      testID="toc-entry"
-      aria-label={
-        page === null ? title : t(`annotations.toc.${isCurrent ? 'currentEntry' : 'entry'}`, { title, page })
-      }
-      disabled={page === null}
-      onPress={() => page !== null && onJump(page)}
-      style={[
-        styles.entry,
-        isCurrent && styles.current,
-        { paddingLeft: space.sm + Math.min(level, MAX_INDENTS) * space.lg },
-      ]}
-    >
-      <Text
-        variant={level === 0 ? 'strong' : 'body'}
-        tone={isCurrent ? 'primary' : 'text'}
-        numberOfLines={3}
-        style={styles.title}
-      >
-        {title}
-      </Text>
-      <Text variant="small" tone={isCurrent ? 'primary' : 'muted'}>
-        {page}
-      </Text>
-    </Touchable>
+    <>
+      <SheetHead>
+        <SearchBar
+          testID="toc-filter"
+          label={t('annotations.toc.filter')}
+          value={filter}
+          onChangeText={setFilter}
+        />
+      </SheetHead>
+      {rows.length === 0 ? (
+        <EmptyState icon="search" title={t('annotations.search.none')} />
+      ) : (
+        <FlashList
+          key={filter}
+          data={rows}
+          keyExtractor={({ position }) => String(position)}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          renderItem={({ item }) => (
+            <TocEntry
+              row={item}
+              isCurrent={item.position === current}
+              {...{ contents, labels, onFollow }}
+              onToggle={toggle}
+            />
+          )}
+          initialScrollIndex={
+            openingRow > 2 * ROWS_ABOVE_CURRENT ? openingRow - ROWS_ABOVE_CURRENT : undefined
+          }
+        />
+      )}
+    </>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  waiting: { flex: 1 },
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    minHeight: 48,
-    marginHorizontal: space.sm,
-    padding: space.sm,
-    borderRadius: radius.control,
-  },
-  current: { backgroundColor: colors.primaryTint },
-  title: { flex: 1 },
-}));

@@ -15,14 +15,14 @@ import { fileOf, type Book } from '../domain/book';
 import { autoCrop, coverRecipe, isMarginColor, isWide, needsCover, widestMargin } from '../domain/cover';
 import { booksChanged, selectBook } from './booksSlice';
 import { coverFolder, coverLost, coversMade, selectCover } from './coversSlice';
+import { markMissing } from './missing';
 import { selectReaderSettings } from './readerSettingsSlice';
 
 /** Sharp in the largest cell of the grid. */
 const COVER_PIXELS: Size = { width: 480, height: 720 };
 
 /** These may not happen again, so the cover is tried the next time that it is wanted. */
-const PASSING_FAILURES = ['cancelled', 'engine-stopped', 'storage-failed', 'disk-full'];
-const unreadable = new WeakSet<Book>();
+const PASSING_FAILURES = ['cancelled', 'storage-failed', 'disk-full', 'file-gone'];
 
 async function withoutMargins(file: BookFile, page: number, job: JobOptions) {
   const content = await engineClient.artworkRect(file, page, job);
@@ -46,13 +46,14 @@ async function findAutoCrop(book: Book, file: BookFile, direction: Direction, jo
 
 export function selectNeedsCover(state: RootState, bookId: string): boolean {
   const book = selectBook(state, bookId);
-  if (!book || unreadable.has(book)) return false;
+  if (!book) return false;
   return needsCover(book, selectCover(state, bookId), selectReaderSettings(state, book).direction);
 }
 
 const drawCover =
-  (bookId: string, job: JobOptions): AppThunk<Promise<void>> =>
+  (bookId: string, asked: JobOptions): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
+    const job = { ...asked, dispensable: true };
     const book = selectBook(getState(), bookId);
     const file = book && fileOf(book);
     if (!file || job.signal?.aborted || !selectNeedsCover(getState(), bookId)) return;
@@ -69,9 +70,7 @@ const drawCover =
         file,
         { page: book.coverPage, box: COVER_PIXELS, region },
         path,
-        {
-          priority: job.priority,
-        },
+        { ...job, signal: undefined },
       );
       if (!selectBook(getState(), bookId)) return await discardFile(coverFolder(bookId));
       const previous = selectCover(getState(), bookId);
@@ -88,7 +87,9 @@ const drawCover =
       );
       if (previous) await discardFile(previous.path);
     } catch (error) {
-      if (!PASSING_FAILURES.includes(engineErrorCode(error))) unreadable.add(book);
+      if (!PASSING_FAILURES.includes(engineErrorCode(error)))
+        dispatch(booksChanged([{ id: bookId, changes: { undrawnCover: coverRecipe(book) } }]));
+      if (engineErrorCode(error) === 'file-gone') await dispatch(markMissing(bookId));
       await discardFile(path);
     }
   };

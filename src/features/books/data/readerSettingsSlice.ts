@@ -87,6 +87,6 @@ export const makeReaderSettingsDefault =
     const own = selectReaderSettings(getState(), book);
     const defaults = getState().appSettings.defaultReader;
     const declared = namesIn(book.declared).filter((name) => !own.chosen.includes(name));
-    const kept = pickSettings(defaults, ['spreadAdjuster', ...declared]);
+    const kept = pickSettings(defaults, ['spreadAdjuster', 'byPanel', ...declared]);
     dispatch(appSettingsChanged({ defaultReader: { ...defaults, ...pickSettings(own), ...kept } }));
   };

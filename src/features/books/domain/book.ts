@@ -2,6 +2,8 @@ import type { EngineErrorCode } from '@/src/engine/protocol/errors';
 import type { BookFormat, Rect } from '@/src/engine/protocol/values';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 
+import type { WayBack, ZoomFocus } from './place';
+
 export type StorageState = 'local' | 'cloudOnly' | 'downloading' | 'ghost' | 'missing';
 
 export const READING_STATUSES = ['unread', 'reading', 'finished'] as const;
@@ -69,12 +71,17 @@ export interface Book extends BookMetadata {
   coverAuto: boolean;
   /** The path of a picture that replaces the first page as the cover. */
   customCover: string | null;
+  /** The recipe of a cover that could not be drawn, and is not tried again unasked. */
+  undrawnCover: string | null;
   addedAt: string;
   downloadedAt: string | null;
   openedAt: string | null;
   lastPage: number;
   /** How far into `lastPage` the reader was, from 0 to 1. */
   lastPageOffset: number;
+  lastFocus: ZoomFocus | null;
+  /** Where the latest jumps started from, the last one last. */
+  waysBack: WayBack[];
 }
 
 type NewBookFacts = Pick<Book, 'id' | 'title' | 'fileName' | 'format' | 'fileSize' | 'addedAt'>;
@@ -90,6 +97,9 @@ export const LATER_BOOK_FIELDS = {
   downloadedAt: null,
   declared: {},
   examinedBy: 1,
+  undrawnCover: null,
+  lastFocus: null,
+  waysBack: [],
 } satisfies Partial<Book>;
 
 export function createBook(facts: NewBookFacts & Partial<Book>): Book {

@@ -27,6 +27,7 @@ export function coverRecipe({ fileHash, coverPage, coverCrop, coverAuto }: Book)
 /** A book without its file, such as a Ghost, keeps whatever cover it has. */
 export function needsCover(book: Book, cover: Cover | undefined, direction: Direction): boolean {
   if (book.localPath === null || book.pageCount === 0 || book.customCover !== null) return false;
+  if (book.undrawnCover === coverRecipe(book)) return false;
   return cover?.recipe !== coverRecipe(book) || (cover.direction ?? direction) !== direction;
 }
 

@@ -1,5 +1,6 @@
 import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
 import type { BookIndex, EmbeddedMetadata } from '@/src/engine/protocol/values';
+import { renumberBookmarks } from '@/src/features/annotations/data/editAnnotations';
 import {
   booksChanged,
   selectAllBooks,
@@ -7,7 +8,7 @@ import {
   selectBooks,
   type BookChange,
 } from '@/src/features/books/data/booksSlice';
-import { fileOf, type Book } from '@/src/features/books/domain/book';
+import { fileOf, LATER_BOOK_FIELDS, type Book } from '@/src/features/books/domain/book';
 import { selectRules } from '@/src/features/metadata/data/rulesSlice';
 import { automaticChanges } from '@/src/features/metadata/domain/fields';
 import { periodicalKey } from '@/src/features/metadata/domain/pdfInfo';
@@ -16,7 +17,6 @@ import {
   automaticMetadata,
   embeddedFields,
   metadataAsImported,
-  readsRightToLeft,
 } from '@/src/features/metadata/domain/sources';
 import type { JobOptions } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
@@ -26,6 +26,7 @@ import { inSteps } from '@/src/shared/inSteps';
 import { logged } from '@/src/shared/log';
 import { createSlots } from '@/src/shared/slots';
 
+import { declaredSettings } from '../domain/declaredSettings';
 import { batched } from './batched';
 
 /** Raise it when examining learns more, and every book is looked into once again. */
@@ -35,7 +36,8 @@ const EXAMINED_AT_ONCE = 50;
 const PASSING_FAILURES: EngineErrorCode[] = ['cancelled', 'file-gone', 'disk-full', 'storage-failed'];
 
 type Findings = { bookId: string; hash: string } & (
-  { failure: EngineErrorCode } | { failure: null; index: BookIndex; embedded: EmbeddedMetadata | undefined }
+  | { failure: EngineErrorCode }
+  | { failure: null; index: BookIndex; embedded: EmbeddedMetadata | undefined; renumbering: number[] }
 );
 
 const inEngineSlot = createSlots(2);
@@ -48,12 +50,14 @@ async function lookInto(book: Book | undefined, job: JobOptions): Promise<Findin
   const subject = { bookId: book.id, hash: file.hash };
   try {
     const index = await engineClient.index(file, job);
-    if (index.innerBooks && book.pageCount === 0) return { ...subject, failure: 'holds-books' };
+    if (index.objection && book.pageCount === 0) return { ...subject, failure: index.objection };
+    const wasCountedOtherwise = book.examinedBy === LATER_BOOK_FIELDS.examinedBy && book.pageCount > 0;
     // Damaged metadata does not spoil a book whose pages are there.
     return {
       ...subject,
       failure: null,
       index,
+      renumbering: wasCountedOtherwise ? await engineClient.renumbering(file, job) : [],
       embedded: await engineClient.metadata(file, job).catch(logged('Reading metadata')),
     };
   } catch (error) {
@@ -66,11 +70,17 @@ function changesFrom(
   findings: Findings,
   rules: readonly ExtractionRule[],
 ): BookChange['changes'] {
-  if (findings.failure) return { failure: findings.failure, examinedBy: EXAMINER };
+  // A book that has been read keeps its old numbering until its file opens again.
+  if (findings.failure)
+    return { failure: findings.failure, examinedBy: book.pageCount > 0 ? book.examinedBy : EXAMINER };
   const { format, pageCount } = findings.index;
   const learnt = findings.embedded && {
     embedded: embeddedFields(findings.embedded, matchRules({ ...book, format }, rules)?.fields),
-    declared: readsRightToLeft(findings.embedded) ? ({ direction: 'rtl' } as const) : {},
+    declared: declaredSettings(findings.embedded),
+    // A crop stays on the picture that it was made on.
+    coverPage: book.coverCrop
+      ? (findings.renumbering[0] ?? book.coverPage)
+      : ([findings.embedded.coverPage].find((page = 0) => page <= pageCount) ?? 1),
   };
   return {
     // Only a book's first file fills its fields: a relinked book keeps what it had.
@@ -79,7 +89,7 @@ function changesFrom(
     ...learnt,
     format,
     pageCount,
-    lastPage: Math.min(book.lastPage, pageCount),
+    lastPage: findings.renumbering[book.lastPage - 1] ?? Math.min(book.lastPage, pageCount),
     failure: null,
     examinedBy: EXAMINER,
   };
@@ -107,6 +117,9 @@ const tellIssuesApart =
     dispatch(booksChanged(changed));
   };
 
+/** For a book that was opened, and so examined, while it waited its turn. */
+const NOT_AGAIN = { renumbering: [] };
+
 const record =
   (batch: Findings[]): AppThunk =>
   (dispatch, getState) => {
@@ -118,10 +131,16 @@ const record =
         (findings.failure && PASSING_FAILURES.includes(findings.failure))
       )
         return [];
+      if (!findings.failure && needsExamining(book))
+        dispatch(renumberBookmarks(book.id, findings.renumbering));
       return {
         id: book.id,
         isNew: book.pageCount === 0,
-        changes: changesFrom(book, findings, selectRules(state)),
+        changes: changesFrom(
+          book,
+          needsExamining(book) ? findings : { ...findings, ...NOT_AGAIN },
+          selectRules(state),
+        ),
       };
     });
     dispatch(booksChanged(changed));
@@ -161,7 +180,7 @@ export const examineAtOnce =
 /** Finishes what an import left undone when the app was stopped. */
 export const examineUnfinished = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const waiting = selectAllBooks(getState())
-    .filter(needsExamining)
+    .filter((book) => needsExamining(book) && !book.failure)
     .sort((a, b) => a.pageCount - b.pageCount);
   for (const step of inSteps(
     waiting.map(({ id }) => id),

@@ -1,4 +1,5 @@
-import { sniffFormat } from '@/src/engine/protocol/format';
+import type { EngineErrorCode } from '@/src/engine/protocol/errors';
+import { findBook, foreignFormat } from '@/src/engine/protocol/format';
 import type { BookFormat } from '@/src/engine/protocol/values';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
@@ -16,12 +17,16 @@ async function hashOf(head: Uint8Array, size: number): Promise<string> {
   return sha256(message);
 }
 
-/** The format is null for a file that is no book by its bytes or by its name. */
+/** The format is null for a file that is no book by its bytes or by its name, and `refusal` then says why. */
 export async function identifyFile(
   path: StoredPath,
   size: number,
   name: string,
-): Promise<{ fileHash: string; format: BookFormat | null }> {
+): Promise<{ fileHash: string; format: BookFormat | null; refusal: EngineErrorCode }> {
   const head = await files.readBytes(path, 0, HASHED_BYTES);
-  return { fileHash: await hashOf(head, size), format: sniffFormat(head) ?? formatOfName(name) };
+  return {
+    fileHash: await hashOf(head, size),
+    format: findBook(head)?.format ?? formatOfName(name),
+    refusal: foreignFormat(head),
+  };
 }

@@ -10,7 +10,7 @@ import type { IncomingFile } from '@/src/infrastructure/incoming/contract';
 import { newId } from '@/src/infrastructure/store/id';
 import { saveIfPossible } from '@/src/infrastructure/store/persistence';
 import type { AppThunk } from '@/src/infrastructure/store/state';
-import { folderOf, withoutExtension } from '@/src/shared/fileName';
+import { folderOf, formatOfName, withoutExtension } from '@/src/shared/fileName';
 import { logError, logged } from '@/src/shared/log';
 import { createLock, createSlots } from '@/src/shared/slots';
 
@@ -66,10 +66,7 @@ const relinkTo =
   async (dispatch) => {
     const opened = await engineClient
       .index({ path: file.path, size: file.fileSize, hash: file.fileHash }, { priority: 'screen' })
-      .then(
-        ({ pageCount, innerBooks }) => (innerBooks ? ('holds-books' as const) : pageCount),
-        engineErrorCode,
-      );
+      .then(({ pageCount, objection }) => objection ?? pageCount, engineErrorCode);
     if (typeof opened === 'string') return { result: 'failed', bookId: null, cause: opened };
     return (await accepts(file)) ? dispatch(register({ ...file, id: bookId, pageCount: opened })) : CANCELLED;
   };
@@ -114,6 +111,14 @@ const admit =
       ticket.cancelled.then(() => 'cancelled' as const),
     ]);
     if (cause === 'cancelled') return { ...registered, result: 'unchecked' };
+    if (
+      (cause === 'epub' || cause === 'office-document') &&
+      !formatOfName(book.fileName) &&
+      registered.result === 'imported'
+    ) {
+      await dispatch(deleteBooks([book.id]));
+      return { result: 'failed', bookId: null, cause };
+    }
     const inner = cause === 'holds-books' && nesting < MAX_NESTING ? await innerBooksOf(book) : [];
     if (inner.length === 0) return cause ? { ...registered, result: 'failed', cause } : registered;
     await dispatch(importAll(inner, { rank, nesting: nesting + 1 }));

@@ -36,11 +36,11 @@ export async function stageFile(
   options: CopyOptions,
 ): Promise<StagedFile> {
   refuseOversized(file);
-  const path = 'path' in file ? file.path : temporaryPath();
-  const fileSize = 'path' in file ? file.size : await makingRoom(() => files.copyIn(file, path, options));
+  const path = 'source' in file ? temporaryPath() : file.path;
+  const fileSize = 'source' in file ? await makingRoom(() => files.copyIn(file, path, options)) : file.size;
   try {
-    const { fileHash, format } = await identifyFile(path, fileSize, file.name);
-    if (!format) throw new EngineError(fileSize === 0 ? 'empty' : 'unknown-format');
+    const { fileHash, format, refusal } = await identifyFile(path, fileSize, file.name);
+    if (!format) throw new EngineError(refusal);
     const fileName = file.name.trim() || `${t('importing.unnamed')}.${format}`;
     return { path, fileName, fileSize, fileHash, format, folder };
   } catch (error) {

@@ -17,7 +17,7 @@ export const chooseCover =
   (id: string, choice: CoverChoice): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const replaced = selectBook(getState(), id)?.customCover;
-    dispatch(booksChanged([{ id, changes: { customCover: null, ...choice } }]));
+    dispatch(booksChanged([{ id, changes: { customCover: null, undrawnCover: null, ...choice } }]));
     if (replaced && (await saveIfPossible())) await discardFile(replaced);
   };
 

@@ -31,13 +31,13 @@ export function mergeRecords(kept: Book, other: Book): Book {
   );
   const { customCover, coverCrop, coverAuto } = better(coverWorth);
   const later = better((book) => book.openedAt ?? '');
-  const { openedAt, lastPage, lastPageOffset } = later;
+  const { openedAt, lastPage, lastPageOffset, lastFocus, waysBack } = later;
   return {
     ...kept,
     ...Object.fromEntries(fields),
     ...{ localPath, storageState, importedDirectly, downloadedAt, fileHash, fileSize },
     ...{ format, pageCount, embedded, sharesTitle, declared, coverPage, examinedBy },
-    ...{ customCover, coverCrop, coverAuto, openedAt, lastPage, lastPageOffset },
+    ...{ customCover, coverCrop, coverAuto, openedAt, lastPage, lastPageOffset, lastFocus, waysBack },
     status: openedAt ? later.status : better((book) => READING_STATUSES.indexOf(book.status)).status,
     tags: uniqueTags([...kept.tags, ...other.tags]),
     editedFields: [...new Set([...kept.editedFields, ...other.editedFields])],

@@ -52,8 +52,8 @@ export function embeddedFields(
   return embedded.comicInfo ? comicInfoFields(embedded.comicInfo, named) : pdfInfoFields(embedded);
 }
 
-export function readsRightToLeft({ comicInfo }: EmbeddedMetadata): boolean {
-  return comicInfo?.manga?.trim().toLowerCase() === 'yesandrighttoleft';
+export function readsRightToLeft({ comicInfo, rightToLeft }: EmbeddedMetadata): boolean {
+  return rightToLeft ?? comicInfo?.manga?.trim().toLowerCase() === 'yesandrighttoleft';
 }
 
 /** Each field from the first source that has it: ComicInfo.xml, a file name rule, PDF info, the bare name. */
@@ -70,5 +70,9 @@ export function automaticMetadata(
 /** Every field as an import would set it today, so that what an earlier rule filled is emptied again. */
 export const metadataAsImported = (book: Book, rules: readonly ExtractionRule[]): BookMetadata => ({
   ...NO_METADATA,
+  // No rule fills these.
+  genre: book.genre,
+  isbn: book.isbn,
+  tags: book.tags,
   ...automaticMetadata(book, rules),
 });

@@ -16,7 +16,14 @@ export const preloadBook =
     const file = book && fileOf(book);
     if (!book || !file || book.pageCount === 0) return;
     const settings = selectReaderSettings(getState(), book);
-    preloadPage({ file, format: book.format, page: openingPlace(book).page, settings, viewport });
+    preloadPage({
+      file,
+      format: book.format,
+      page: openingPlace(book).page,
+      settings,
+      tone: getState().appSettings.tone,
+      viewport,
+    });
   };
 
 /** The book read last is the likeliest to be opened next, and then others like those read or added lately. */

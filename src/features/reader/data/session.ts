@@ -9,6 +9,8 @@ import { sessionSet } from '@/src/features/books/data/sessionSlice';
 import type { Place } from '@/src/features/books/domain/place';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 
+import { afterTaking, hasSettled, withWayBack } from '../domain/waysBack';
+
 export const beginSession =
   (bookId: string, place: Place): AppThunk =>
   (dispatch, getState) => {
@@ -25,7 +27,37 @@ export const beginSession =
     dispatch(sessionSet({ bookId, ...place, onTrial: current?.bookId === bookId && current.onTrial }));
   };
 
-export const moveTo = (bookId: string, place: Place) => sessionSet({ bookId, ...place, onTrial: false });
+export const moveTo =
+  (bookId: string, place: Place): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(sessionSet({ bookId, ...place, onTrial: false }));
+    if (hasSettled(selectBook(getState(), bookId)?.waysBack ?? [], place.page))
+      dispatch(dropWaysBack(bookId));
+  };
+
+export const dropWaysBack = (id: string) => booksChanged([{ id, changes: { waysBack: [] } }]);
+
+export const leaveWayBack =
+  (id: string, place: Place, landedOn: number): AppThunk =>
+  (dispatch, getState) => {
+    const book = selectBook(getState(), id);
+    if (book)
+      dispatch(
+        booksChanged([
+          { id, changes: { waysBack: withWayBack(book.waysBack, { place, status: book.status, landedOn }) } },
+        ]),
+      );
+  };
+
+/** Restores the status from before the latest jump, and gives the place. */
+export const takeWayBack =
+  (id: string): AppThunk<Place | undefined> =>
+  (dispatch, getState) => {
+    const ways = selectBook(getState(), id)?.waysBack ?? [];
+    const way = ways.at(-1);
+    if (way) dispatch(booksChanged([{ id, changes: { waysBack: afterTaking(ways), status: way.status } }]));
+    return way?.place;
+  };
 
 export const passTrial = (): AppThunk => (dispatch, getState) => {
   const { current } = getState().session;
@@ -44,7 +76,10 @@ const savePlace = (): AppThunk => (dispatch, getState) => {
   if (!current) return;
   dispatch(
     booksChanged([
-      { id: current.bookId, changes: { lastPage: current.page, lastPageOffset: current.offset } },
+      {
+        id: current.bookId,
+        changes: { lastPage: current.page, lastPageOffset: current.offset, lastFocus: current.focus ?? null },
+      },
     ]),
   );
 };

@@ -1,9 +1,17 @@
+import type { Tone } from '@/src/features/settings/domain/appSettings';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 
 const BACKGROUND_COLORS = { white: '#ffffff', black: '#000000', sepia: '#f4ecd8' } as const;
 
 /** Lies under every picture, as some have transparent parts. It is also the adjuster's blank. */
-export const PAPER = '#ffffff';
+export const paperIn = (tone: Tone) => (tone === 'night' ? '#1d1d1d' : '#ffffff');
+
+/** Lies over every page. It costs no drawing, and keeps pictures as they are but for the light on them. */
+export const VEILS = {
+  normal: null,
+  sepia: 'rgba(196, 140, 40, 0.2)',
+  night: 'rgba(0, 0, 0, 0.24)',
+} satisfies Record<Tone, unknown>;
 
 /** A dynamic background is black until its page's edge has been measured. */
 export function plainBackground({ background, customColor }: ReaderSettings): string {

@@ -46,9 +46,21 @@ export function clampPose({ x, y, scale }: Pose, { viewport, content }: Limits):
   };
 }
 
+/** How far a pan may go. A pose that was put past an edge, to centre a panel, may stay there but go no further. */
+export function panRange(pose: Pose, limits: Limits): Record<'x' | 'y', [number, number]> {
+  'worklet';
+  const least = clampPose({ x: -Infinity, y: -Infinity, scale: pose.scale }, limits);
+  const most = clampPose({ x: Infinity, y: Infinity, scale: pose.scale }, limits);
+  return {
+    x: [Math.min(least.x, pose.x), Math.max(most.x, pose.x)],
+    y: [Math.min(least.y, pose.y), Math.max(most.y, pose.y)],
+  };
+}
+
 export function panned(pose: Pose, byX: number, byY: number, limits: Limits): Pose {
   'worklet';
-  return clampPose({ x: pose.x + byX, y: pose.y + byY, scale: pose.scale }, limits);
+  const { x, y } = panRange(pose, limits);
+  return { x: clamp(pose.x + byX, x[0], x[1]), y: clamp(pose.y + byY, y[0], y[1]), scale: pose.scale };
 }
 
 /** Whether a drag along `axis`, in the direction of `sign`, has more of the content to show. */
@@ -56,7 +68,7 @@ export function canPan(pose: Pose, axis: Axis, sign: number, limits: Limits): bo
   'worklet';
   const by = 2 * Math.sign(sign);
   const moved = axis === 'horizontal' ? panned(pose, by, 0, limits) : panned(pose, 0, by, limits);
-  return !samePose(clampPose(pose, limits), moved);
+  return !samePose(pose, moved);
 }
 
 /** Zooms so that what is under `focus` stays there. */

@@ -1,8 +1,8 @@
-import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
-import type { ReaderSettings, Sizing } from '@/src/features/settings/domain/readerSettings';
+import { isStrip, WHOLE_PAGE, type Rect, type Region, type Size } from '@/src/engine/protocol/values';
+import type { Direction, ReaderSettings, Sizing } from '@/src/features/settings/domain/readerSettings';
 
 import { snap, type Box } from './geometry';
-import { isStrip, pagesOf, type Spread } from './spreads';
+import { pagesOf, type Spread } from './spreads';
 
 /** A page whose size is not known yet counts as portrait. */
 export const UNKNOWN_PAGE_SIZE: Size = { width: 1000, height: 1500 };
@@ -14,12 +14,24 @@ export interface PageFacts {
   sizeOf(page: number): Size | undefined;
   /** The page without its margins. */
   contentOf(page: number): Rect | undefined;
+  regionsOf(page: number, direction: Direction): readonly Region[] | undefined;
 }
 
 export interface Room {
   viewport: Size;
   pixelRatio: number;
   settings: ReaderSettings;
+  /** Between the pages of a continuous scroll. */
+  gap: number;
+  /** The book is one long strip, even where a slice of it is short. */
+  strips: boolean;
+  /** What the system covers of the window's top and foot. */
+  unsafe: Insets;
+}
+
+export interface Insets {
+  top: number;
+  bottom: number;
 }
 
 export interface Frame {
@@ -53,12 +65,24 @@ function sizingFor(settings: ReaderSettings, strip: boolean): Sizing {
   return strip && scrollsDown && settings.sizing === 'showAll' ? 'fitWidth' : settings.sizing;
 }
 
+const WIDEST_STRIP = 700;
+const TABLET_HEIGHT = 600;
+
+function halved(content: Rect, { half }: Spread, direction: Direction): Rect {
+  if (half === undefined) return content;
+  const right = (half === 0) === (direction === 'rtl');
+  const w = right ? content.x + content.w - 0.5 : 0.5 - content.x;
+  // A blank half is left untrimmed.
+  const kept = w > 0.1 ? w : 0.5;
+  return { ...content, x: right ? 0.5 : 0.5 - kept, w: kept };
+}
+
 /** Puts the pages side by side at one height, with every edge on a device pixel. */
 export function fitSpread(spread: Spread, facts: PageFacts, room: Room): FittedSpread {
   const { viewport, pixelRatio, settings } = room;
   const pages = pagesOf(spread);
   const contents = pages.map((page) => (settings.trim ? facts.contentOf(page) : WHOLE_PAGE));
-  const crops = sharedCrops(contents.map((rect) => rect ?? WHOLE_PAGE));
+  const crops = sharedCrops(contents.map((rect) => halved(rect ?? WHOLE_PAGE, spread, settings.direction)));
 
   const shapes = pages.map((page, index) => {
     const size = facts.sizeOf(page) ?? UNKNOWN_PAGE_SIZE;
@@ -69,8 +93,11 @@ export function fitSpread(spread: Spread, facts: PageFacts, room: Room): FittedS
   if (settings.direction === 'rtl') shapes.reverse();
 
   const strip = isStrip(facts.sizeOf(spread.first) ?? UNKNOWN_PAGE_SIZE);
-  const sizing = sizingFor(settings, strip);
-  const heightAtFullWidth = viewport.width / shapes.reduce((sum, shape) => sum + shape.ratio, 0);
+  const sizing = sizingFor(settings, strip || room.strips);
+  const narrowed = sizing !== settings.sizing && viewport.height >= TABLET_HEIGHT;
+  const heightAtFullWidth =
+    Math.min(viewport.width, narrowed ? WIDEST_STRIP : Infinity) /
+    shapes.reduce((sum, shape) => sum + shape.ratio, 0);
   const exactHeight = {
     showAll: Math.min(heightAtFullWidth, viewport.height),
     fitWidth: heightAtFullWidth,
@@ -105,7 +132,12 @@ const UNBOUNDED = 1_000_000;
  * The device pixels to ask a page's picture for. It does not depend on the page's size, so the picture can
  * be asked for before that is known, and once only.
  */
-export function pictureBox(room: Room, sizing: Sizing, facing: boolean, crop: Rect): Size {
+export function pictureBox(
+  room: Pick<Room, 'viewport' | 'pixelRatio'>,
+  sizing: Sizing,
+  facing: boolean,
+  crop: Rect,
+): Size {
   const { viewport, pixelRatio } = room;
   const width = facing && sizing === 'fitWidth' ? viewport.width / 2 : viewport.width;
   return {

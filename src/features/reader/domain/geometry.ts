@@ -1,4 +1,5 @@
 import type { Rect, Size } from '@/src/engine/protocol/values';
+import { clamp } from '@/src/shared/numbers';
 
 export interface Point {
   x: number;
@@ -42,6 +43,11 @@ export function overlap(a: Box, b: Box): Box | null {
 
 export function contains(box: Box, { x, y }: Point): boolean {
   return x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+}
+
+/** 0 for a point within the box. */
+export function distanceTo(box: Box, { x, y }: Point): number {
+  return Math.hypot(x - clamp(x, box.x, box.x + box.width), y - clamp(y, box.y, box.y + box.height));
 }
 
 /** Where a part of a page lies, when the page fills `box`. */

@@ -1,7 +1,7 @@
 import type { Direction } from '@/src/features/settings/domain/readerSettings';
 
 export type KeyCommand =
-  { kind: 'turn' | 'step'; by: 1 | -1 } | { kind: 'first' | 'last' | 'bookmark' | 'search' | 'chrome' };
+  { kind: 'step'; by: 1 | -1 } | { kind: 'first' | 'last' | 'bookmark' | 'search' | 'chrome' };
 
 const COMMANDS = new Map<string, KeyCommand>([
   ['ArrowDown', { kind: 'step', by: 1 }],
@@ -18,5 +18,5 @@ const COMMANDS = new Map<string, KeyCommand>([
 export function commandForKey(key: string, shift: boolean, direction: Direction): KeyCommand | undefined {
   if (key === ' ') return { kind: 'step', by: shift ? -1 : 1 };
   if (key !== 'ArrowLeft' && key !== 'ArrowRight') return COMMANDS.get(key);
-  return { kind: 'turn', by: (key === 'ArrowRight') === (direction === 'ltr') ? 1 : -1 };
+  return { kind: 'step', by: (key === 'ArrowRight') === (direction === 'ltr') ? 1 : -1 };
 }

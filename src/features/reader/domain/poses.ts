@@ -1,11 +1,13 @@
 /** Between the camera's pose and the reader's place, which is what outlives a change of layout. */
 import type { Rect } from '@/src/engine/protocol/values';
+import type { Place, ZoomFocus } from '@/src/features/books/domain/place';
 import type { Axis } from '@/src/features/settings/domain/readerSettings';
 
-import { centredOn, clampPose, isZoomed, pointUnder, samePose, visibleBox, type Pose } from './camera';
-import { BLANK_PAGE, uncropped, type Frame } from './fitting';
+import { centredOn, clampPose, isZoomed, pointUnder, visibleBox, type Pose } from './camera';
+import { uncropped, type Frame, type Insets } from './fitting';
 import { boxOf, centreOf, contains, fractionOf, partOf, type Box, type Point } from './geometry';
-import { isContinuous, type Leaf, type Scene } from './scene';
+import { isContinuous, pageFrames, type Leaf, type Scene } from './scene';
+import { pagesOf } from './spreads';
 import { readingSign } from './turnStyles';
 
 /** A point as fractions of a page. */
@@ -13,11 +15,11 @@ export interface PagePoint extends Point {
   page: number;
 }
 
-export interface ZoomFocus extends PagePoint {
-  scale: number;
-}
-
-const SCREENFUL = 0.9;
+/** In screens. A scroll that stops this short of the end has shown all but a margin. */
+export const NEAR_THE_END = 0.05;
+/** In points: the room for a heading under the spot that names its top, and the air around any spot. */
+const HEADING_HEIGHT = 32;
+const AIR = 12;
 
 /** The way that a place within a page is measured. */
 function flowAxis({ room, current }: Scene): Axis {
@@ -56,21 +58,16 @@ export function poseAtOffset(scene: Scene, offset: number, from: Pose): Pose {
   return advanced(scene, from, leaf.start + into - window.start);
 }
 
-export function fitsOnScreen(scene: Scene, pose: Pose): boolean {
-  return spanOf(scene.current.box, scene).length <= windowSpan(scene, pose).length + 1;
-}
-
-/** A screenful further on, or null when there is no more to show. */
-export function steppedPose(scene: Scene, pose: Pose, direction: 1 | -1): Pose | null {
-  const stepped = advanced(scene, pose, direction * SCREENFUL * windowSpan(scene, pose).length);
-  return samePose(stepped, pose) ? null : stepped;
-}
-
 /** In continuous scroll: the first leaf that is mostly still to come, or the last one at the very end. */
 export function leafBeingRead(scene: Scene, pose: Pose): Leaf {
   const last = scene.leaves.at(-1) ?? scene.current;
-  if (last.turn === scene.lastTurn && !steppedPose(scene, pose, 1)) return last;
   const window = windowSpan(scene, pose);
+  const end = spanOf(last.box, scene);
+  if (
+    last.turn === scene.lastTurn &&
+    end.start + end.length < window.start + window.length * (1 + NEAR_THE_END)
+  )
+    return last;
   const stillToCome = ({ box }: Leaf) => {
     const { start, length } = spanOf(box, scene);
     return start + length - window.start > Math.min(length, window.length) / 2;
@@ -78,11 +75,32 @@ export function leafBeingRead(scene: Scene, pose: Pose): Leaf {
   return scene.leaves.find(stillToCome) ?? last;
 }
 
-const pageFrames = (leaves: Leaf[]) =>
-  leaves.flatMap((leaf) => leaf.frames).filter((frame) => frame.page !== BLANK_PAGE);
+/** The pages being read: the spread, or in continuous scroll each page that mostly shows. */
+export function pagesInView(scene: Scene, pose: Pose): number[] {
+  const window = windowSpan(scene, pose);
+  const mostlyShows = ({ box }: Frame) => {
+    const { start, length } = spanOf(box, scene);
+    return (
+      Math.min(start + length, window.start + window.length) - Math.max(start, window.start) >
+      0.6 * Math.min(length, window.length)
+    );
+  };
+  const frames = isContinuous(scene.room) ? scene.leaves.flatMap(pageFrames).filter(mostlyShows) : [];
+  return frames.length > 0 ? [...new Set(frames.map(({ page }) => page))] : pagesOf(scene.current.spread);
+}
 
 function frameOf(scene: Scene, page: number): Frame | undefined {
-  return pageFrames(scene.leaves).find((frame) => frame.page === page);
+  return [scene.current, ...scene.leaves].flatMap(pageFrames).find((frame) => frame.page === page);
+}
+
+/** Where a part of a page lies among the leaves. */
+export function boxOnPage(
+  scene: Scene,
+  page: number,
+  { x, y, w = 0, h = 0 }: Point & Partial<Rect>,
+): Box | undefined {
+  const frame = frameOf(scene, page);
+  return frame && partOf(uncropped(frame), { x, y, w, h });
 }
 
 function pointOn(frame: Frame, point: Point): PagePoint {
@@ -93,7 +111,7 @@ function pointOn(frame: Frame, point: Point): PagePoint {
 export function pagePointAt(scene: Scene, pose: Pose, screen: Point): PagePoint | null {
   const point = pointUnder(pose, screen);
   const leaves = isContinuous(scene.room) ? scene.leaves : [scene.current];
-  const frame = pageFrames(leaves).find(({ box }) => contains(box, point));
+  const frame = leaves.flatMap(pageFrames).find(({ box }) => contains(box, point));
   return frame ? pointOn(frame, point) : null;
 }
 
@@ -103,27 +121,43 @@ export function pointOnPage(scene: Scene, pose: Pose, screen: Point, page: numbe
   return frame ? pointOn(frame, pointUnder(pose, screen)) : null;
 }
 
-export function zoomFocusOf(scene: Scene, pose: Pose): ZoomFocus | null {
-  if (!isZoomed(pose)) return null;
+/** Given a page, the focus is measured on that one. */
+export function focusOf(scene: Scene, pose: Pose, page?: number): ZoomFocus | null {
   const middle = centreOf(boxOf(scene.room.viewport));
-  const point =
-    pagePointAt(scene, pose, middle) ?? pointOnPage(scene, pose, middle, scene.current.spread.first);
+  const under = page === undefined && pagePointAt(scene, pose, middle);
+  const point = under || pointOnPage(scene, pose, middle, page ?? scene.current.spread.first);
   return point && { ...point, scale: pose.scale };
 }
 
 /** The pose that brings back a place, or the focus of a zoom, in a new layout. */
-export function restoredPose(scene: Scene, offset: number, focus: ZoomFocus | null, from: Pose): Pose {
-  const frame = focus && frameOf(scene, focus.page);
-  if (!frame) return poseAtOffset(scene, offset, from);
-  return centredOn(partOf(uncropped(frame), { ...focus, w: 0, h: 0 }), focus.scale, scene.limits);
+export function restoredPose(scene: Scene, { offset, focus }: Place, from: Pose): Pose {
+  const point = focus && isZoomed(focus) && boxOnPage(scene, focus.page, focus);
+  return point ? centredOn(point, focus.scale, scene.limits) : poseAtOffset(scene, offset, from);
 }
 
-/** The pose that shows a part of a page: `pose` itself if that already does. */
-export function poseShowing(scene: Scene, pose: Pose, page: number, spot: Rect): Pose {
-  const frame = frameOf(scene, page);
-  if (!frame) return pose;
-  const middle = centreOf(partOf(uncropped(frame), spot));
-  return contains(visibleBox(pose, scene.room.viewport), middle)
-    ? pose
-    : centredOn(middle, pose.scale, scene.limits);
+/** A part of a page to bring into view, clear of what covers the window. One without a size is the top of a heading. */
+export interface Spot {
+  rect: Rect;
+  covered: Insets;
+}
+
+/** The pose that shows a spot: `pose` itself if that already does, and the spot is no heading. */
+export function poseShowing(scene: Scene, pose: Pose, page: number, { rect, covered }: Spot): Pose {
+  const target = boxOnPage(scene, page, rect);
+  if (!target) return pose;
+  const { viewport } = scene.room;
+  const isHeading = rect.w === 0 && rect.h === 0;
+  const highest = covered.top + AIR - target.y * pose.scale;
+  const lowest =
+    viewport.height -
+    covered.bottom -
+    (isHeading ? HEADING_HEIGHT : AIR) -
+    (target.y + target.height) * pose.scale;
+  const shows =
+    contains(visibleBox(pose, viewport), centreOf(target)) && pose.y >= highest && pose.y <= lowest;
+  const near = shows ? pose : centredOn(centreOf(target), pose.scale, scene.limits);
+  const x = scene.current.box.width * pose.scale <= viewport.width ? pose.x : near.x;
+  const { y } = isHeading ? clampPose({ ...near, y: highest }, scene.limits) : near;
+  // Past the page's edge, if that is what it takes.
+  return { x, y: Math.max(Math.min(y, lowest), highest), scale: pose.scale };
 }

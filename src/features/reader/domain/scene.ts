@@ -1,7 +1,7 @@
 import type { Limits } from './camera';
-import { fitSpread, type FittedSpread, type PageFacts, type Room } from './fitting';
+import { BLANK_PAGE, fitSpread, type FittedSpread, type Frame, type PageFacts, type Room } from './fitting';
 import { snap, union, type Box } from './geometry';
-import { spreadBeside, type Pairing, type Spread } from './spreads';
+import { spreadBeside, type Half, type Pairing, type Spread } from './spreads';
 
 /** A spread in its place among its neighbours. Only these few exist, however long the book is. */
 export interface Cursor {
@@ -64,7 +64,7 @@ function leavesBeside(from: Leaf, direction: 1 | -1, pairing: Pairing, facts: Pa
     const spread = spreadBeside(edge.spread, direction, pairing);
     if (!spread) break;
     const fitted = fitSpread(spread, facts, room);
-    const start = edge.start + (direction === 1 ? lengthOf(edge.box, room) : -lengthOf(fitted, room));
+    const start = edge.start + direction * (room.gap + lengthOf(direction === 1 ? edge.box : fitted, room));
     edge = place({ turn: edge.turn + direction, spread, start }, fitted, room);
     leaves.push(edge);
     uncovered -= lengthOf(fitted, room);
@@ -109,6 +109,12 @@ export function leafAt(scene: Scene, turn: number): Leaf | undefined {
   return scene.leaves.find((leaf) => leaf.turn === turn);
 }
 
-export function leafWith(scene: Scene, page: number): Leaf | undefined {
-  return scene.leaves.find(({ spread }) => page >= spread.first && page <= spread.last);
+export function leafWith(scene: Scene, page: number, half: Half = 0): Leaf | undefined {
+  return scene.leaves.find(
+    ({ spread }) => page >= spread.first && page <= spread.last && (spread.half ?? half) === half,
+  );
 }
+
+/** In reading order, without the adjuster's blank. */
+export const pageFrames = (leaf: Leaf): Frame[] =>
+  leaf.frames.filter(({ page }) => page !== BLANK_PAGE).sort((a, b) => a.page - b.page);

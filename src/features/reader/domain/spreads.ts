@@ -1,4 +1,4 @@
-import type { Size } from '@/src/engine/protocol/values';
+import { isStrip, type Size } from '@/src/engine/protocol/values';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 
 /** What is shown at once: one page, or two that face each other. */
@@ -7,7 +7,11 @@ export interface Spread {
   last: number;
   /** The adjuster's blank faces this page. */
   blank: boolean;
+  /** Which half of a wide page it is, in reading order. */
+  half?: Half;
 }
+
+export type Half = 0 | 1;
 
 export interface Pairing {
   pageCount: number;
@@ -15,10 +19,7 @@ export interface Pairing {
   adjuster: boolean;
   /** The pages known to stand alone, in order. */
   loners: readonly number[];
-}
-
-export function isStrip({ width, height }: Size): boolean {
-  return height > 3 * width;
+  isHalved(page: number): boolean;
 }
 
 export function standsAlone(size: Size): boolean {
@@ -65,18 +66,22 @@ export function spreadAt(page: number, pairing: Pairing): Spread {
 export interface Entry {
   page: number;
   direction: 1 | -1 | 0;
+  half?: Half;
 }
 
 /**
  * The spread that was just left may have been paired before a wide page was found. Its pages are left out of
  * this one, so that none is repeated.
  */
-export function spreadEntered({ page, direction }: Entry, pairing: Pairing): Spread {
+export function spreadEntered({ page, direction, half }: Entry, pairing: Pairing): Spread {
+  if (pairing.isHalved(page))
+    return { first: page, last: page, blank: false, half: half ?? (direction === -1 ? 1 : 0) };
   const { first, last, blank } = spreadAt(page, pairing);
   return { first: direction === 1 ? page : first, last: direction === -1 ? page : last, blank };
 }
 
 export function spreadBeside(spread: Spread, direction: 1 | -1, pairing: Pairing): Spread | null {
+  if (spread.half === (direction === 1 ? 0 : 1)) return { ...spread, half: direction === 1 ? 1 : 0 };
   const page = direction === 1 ? spread.last + 1 : spread.first - 1;
   return page < 1 || page > pairing.pageCount ? null : spreadEntered({ page, direction }, pairing);
 }

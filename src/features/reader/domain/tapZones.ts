@@ -1,23 +1,33 @@
-import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
-
+import type { Room } from './fitting';
 import type { Point } from './geometry';
 
-/** A turn goes a whole page; a step goes a screenful, and turns only at the page's end. */
-export type TapAction = { kind: 'menu' } | { kind: 'turn' | 'step'; direction: 1 | -1 };
+export interface TapAction {
+  /** 0 shows or hides the controls. */
+  step: 1 | -1 | 0;
+  /** False at the very edge, where two quick taps are two steps. */
+  mayDouble: boolean;
+}
 
-const EDGE = 0.3;
+const SHARES = { zone: 0.3, veryEdge: 0.18 };
+/** In points: a thumb's reach, which leaves the middle of each page of a spread free. */
+const WIDEST_ZONE = 180;
 
-/** What a tap does, at a point given as fractions of the viewer. */
+export const zoneWidth = (length: number) => Math.min(length * SHARES.zone, WIDEST_ZONE);
+
+function zoneAt(at: number, length: number, sign: 1 | -1): TapAction | null {
+  const fromEdge = Math.min(at, length - at);
+  return fromEdge < zoneWidth(length)
+    ? { step: at > length / 2 === (sign === 1) ? 1 : -1, mayDouble: fromEdge > length * SHARES.veryEdge }
+    : null;
+}
+
 export function tapAction(
   { x, y }: Point,
-  { axis, direction }: Pick<ReaderSettings, 'axis' | 'direction'>,
+  { viewport, settings }: Pick<Room, 'viewport' | 'settings'>,
 ): TapAction {
-  if (x < EDGE || x > 1 - EDGE) {
-    const advances = x < EDGE === (direction === 'rtl');
-    return { kind: 'turn', direction: advances ? 1 : -1 };
-  }
-  if (axis === 'vertical' && (y < EDGE || y > 1 - EDGE)) {
-    return { kind: 'step', direction: y < EDGE ? -1 : 1 };
-  }
-  return { kind: 'menu' };
+  const side = zoneAt(x, viewport.width, settings.direction === 'rtl' ? -1 : 1);
+  return (
+    side ??
+    (settings.axis === 'vertical' ? zoneAt(y, viewport.height, 1) : null) ?? { step: 0, mayDouble: true }
+  );
 }

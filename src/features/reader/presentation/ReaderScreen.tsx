@@ -11,11 +11,14 @@ import type { Book } from '@/src/features/books/domain/book';
 import { useBookActions } from '@/src/features/books/presentation/useBookActions';
 import { fullName } from '@/src/features/books/presentation/wording';
 import { CloudDownload } from '@/src/features/cloud/presentation/CloudDownload';
+import { needsExamining } from '@/src/features/importing/data/examine';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
 import type { StackRoutes } from '@/src/infrastructure/navigation/routes';
 import { useAppSelector } from '@/src/infrastructure/store/state';
+import { darkPalette } from '@/src/infrastructure/theme/palettes';
+import { PaletteContext, usePalette } from '@/src/infrastructure/theme/theme';
 
 import { OpenBook } from './OpenBook';
 import { useBookFile } from './useBookFile';
@@ -39,6 +42,9 @@ export function ReaderScreen({ bookId, page, spot }: StackRoutes['Reader']) {
   useDismiss(navigation.goBack, { active: focused });
   useEffect(() => setToastAside(), []);
 
+  const colors = usePalette();
+  const night = useAppSelector((state) => state.appSettings.tone === 'night');
+
   const deleted = book === undefined;
   useEffect(() => {
     if (deleted && focused) navigation.goBack();
@@ -46,7 +52,9 @@ export function ReaderScreen({ bookId, page, spot }: StackRoutes['Reader']) {
 
   return (
     book && (
-      <BookByState key={`${bookId} ${book.localPath} ${book.fileHash} ${page}`} {...{ book, page, spot }} />
+      <PaletteContext value={night ? darkPalette : colors}>
+        <BookByState key={`${bookId} ${book.localPath} ${book.fileHash} ${page}`} {...{ book, page, spot }} />
+      </PaletteContext>
     )
   );
 }
@@ -100,7 +108,8 @@ function BookByState({ book, page, spot }: Destination & { book: Book }) {
       </Notice>
     );
   }
-  if (book.pageCount === 0) {
+  // Examining may yet change its direction, or the number of the page that it was left on.
+  if (book.pageCount === 0 || needsExamining(book)) {
     return (
       <Notice book={book}>
         <EmptyState icon="book" title={t('reader.opening')} />

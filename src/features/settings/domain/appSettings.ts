@@ -2,7 +2,14 @@ import { DEFAULT_READER_SETTINGS, type ReaderSettings } from './readerSettings';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 
+export const TONES = ['normal', 'sepia', 'night'] as const;
+export type Tone = (typeof TONES)[number];
+
 export interface AppSettings {
+  tone: Tone;
+  /** The colour of the last highlight. Empty before the first. */
+  highlightColor: string;
+  tapHintSeen: boolean;
   syncEnabled: boolean;
   genreSections: boolean;
   navigator: boolean;
@@ -17,6 +24,9 @@ export interface AppSettings {
 }
 
 export const DEFAULT_APP_SETTINGS: AppSettings = {
+  tone: 'normal',
+  highlightColor: '',
+  tapHintSeen: false,
   syncEnabled: false,
   genreSections: false,
   navigator: true,

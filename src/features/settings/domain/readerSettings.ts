@@ -26,6 +26,10 @@ export interface ReaderSettings {
   background: Background;
   customColor: string | null;
   spreadAdjuster: boolean;
+  /** In a portrait window, a wide page is read as two halves. */
+  splitWide: boolean;
+  /** Panel by panel, or column by column. A double tap sets it; it has no control. */
+  byPanel: boolean;
 }
 
 /** Some fields, and within the filters some of theirs. */
@@ -45,6 +49,8 @@ export const DEFAULT_READER_SETTINGS: ReaderSettings = {
   background: 'black',
   customColor: null,
   spreadAdjuster: false,
+  splitWide: false,
+  byPanel: false,
 };
 
 export function changeSettings(settings: ReaderSettings, change: ReaderSettingsChange): ReaderSettings {

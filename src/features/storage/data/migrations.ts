@@ -23,7 +23,9 @@ function convertRows<Row extends object>(table: Fields = {}, field: keyof Row, c
 function recordChosenSettings({ appSettings, readerSettings }: Slices): Slices {
   const defaults = { ...DEFAULT_READER_SETTINGS, ...(appSettings?.defaultReader as object | undefined) };
   return {
+    appSettings: { ...appSettings, defaultReader: defaults },
     readerSettings: convertRows<BookSettings>(readerSettings, 'chosen', (row) => ({
+      ...DEFAULT_READER_SETTINGS,
       ...row,
       chosen: differingSettings({ ...defaults, ...row }, defaults),
     })),

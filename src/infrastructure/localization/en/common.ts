@@ -44,6 +44,13 @@ export const cause = {
   password: 'It is protected by a password. Save a copy without one and import that.',
   'no-images': 'The archive holds no supported images.',
   'holds-books': 'It is an archive of other books. Import it to add each of them.',
+  epub: 'It is an EPUB, which this app does not read. Convert it to PDF or CBZ.',
+  'office-document': 'It is an office document. Export it as a PDF and import that.',
+  '7z': 'It is a 7z archive. Repack it as a ZIP.',
+  tar: 'It is a tar archive. Repack it as a ZIP.',
+  'too-slow': 'It takes too long to draw.',
+  'unsupported-picture':
+    'The picture is of a kind that this app cannot draw, such as TIFF. Convert it to JPEG or PNG.',
   'inner-book-too-large':
     'A compressed book in an archive may have 256 MB. Unpack the archive, and import the book.',
   'multi-volume': 'It is one part of a split archive. Repack the parts as a single file.',

@@ -5,5 +5,7 @@ export const viewer = {
   previous: 'Previous page',
   menu: 'Show or hide the controls',
   loading: 'Loading page %{page}',
+  stillDrawing: 'Still drawing this page: %{seconds} s',
+  hint: { back: 'Back', on: 'Next', middle: 'Tap for controls', double: 'Double-tap a panel or column' },
   failed: "Can't show page %{page}",
 };

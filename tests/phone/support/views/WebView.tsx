@@ -91,7 +91,7 @@ export class WebView extends Component {
   }
 
   injectJavaScript(expression: string) {
-    if (!this.live) return;
+    if (!this.live || device.webViewsStall) return;
     device.bridge.toEngine += expression.length;
     device.bridge.messages += 1;
     // A phone says nothing when the page is gone.

@@ -11,14 +11,17 @@ interface FloatingBarProps extends PropsWithChildren {
   lift: number;
 }
 
-export function FloatingBar({ edge = 'bottom', lift, children }: FloatingBarProps) {
+/** Where bars float over the page, side by side or one above the other. */
+export function FloatingBars({ edge = 'bottom', lift, children }: FloatingBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  return <View style={[styles.anchor, { [edge]: insets[edge] + lift + space.md }]}>{children}</View>;
+}
+
+export function FloatingBar({ children }: PropsWithChildren) {
   return (
-    <View style={[styles.anchor, { [edge]: insets[edge] + lift + space.md }]}>
-      <View role="toolbar" style={styles.bar}>
-        {children}
-      </View>
+    <View role="toolbar" style={useStyles().bar}>
+      {children}
     </View>
   );
 }
@@ -28,7 +31,11 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     left: space.sm,
     right: space.sm,
-    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: space.xs,
     pointerEvents: 'box-none',
   },
   bar: {
@@ -37,7 +44,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
-    padding: space.xs,
+    padding: 2,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -3,13 +3,16 @@ import { setStringAsync } from 'expo-clipboard';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/Toast';
+import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
+import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
 
-import { newAnnotation } from '../../data/editAnnotations';
+import { newAnnotation, saveAnnotation } from '../../data/editAnnotations';
 import { HIGHLIGHT_COLORS, type Highlight } from '../../domain/annotation';
 import { lineRects, quotedText } from '../../domain/selection';
-import { FloatingBar } from './FloatingBar';
+import { HighlightColors } from '../HighlightColors';
+import { FloatingBar, FloatingBars } from './FloatingBar';
 import type { Selection } from './useSelection';
 
 interface SelectionBarProps {
@@ -28,6 +31,8 @@ export function SelectionBar({
   onClear,
 }: SelectionBarProps) {
   useDismiss(onClear);
+  const dispatch = useAppDispatch();
+  const lastColor = useAppSelector((state) => state.appSettings.highlightColor) || HIGHLIGHT_COLORS.yellow;
   const lines = lineRects(text, range);
   const quote = quotedText(text, range);
   const copy = async () => {
@@ -35,24 +40,33 @@ export function SelectionBar({
     showToast(t('annotations.selection.copied'));
     onClear();
   };
-  const highlight = () =>
-    onHighlight({
-      ...newAnnotation(bookId, page),
-      text: quote,
-      color: HIGHLIGHT_COLORS.yellow,
-      rects: lines.map(({ x, y, w, h }) => [x, y, w, h]),
-    });
+  const draft = (color: string) => ({
+    ...newAnnotation(bookId, page),
+    text: quote,
+    color,
+    rects: lines.map(({ x, y, w, h }) => [x, y, w, h]),
+  });
+  const highlightIn = (color: string) => {
+    dispatch(saveAnnotation(draft(color)));
+    dispatch(appSettingsChanged({ highlightColor: color }));
+    onClear();
+  };
   return (
-    <FloatingBar edge={(lines.at(-1)?.y ?? 0) > 0.75 ? 'top' : 'bottom'} lift={lift}>
-      <Button
-        small
-        variant="ghost"
-        icon="highlight"
-        label={t('annotations.selection.highlight')}
-        onPress={highlight}
-      />
-      <Button small variant="ghost" icon="copy" label={t('annotations.selection.copy')} onPress={copy} />
-      <IconButton icon="close" tone="muted" label={t('annotations.selection.cancel')} onPress={onClear} />
-    </FloatingBar>
+    <FloatingBars edge={(lines.at(-1)?.y ?? 0) > 0.75 ? 'top' : 'bottom'} lift={lift}>
+      <FloatingBar>
+        <HighlightColors value={lastColor} onChange={highlightIn} />
+      </FloatingBar>
+      <FloatingBar>
+        <Button
+          small
+          variant="ghost"
+          icon="highlight"
+          label={t('annotations.selection.highlight')}
+          onPress={() => onHighlight(draft(lastColor))}
+        />
+        <Button small variant="ghost" icon="copy" label={t('annotations.selection.copy')} onPress={copy} />
+        <IconButton icon="close" tone="muted" label={t('annotations.selection.cancel')} onPress={onClear} />
+      </FloatingBar>
+    </FloatingBars>
   );
 }

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { Size } from '@/src/engine/protocol/values';
 import { t } from '@/src/infrastructure/localization';
+import { pageHold } from '@/src/infrastructure/pointer/pageHold';
 import { TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { createCell } from '@/src/shared/cell';
 
@@ -28,6 +29,7 @@ export function SelectionHandle({ end, letter, outward, size, zoom, selecting }:
     .withTestId(`selection-${end}`)
     .runOnJS(true)
     .minDistance(0)
+    .blocksExternalGesture(pageHold)
     .onBegin(({ absoluteX, absoluteY }) => {
       grabbed.set({
         x: letter.x + letter.w / 2 - absoluteX / (size.width * zoom),

@@ -10,6 +10,7 @@ import { Sheet, SheetHead } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { BookFormat, SearchHit } from '@/src/engine/protocol/values';
+import { pageName, type PageLabels } from '@/src/features/books/domain/pageLabels';
 import { t } from '@/src/infrastructure/localization';
 import { radius, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
@@ -20,6 +21,7 @@ import type { BookSearch } from './useBookSearch';
 
 interface SearchProps {
   search: BookSearch;
+  labels: PageLabels;
   onChoose: (index: number) => void;
 }
 
@@ -35,7 +37,7 @@ export function BookSearchSheet({
   );
 }
 
-function Search({ search, onChoose }: SearchProps) {
+function Search({ search, labels, onChoose }: SearchProps) {
   const styles = useStyles();
   const { query, hits, running, current, searchedPages, file, pageCount } = search;
   const matches = t('annotations.search.matches', { count: hits.length });
@@ -53,12 +55,15 @@ function Search({ search, onChoose }: SearchProps) {
   const renderHit = ({ item: { page, before, match, after }, index }: { item: SearchHit; index: number }) => (
     <Touchable
       testID="search-hit"
-      aria-label={t('annotations.search.hit', { page, context: before + match + after })}
+      aria-label={t('annotations.search.hit', {
+        page: pageName(page, labels),
+        context: before + match + after,
+      })}
       onPress={() => onChoose(index)}
       style={[styles.hit, index === current && styles.current]}
     >
       <Text variant="caption" tone={index === current ? 'primary' : 'link'}>
-        {t('common.page', { page })}
+        {t('common.page', { page: pageName(page, labels) })}
       </Text>
       <Text variant="small" numberOfLines={3}>
         {before}
@@ -85,7 +90,9 @@ function Search({ search, onChoose }: SearchProps) {
         {query.trim() !== '' && (
           <View style={styles.status}>
             <Text testID="search-count" role="status" variant="small" tone="muted">
-              {cutShort ? t('annotations.search.partial', { matches, page: searchedPages }) : matches}
+              {cutShort
+                ? t('annotations.search.partial', { matches, page: pageName(searchedPages, labels) })
+                : matches}
             </Text>
             {running && (
               <>

@@ -8,16 +8,15 @@ import { FloatingBar } from '../marks/FloatingBar';
 interface MatchBarProps {
   current: number;
   count: number;
-  lift: number;
   onChoose: (index: number) => void;
   onList: () => void;
   onEnd: () => void;
 }
 
-export function MatchBar({ current, count, lift, onChoose, onList, onEnd }: MatchBarProps) {
+export function MatchBar({ current, count, onChoose, onList, onEnd }: MatchBarProps) {
   useDismiss(onEnd);
   return (
-    <FloatingBar lift={lift}>
+    <FloatingBar>
       <IconButton
         icon="chevronUp"
         label={t('annotations.search.previous')}

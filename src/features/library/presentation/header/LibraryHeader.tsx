@@ -132,7 +132,12 @@ export function LibraryHeader({ shelf, picking, onOpen }: LibraryHeaderProps) {
     <View style={[styles.group, styles.flush]}>
       <IconButton icon="grid" label={t('library.gridSize.title')} onPress={() => onOpen('gridSize')} />
       <IconButton icon="select" label={t('library.select.start')} onPress={picking.start} />
-      <IconButton icon="import" label={t('tabs.import')} onPress={() => onOpen('import')} />
+      <IconButton
+        testID="library-import"
+        icon="import"
+        label={t('tabs.import')}
+        onPress={() => onOpen('import')}
+      />
     </View>
   );
 

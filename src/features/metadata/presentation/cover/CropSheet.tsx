@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -6,13 +6,13 @@ import { Chip, ChipRow } from '@/components/ui/Chip';
 import { confirmDiscard } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
-import type { PagePicture } from '@/src/engine/protocol/calls';
-import { engineErrorCode, type EngineErrorCode } from '@/src/engine/protocol/errors';
 import { fitInside, WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
+import { useAnswer } from '@/src/infrastructure/engineClient/useAnswer';
 import { t } from '@/src/infrastructure/localization';
 import { space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
+import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { CropCanvas } from './CropCanvas';
 
@@ -31,27 +31,11 @@ interface CropSheetProps {
   onClose: () => void;
 }
 
-function usePagePicture({ path, size, hash }: BookFile, number: number) {
-  const [page, setPage] = useState<{ picture?: PagePicture; failure?: EngineErrorCode }>({});
-  useEffect(() => {
-    const job = new AbortController();
-    engineClient
-      .picture(
-        { path, size, hash },
-        { page: number, box: PICTURE_BOX },
-        { priority: 'screen', signal: job.signal },
-      )
-      .then(
-        (picture) => setPage({ picture }),
-        (error: unknown) => job.signal.aborted || setPage({ failure: engineErrorCode(error) }),
-      );
-    return () => job.abort();
-  }, [path, size, hash, number]);
-  return page;
-}
-
 export function CropSheet({ file, page, initial, onApply, onClose }: CropSheetProps) {
-  const { picture, failure } = usePagePicture(file, page);
+  const { answer: picture, failure } = useAnswer(`${file.hash} ${page}`, (signal) =>
+    engineClient.picture(file, { page, box: PICTURE_BOX }, { priority: 'screen', signal }),
+  );
+  const { short } = useWindowClass();
   const [rect, setRect] = useState(initial);
   const leave = async () => (rect === initial || (await confirmDiscard())) && onClose();
   const [stage, setStage] = useState<Size | null>(null);
@@ -64,35 +48,40 @@ export function CropSheet({ file, page, initial, onApply, onClose }: CropSheetPr
       testID="crop-sheet"
       action={<Button small label={t('common.done')} disabled={!picture} onPress={() => onApply(rect)} />}
     >
-      <View
-        testID="crop-stage"
-        style={styles.stage}
-        onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
-      >
-        {failure ? (
-          <EmptyState danger icon="error" title={t('common.cantOpen')} message={t(`cause.${failure}`)} />
-        ) : picture && stage ? (
-          <CropCanvas
-            picture={picture}
-            // The handles overhang the page's corners.
-            size={fitInside(picture.pageSize, stage, TOUCH_TARGET)}
-            rect={rect}
-            onChange={setRect}
-          />
-        ) : (
-          <ActivityIndicator aria-hidden />
-        )}
+      <View style={[styles.body, short && styles.sideBySide]}>
+        <View
+          testID="crop-stage"
+          style={styles.stage}
+          onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}
+        >
+          {failure ? (
+            <EmptyState danger icon="error" title={t('common.cantOpen')} message={t(`cause.${failure}`)} />
+          ) : picture && stage ? (
+            <CropCanvas
+              picture={picture}
+              // The handles overhang the page's corners.
+              size={fitInside(picture.pageSize, stage, TOUCH_TARGET)}
+              rect={rect}
+              onChange={setRect}
+            />
+          ) : (
+            <ActivityIndicator aria-hidden />
+          )}
+        </View>
+        <ChipRow style={[styles.presets, short && styles.stacked]}>
+          {PRESETS.map(([name, preset]) => (
+            <Chip key={name} label={t(`metadata.cover.presets.${name}`)} onPress={() => setRect(preset)} />
+          ))}
+        </ChipRow>
       </View>
-      <ChipRow style={styles.presets}>
-        {PRESETS.map(([name, preset]) => (
-          <Chip key={name} label={t(`metadata.cover.presets.${name}`)} onPress={() => setRect(preset)} />
-        ))}
-      </ChipRow>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  stacked: { flexDirection: 'column', paddingRight: space.sm },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   presets: { justifyContent: 'center', paddingBottom: space.sm },
 });

@@ -1,22 +1,24 @@
-import { WHOLE_PAGE, type Rect, type Size } from '@/src/engine/protocol/values';
-import type { BookFile, JobOptions } from '@/src/infrastructure/engineClient/contract';
-import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
-import { logError, logged } from '@/src/shared/log';
+import { WHOLE_PAGE, type Rect, type Region, type Size } from '@/src/engine/protocol/values';
+import type { Direction } from '@/src/features/settings/domain/readerSettings';
+import type { BookFile, JobOptions, JobPriority } from '@/src/infrastructure/engineClient/contract';
+import { engineClient, SIZES_PER_JOB } from '@/src/infrastructure/engineClient/engineClient';
+import { logged } from '@/src/shared/log';
 
 import { UNKNOWN_PAGE_SIZE, type PageFacts } from '../../domain/fitting';
 import { standsAlone } from '../../domain/spreads';
-
-const PAGES_PER_JOB = 16;
+import type { Arrangement } from '../../domain/Viewpoint';
 
 /** What is known so far of an open book's page sizes and margins. */
 export class PageMeasures implements PageFacts {
   /** The pages that stand alone, in order. */
   loners: readonly number[] = [];
-  /** True once the sizes from earlier readings are in, so that pairs come out as they did then. */
+  /** True once the sizes before the opening page are in, so that its pairs come out right. */
   recalled = false;
 
   private readonly sizes = new Map<number, Size>();
   private readonly contents = new Map<number, Rect>();
+
+  private readonly regions = new Map<string, Region[]>();
 
   constructor(
     private readonly file: BookFile,
@@ -31,9 +33,25 @@ export class PageMeasures implements PageFacts {
     return this.contents.get(page);
   }
 
+  regionsOf(page: number, direction: Direction): Region[] | undefined {
+    return this.regions.get(`${page} ${direction}`);
+  }
+
+  async findRegions(page: number, direction: Direction, job: JobOptions): Promise<void> {
+    if (this.regionsOf(page, direction)) return;
+    // A page without regions is read whole.
+    const regions = await engineClient
+      .regions(this.file, page, direction === 'rtl', { ...job, dispensable: true })
+      .catch(logged('Finding panels', []));
+    if (job.signal?.aborted || this.regionsOf(page, direction)) return;
+    this.regions.set(`${page} ${direction}`, regions);
+    this.onChange([page]);
+  }
+
   /** Null is for a page that cannot be read, which counts as portrait until it can. */
   learnSize(page: number, size: Size | null): void {
-    const learnt = this.store(page, [size]);
+    const learnt = this.keep(page, size);
+    this.findLoners(learnt);
     if (learnt.length > 0) this.onChange(learnt);
   }
 
@@ -49,38 +67,38 @@ export class PageMeasures implements PageFacts {
   }
 
   /** Learns every size in the background, as one wide page shifts all the pairs after it. */
-  async survey(pageCount: number, signal: AbortSignal): Promise<void> {
-    const known = await engineClient.knownPageSizes(this.file).catch(logged('Recalling page sizes', []));
-    const recalled = known.flatMap((size, index) => (size ? this.keep(index + 1, size) : []));
-    this.findLoners(recalled);
-    this.recalled = true;
-    this.onChange(recalled);
-
-    try {
-      for (let first = 1; first <= pageCount && !signal.aborted; first += PAGES_PER_JOB) {
-        const last = Math.min(first + PAGES_PER_JOB - 1, pageCount);
-        if (this.knowsAll(first, last)) continue;
-        const sizes = await engineClient.pageSizes(this.file, first, last, {
-          priority: 'background',
-          signal,
-        });
-        this.onChange(this.store(first, sizes));
-      }
-    } catch (error) {
-      logError('Surveying page sizes', error);
+  async survey(
+    { pageCount, paired }: Pick<Arrangement, 'pageCount' | 'paired'>,
+    openedAt: number,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const learn = async (first: number, last: number, priority: JobPriority) => {
+      if (signal.aborted || this.knowsAll(first, last)) return;
       // The survey only gets ahead of the reader: each page's picture brings its size too.
-    }
+      this.takeIn(
+        first,
+        await engineClient
+          .surveySizes(this.file, first, last, { priority, signal })
+          .catch(logged('Surveying page sizes', [])),
+      );
+    };
+    this.takeIn(1, await engineClient.knownPageSizes(this.file).catch(logged('Recalling page sizes', [])));
+    if (paired && openedAt > 1) await learn(Math.max(openedAt - SIZES_PER_JOB, 1), openedAt - 1, 'screen');
+    this.recalled = true;
+    if (paired) this.onChange([]);
+    for (let first = 1; first <= pageCount; first += SIZES_PER_JOB)
+      await learn(first, Math.min(first + SIZES_PER_JOB - 1, pageCount), 'background');
+  }
+
+  private takeIn(first: number, sizes: (Size | null)[]): void {
+    const learnt = sizes.flatMap((size, index) => (size ? this.keep(first + index, size) : []));
+    this.findLoners(learnt);
+    if (learnt.length > 0) this.onChange(learnt);
   }
 
   private knowsAll(first: number, last: number): boolean {
     for (let page = first; page <= last; page++) if (!this.sizes.has(page)) return false;
     return true;
-  }
-
-  private store(first: number, sizes: (Size | null)[]): number[] {
-    const learnt = sizes.flatMap((size, index) => this.keep(first + index, size));
-    this.findLoners(learnt);
-    return learnt;
   }
 
   private keep(page: number, size: Size | null): number[] {

@@ -5,15 +5,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEntrance } from '@/components/ui/entrances';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import type { Book } from '@/src/features/books/domain/book';
+import { BookName } from '@/src/features/books/presentation/BookName';
+import { fullName } from '@/src/features/books/presentation/wording';
 import { sharePage } from '@/src/features/sharing/presentation/share';
 import { t } from '@/src/infrastructure/localization';
 import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
-import { radius, shadow, space } from '@/src/infrastructure/theme/scales';
+import { radius, shadow, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
-import type { Panel } from '../ReaderPanel';
+import type { Tool } from '../ToolSheet';
 import { PageSlider, type PageSliderProps } from './PageSlider';
 import { SharePageSheet } from './SharePageSheet';
 
@@ -22,10 +23,16 @@ const ONE_BAR_WIDTH = 620;
 /** The most that the bars cover of the page's top or foot, beyond the safe area. */
 export const CHROME_REACH = 96;
 
-const TOOLS = [
+export const TOP_BAR_HEIGHT = TOUCH_TARGET + 2 * space.xs;
+
+const PDF_TOOLS = [
   { name: 'toc', icon: 'contents' },
   { name: 'search', icon: 'search' },
-  { name: 'thumbnails', icon: 'grid' },
+] as const;
+
+const TOOLS = [
+  ...PDF_TOOLS,
+  { name: 'thumbnails', icon: 'pages' },
   { name: 'annotations', icon: 'notes' },
   { name: 'share', icon: 'share' },
   ...(recognizeText ? [{ name: 'recognition', icon: 'scanText' } as const] : []),
@@ -35,20 +42,20 @@ const TOOLS = [
 interface ChromeProps extends Omit<PageSliderProps, 'pageCount'> {
   book: Book;
   width: number;
-  panel: Panel | null;
+  tool: Tool | null;
   bookmarked: boolean;
   onBookmark: () => void;
-  onPanel: (panel: Panel | null) => void;
+  onTool: (tool: Tool | null) => void;
   onClose: () => void;
 }
 
 export function Chrome({
   book,
   width,
-  panel,
+  tool,
   bookmarked,
   onBookmark,
-  onPanel,
+  onTool,
   onClose,
   ...slider
 }: ChromeProps) {
@@ -57,17 +64,18 @@ export function Chrome({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const oneBar = width >= ONE_BAR_WIDTH;
   const [choosingPage, setChoosingPage] = useState(false);
-  const share = (page: number) => sharePage(book.title, slider.file, page);
+  const share = (page: number) => sharePage(fullName(book), slider.file, page);
   const [page = 1, facingPage] = slider.pages;
   const startSharing = () => (facingPage ? setChoosingPage(true) : share(page));
-  const buttons = TOOLS.map(({ name, icon }) => (
+  const buttons = TOOLS.map(({ name, icon }, index) => (
     <IconButton
       key={name}
       icon={icon}
       label={t(`reader.${name}`)}
       testID={`reader-${name}`}
-      active={name === panel}
-      onPress={() => (name === 'share' ? startSharing() : onPanel(name === panel ? null : name))}
+      active={name === tool}
+      quiet={index < PDF_TOOLS.length && book.format !== 'pdf'}
+      onPress={() => (name === 'share' ? startSharing() : onTool(name === tool ? null : name))}
     />
   ));
 
@@ -80,15 +88,9 @@ export function Chrome({
         ]}
       >
         <IconButton icon="back" label={t('reader.close')} testID="reader-close" onPress={onClose} />
-        <Text
-          role="heading"
-          variant="strong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {book.title}
-        </Text>
+        <View style={styles.title}>
+          <BookName book={book} role="heading" variant="strong" maxFontSizeMultiplier={1.4} />
+        </View>
         <IconButton
           icon={bookmarked ? 'bookmarkFilled' : 'bookmark'}
           label={t(bookmarked ? 'reader.editBookmark' : 'reader.bookmark')}
@@ -112,7 +114,12 @@ export function Chrome({
         {!oneBar && <View style={styles.tools}>{buttons}</View>}
       </View>
       {choosingPage && (
-        <SharePageSheet pages={slider.pages} onShare={share} onClose={() => setChoosingPage(false)} />
+        <SharePageSheet
+          pages={slider.pages}
+          labels={slider.labels}
+          onShare={share}
+          onClose={() => setChoosingPage(false)}
+        />
       )}
     </Animated.View>
   );

@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Slider } from '@/components/form/Slider';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { pageName, printedNumber, type PageLabels } from '@/src/features/books/domain/pageLabels';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { radius, shadow, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
@@ -10,6 +12,7 @@ import { themedStyles } from '@/src/infrastructure/theme/theme';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { PageThumbnail } from '../thumbnails/PageThumbnail';
+import { GoToPageSheet } from './GoToPageSheet';
 
 const PAUSE_MS = 80;
 
@@ -18,13 +21,14 @@ export interface PageSliderProps {
   /** On screen, in reading order. */
   pages: readonly number[];
   pageCount: number;
+  labels: PageLabels;
   rtl: boolean;
   /** The thumb has paused on a page, which is likely to be the one chosen. */
   onPause: (page: number) => void;
   onJump: (page: number) => void;
 }
 
-export function PageSlider({ file, pages, pageCount, rtl, onPause, onJump }: PageSliderProps) {
+export function PageSlider({ file, pages, pageCount, labels, rtl, onPause, onJump }: PageSliderProps) {
   const styles = useStyles();
   const { short } = useWindowClass();
   const [dragged, setDragged] = useState<number | null>(null);
@@ -33,6 +37,13 @@ export function PageSlider({ file, pages, pageCount, rtl, onPause, onJump }: Pag
   const [first = 1] = pages;
   const last = pages.at(-1) ?? first;
   const resting = pages.includes(chosen) ? chosen : last === pageCount ? last : first;
+
+  const [typing, setTyping] = useState(false);
+  const range = (name: (page: number) => string) =>
+    first === last ? name(first) : `${name(first)}–${name(last)}`;
+  const printed = range((page) => printedNumber(page, labels));
+  const position = `${range(String)} / ${pageCount}`;
+  const indicator = printed === range(String) ? position : `${printed} (${position})`;
 
   const pause = useEffectEvent(onPause);
   useEffect(() => {
@@ -57,24 +68,31 @@ export function PageSlider({ file, pages, pageCount, rtl, onPause, onJump }: Pag
             onCommit={(page) => {
               setDragged(null);
               setChosen(page);
-              onJump(page);
+              if (page !== resting) onJump(page);
             }}
           />
         </View>
       )}
-      <Text
-        testID="page-indicator"
-        variant="label"
-        maxFontSizeMultiplier={1.4}
-        style={[styles.indicator, { minWidth: 24 + 16 * String(pageCount).length }]}
+      <Touchable
+        aria-label={`${indicator}, ${t('reader.goTo.title')}`}
+        onPress={() => setTyping(true)}
+        style={styles.target}
       >
-        {`${first === last ? first : `${first}–${last}`} / ${pageCount}`}
-      </Text>
+        <Text
+          testID="page-indicator"
+          variant="label"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.indicator, { minWidth: 24 + 16 * String(pageCount).length }]}
+        >
+          {indicator}
+        </Text>
+      </Touchable>
+      {typing && <GoToPageSheet {...{ labels, pageCount, onJump }} onClose={() => setTyping(false)} />}
       {dragged !== null && (
         <View style={styles.previewAnchor}>
           <View testID="slider-preview" style={styles.preview}>
             <PageThumbnail file={file} page={dragged} width={short ? 80 : 128} priority="neighbour" />
-            <Text variant="label">{t('common.page', { page: dragged })}</Text>
+            <Text variant="label">{t('common.page', { page: pageName(dragged, labels) })}</Text>
           </View>
         </View>
       )}
@@ -93,7 +111,15 @@ const useStyles = themedStyles((colors) => ({
   },
   rtl: { flexDirection: 'row-reverse' },
   slider: { flex: 1 },
-  indicator: { textAlign: 'center', fontVariant: ['tabular-nums'] },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  indicator: {
+    padding: 6,
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: colors.input,
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
   previewAnchor: {
     position: 'absolute',
     left: 0,

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Field } from '@/components/form/Field';
 import { Button } from '@/components/ui/Button';
+import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
 import { offerUndo } from '@/components/ui/Toast';
 import {
@@ -12,6 +14,7 @@ import {
 } from '@/src/features/books/data/readerSettingsSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import { appSettingsChanged } from '@/src/features/settings/data/appSettingsSlice';
+import { TONES } from '@/src/features/settings/domain/appSettings';
 import { ReaderSettingsForm } from '@/src/features/settings/presentation/readerForm/ReaderSettingsForm';
 import { t } from '@/src/infrastructure/localization';
 import { useAppDispatch, useAppSelector } from '@/src/infrastructure/store/state';
@@ -20,7 +23,7 @@ import { space } from '@/src/infrastructure/theme/scales';
 export function ReaderSettingsSheet({ book, onClose }: { book: Book; onClose: () => void }) {
   const dispatch = useAppDispatch();
   const settings = useAppSelector((state) => selectReaderSettings(state, book));
-  const defaultReader = useAppSelector((state) => state.appSettings.defaultReader);
+  const { defaultReader, tone } = useAppSelector((state) => state.appSettings);
   const makeDefault = () => {
     dispatch(makeReaderSettingsDefault(book));
     offerUndo(t('reader.form.madeDefault'), () => dispatch(appSettingsChanged({ defaultReader })));
@@ -31,6 +34,16 @@ export function ReaderSettingsSheet({ book, onClose }: { book: Book; onClose: ()
   };
   return (
     <Sheet peek beside title={t('reader.form.title')} onClose={onClose}>
+      <Field label={t('reader.form.tone.label')} aside={t('reader.form.tone.note')}>
+        <Segments
+          testID="tone"
+          label={t('reader.form.tone.label')}
+          options={TONES}
+          labelOf={(option) => t(`reader.form.tone.${option}`)}
+          value={tone}
+          onChange={(chosen) => dispatch(appSettingsChanged({ tone: chosen }))}
+        />
+      </Field>
       <ReaderSettingsForm
         settings={settings}
         pdf={book.format === 'pdf'}

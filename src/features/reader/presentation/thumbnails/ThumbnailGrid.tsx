@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { pageName, type PageLabels } from '@/src/features/books/domain/pageLabels';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { radius, space } from '@/src/infrastructure/theme/scales';
@@ -20,11 +21,20 @@ interface ThumbnailGridProps {
   pages: readonly number[];
   currentPages: readonly number[];
   bookmarked: ReadonlySet<number>;
+  labels: PageLabels;
   rtl: boolean;
   onJump: (page: number) => void;
 }
 
-export function ThumbnailGrid({ file, pages, currentPages, bookmarked, rtl, onJump }: ThumbnailGridProps) {
+export function ThumbnailGrid({
+  file,
+  pages,
+  currentPages,
+  bookmarked,
+  labels,
+  rtl,
+  onJump,
+}: ThumbnailGridProps) {
   const colors = usePalette();
   const styles = useStyles();
   const [width, setWidth] = useState(0);
@@ -45,7 +55,9 @@ export function ThumbnailGrid({ file, pages, currentPages, bookmarked, rtl, onJu
           <Touchable
             key={column}
             testID={`thumbnail-${page}`}
-            aria-label={t(bookmarked.has(page) ? 'reader.bookmarkedPage' : 'common.page', { page })}
+            aria-label={t(bookmarked.has(page) ? 'reader.bookmarkedPage' : 'common.page', {
+              page: pageName(page, labels),
+            })}
             onPress={() => onJump(page)}
             style={[styles.cell, { width: cellWidth }]}
           >
@@ -55,7 +67,7 @@ export function ThumbnailGrid({ file, pages, currentPages, bookmarked, rtl, onJu
             <View style={styles.caption}>
               {bookmarked.has(page) && <Icon name="bookmarkFilled" size={14} color={colors.primary} />}
               <Text variant="caption" tone={current ? 'primary' : 'muted'}>
-                {page}
+                {pageName(page, labels)}
               </Text>
             </View>
           </Touchable>

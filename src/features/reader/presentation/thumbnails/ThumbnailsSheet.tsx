@@ -5,6 +5,7 @@ import { Segments } from '@/components/ui/Segments';
 import { Sheet, SheetHead } from '@/components/ui/Sheet';
 import { bookmarks } from '@/src/features/annotations/data/annotationSlices';
 import type { Book } from '@/src/features/books/domain/book';
+import type { PageLabels } from '@/src/features/books/domain/pageLabels';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
 import { useAppSelector } from '@/src/infrastructure/store/state';
@@ -17,6 +18,7 @@ interface ThumbnailsSheetProps {
   book: Book;
   file: BookFile;
   currentPages: readonly number[];
+  labels: PageLabels;
   rtl: boolean;
   onJump: (page: number) => void;
   onClose: () => void;

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { PAPER } from '../../domain/background';
+import { paperIn } from '../../domain/background';
 import { isZoomed, START_POSE } from '../../domain/camera';
 import { BLANK_PAGE, type Frame } from '../../domain/fitting';
+import { grown, overlap, relativeTo, type Box } from '../../domain/geometry';
 import { isContinuous, type Leaf } from '../../domain/scene';
 import { LeafLayer } from './LeafLayer';
 import type { Motion } from './motion';
 import { PageFrame } from './PageFrame';
 import type { PageSource } from './pageSource';
-import { positioned } from './Tiles';
+import { positioned, Veil } from './Tiles';
 import { useBackground } from './useBackground';
 import { nearBox, type ViewState } from './viewState';
 
@@ -42,17 +43,35 @@ export function LeafView({ motion, source, state, leaf }: LeafViewProps) {
             <View
               key={frame.page}
               testID={onScreen ? 'page-blank' : undefined}
-              style={[styles.blank, positioned(frame.box)]}
-            />
+              style={[styles.untouchable, { backgroundColor: paperIn(source.tone) }, positioned(frame.box)]}
+            >
+              <Veil tone={source.tone} />
+            </View>
           )
         ) : (
           <PageFrame key={frame.page} lap={lapOf(frame)} {...{ source, leaf, frame, onScreen, near, zoom }} />
         ),
       )}
+      {state.lit && leaf === current && <Spotlight on={state.lit} within={leaf.box} />}
     </LeafLayer>
   );
 }
 
+/** Dims the leaf around a panel: a frame whose borders reach from the leaf's edges to the panel's. */
+function Spotlight({ on, within }: { on: Box; within: Box }) {
+  const { x, y, width, height } = relativeTo(overlap(grown(on, 2, 2), within) ?? within, within);
+  const borders = {
+    borderLeftWidth: x,
+    borderTopWidth: y,
+    borderRightWidth: within.width - x - width,
+    borderBottomWidth: within.height - y - height,
+  };
+  return (
+    <View testID="spotlight" style={[styles.untouchable, styles.spotlight, positioned(within), borders]} />
+  );
+}
+
 const styles = StyleSheet.create({
-  blank: { backgroundColor: PAPER, pointerEvents: 'none' },
+  untouchable: { pointerEvents: 'none' },
+  spotlight: { borderColor: 'rgba(0, 0, 0, 0.55)' },
 });

@@ -11,7 +11,7 @@ import { relativeTo, type Box } from '../../domain/geometry';
 import type { Leaf } from '../../domain/scene';
 import { PageFailure, PageWaiting } from './PageNotices';
 import type { PageSource } from './pageSource';
-import { Paper, positioned, Tiles, tilesNear } from './Tiles';
+import { Paper, positioned, Tiles, tilesNear, Veil } from './Tiles';
 import { usePicture } from './usePicture';
 import { ZoomDetail } from './ZoomDetail';
 
@@ -39,7 +39,7 @@ function afterFrames(count: number, act: () => void): () => void {
 }
 
 export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: PageFrameProps) {
-  const { file, measures, room, filters, onReady } = source;
+  const { file, measures, room, filters, tone, onReady } = source;
   const { page } = frame;
   const { trimming } = leaf;
   const priority = onScreen ? 'screen' : 'neighbour';
@@ -52,7 +52,7 @@ export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: Pa
   }, [measures, page, priority, trimming]);
 
   const box = pictureBox(room, leaf.sizing, leaf.frames.length > 1, frame.crop);
-  const request = trimming ? null : pictureRequest(page, box, filters);
+  const request = trimming ? null : pictureRequest(page, box, filters, tone);
   const { picture, attempt, failure, retry, onUnloadable } = usePicture(file, request, priority, (outcome) =>
     measures.learnSize(page, outcome?.pageSize ?? null),
   );
@@ -82,7 +82,7 @@ export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: Pa
         collapsable={false}
         style={[styles.frame, positioned(frame.box), !shown && styles.unshown]}
       >
-        <Paper />
+        <Paper tone={tone} />
         <View style={[styles.window, { right: -lap.width, bottom: -lap.height }]}>
           <Tiles
             key={attempt}
@@ -97,6 +97,7 @@ export function PageFrame({ source, leaf, frame, onScreen, near, lap, zoom }: Pa
             onError={onUnloadable}
           />
           {zoom && shown && <ZoomDetail source={source} frame={frame} strip={leaf.strip} pose={zoom} />}
+          <Veil tone={tone} />
         </View>
       </View>
     </>

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -32,7 +33,24 @@ export function PageWaiting({ page, box }: { page: number; box: Box }) {
   return (
     <View style={[styles.centred, styles.untouchable, place]}>
       <ActivityIndicator aria-label={t('viewer.loading', { page })} size="large" color={SPINNER_COLOR} />
+      <TimeTaken />
     </View>
+  );
+}
+
+const LONG_SECONDS = 2;
+
+/** PDFium does not tell how much of a page is left. */
+function TimeTaken() {
+  const [seconds, setSeconds] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setSeconds((before) => before + 1), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return (
+    <Text variant="small" style={{ color: SPINNER_COLOR, marginTop: space.md }}>
+      {seconds < LONG_SECONDS ? ' ' : t('viewer.stillDrawing', { seconds })}
+    </Text>
   );
 }
 

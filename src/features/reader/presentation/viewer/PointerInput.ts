@@ -1,11 +1,12 @@
+import { WHOLE_PAGE } from '@/src/engine/protocol/values';
 import { WHEEL_NOTCH, type WheelTick } from '@/src/infrastructure/wheel/contract';
 
-import { canPan, isZoomed, panned, zoomed } from '../../domain/camera';
-import { boxOf, fractionOf, type Point } from '../../domain/geometry';
-import { pagePointAt, pointOnPage } from '../../domain/poses';
-import { isContinuous } from '../../domain/scene';
+import { canPan, panned, zoomed } from '../../domain/camera';
+import type { Point } from '../../domain/geometry';
+import { boxOnPage, pagePointAt, pointOnPage } from '../../domain/poses';
 import { tapAction } from '../../domain/tapZones';
 import { readingSign } from '../../domain/turnStyles';
+import type { Footprint } from '../../domain/Viewpoint';
 import type { ViewerProps } from './contract';
 import { poseOf, steer } from './motion';
 import type { ViewerController } from './ViewerController';
@@ -17,7 +18,6 @@ export type PointerListeners = Pick<
 
 const DOUBLE_TAP_MS = 260;
 const DOUBLE_TAP_REACH = 48;
-const DOUBLE_TAP_ZOOM = 2.5;
 
 /** A wheel that has been quiet this long starts a new gesture. */
 const WHEEL_PAUSE_MS = 160;
@@ -27,7 +27,12 @@ const WHEEL_POINTS_PER_DOUBLING = 140;
 /** What taps, long presses and the wheel do. */
 export class PointerInput {
   private listeners: PointerListeners | null = null;
-  private waitingTap: { at: Point; act(): void; timer: ReturnType<typeof setTimeout> } | null = null;
+  private waitingTap: {
+    at: Point;
+    before: Footprint;
+    settle(): void;
+    timer: ReturnType<typeof setTimeout>;
+  } | null = null;
   private heldPage: number | null = null;
   private wheel = { time: -Infinity, by: 0, total: 0, did: null as 'pan' | 'turn' | null };
 
@@ -38,27 +43,38 @@ export class PointerInput {
   }
 
   tap(at: Point): void {
-    const waiting = this.waitingTap;
-    if (waiting) {
-      clearTimeout(waiting.timer);
+    const { controller, waitingTap } = this;
+    if (waitingTap) {
+      clearTimeout(waitingTap.timer);
       this.waitingTap = null;
-      if (Math.hypot(at.x - waiting.at.x, at.y - waiting.at.y) < DOUBLE_TAP_REACH) return this.toggleZoom(at);
-      waiting.act();
+      if (Math.hypot(at.x - waitingTap.at.x, at.y - waitingTap.at.y) < DOUBLE_TAP_REACH) {
+        if (waitingTap.before.place !== controller.place) controller.returnTo(waitingTap.before);
+        return void controller.toggleZoom(at);
+      }
+      waitingTap.settle();
     }
 
-    const { scene, pose } = this.controller.viewpoint;
+    const { scene, pose, footprint } = controller.viewpoint;
     const point = pagePointAt(scene, pose, at);
-    if (point && this.listeners?.onPageTap?.(point.page, point.x, point.y)) return;
+    const page = point && boxOnPage(scene, point.page, WHOLE_PAGE);
+    if (
+      page &&
+      this.listeners?.onPageTap?.(point.page, point.x, point.y, {
+        width: page.width * pose.scale,
+        height: page.height * pose.scale,
+      })
+    )
+      return;
 
-    const action = tapAction(fractionOf(boxOf(scene.room.viewport), at), scene.room.settings);
-    const act = () => {
+    const { step, mayDouble } = tapAction(at, scene.room);
+    const settle = () => {
       this.waitingTap = null;
-      if (action.kind === 'menu') this.listeners?.onMiddleTap();
-      else this.controller[action.kind](action.direction);
+      if (step === 0) this.listeners?.onMiddleTap();
     };
-    // Edges act at once. On a zoomed page they wait, as a double tap anywhere leaves the zoom.
-    if (action.kind !== 'menu' && !isZoomed(pose)) act();
-    else this.waitingTap = { at, act, timer: setTimeout(act, DOUBLE_TAP_MS) };
+    // A step never waits. It is taken back if the tap turns out to be half of a double one.
+    if (step !== 0) controller.goOn(step);
+    if (mayDouble)
+      this.waitingTap = { at, before: footprint, settle, timer: setTimeout(settle, DOUBLE_TAP_MS) };
   }
 
   hold(at: Point): void {
@@ -97,12 +113,12 @@ export class PointerInput {
       sideways || crosses
         ? canPan(pose, 'horizontal', -byX, limits)
         : canPan(pose, 'vertical', -tick.byY, limits);
-    if (pans || wheel.did === 'pan' || isContinuous(room)) {
+    if (!viewpoint.byPanel && (pans || wheel.did === 'pan')) {
       wheel.did = 'pan';
       steer(motion, panned(pose, -byX, -tick.byY, limits));
-    } else if (Math.abs(wheel.total) >= WHEEL_TURN_DISTANCE && !isZoomed(pose)) {
+    } else if (Math.abs(wheel.total) >= WHEEL_TURN_DISTANCE) {
       wheel.did = 'turn';
-      this.controller.turn(wheel.total > 0 ? 1 : -1);
+      this.controller.goOn(wheel.total > 0 ? 1 : -1);
     }
   }
 
@@ -113,12 +129,5 @@ export class PointerInput {
     const fresh = anotherNotch || time - before.time > WHEEL_PAUSE_MS || by * before.by < 0;
     this.wheel = { time, by, total: by + (fresh ? 0 : before.total), did: fresh ? null : before.did };
     return this.wheel;
-  }
-
-  private toggleZoom(at: Point): void {
-    const { scene, pose } = this.controller.viewpoint;
-    const fullWidth = scene.current.strip ? scene.room.viewport.width / scene.current.box.width : 0;
-    const scale = isZoomed(pose) ? 1 : Math.max(DOUBLE_TAP_ZOOM, fullWidth);
-    this.controller.glideTo(zoomed(pose, scale, at, scene.limits));
   }
 }

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { PagePicture, PageTile } from '@/src/engine/protocol/calls';
+import type { Tone } from '@/src/features/settings/domain/appSettings';
 import { TileView } from '@/src/infrastructure/drawing/TileView';
 
-import { PAPER } from '../../domain/background';
+import { paperIn, VEILS } from '../../domain/background';
 import { overlap, partOf, snap, type Box } from '../../domain/geometry';
 
 export function positioned({ x, y, width, height }: Box) {
@@ -16,8 +17,13 @@ export function tilesNear(picture: PagePicture, page: Box, near: Box): PageTile[
   return tiles.length === 1 ? tiles : tiles.filter(({ rect }) => overlap(partOf(page, rect), near));
 }
 
-export function Paper() {
-  return <View style={styles.paper} />;
+export function Paper({ tone }: { tone: Tone }) {
+  return <View style={[styles.paper, { backgroundColor: paperIn(tone) }]} />;
+}
+
+export function Veil({ tone }: { tone: Tone }) {
+  const backgroundColor = VEILS[tone];
+  return backgroundColor && <View style={[styles.veil, { backgroundColor }]} />;
 }
 
 interface TilesProps {
@@ -59,6 +65,7 @@ export function Tiles({ tiles, page, pixelRatio, magnified = 1, onLoad, onError 
 
 const styles = StyleSheet.create({
   // Kept off the edge, where it would show as a pale line around a dark page.
-  paper: { position: 'absolute', inset: 1, backgroundColor: PAPER },
+  paper: { position: 'absolute', inset: 1 },
+  veil: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   page: { pointerEvents: 'none', transformOrigin: '0 0' },
 });

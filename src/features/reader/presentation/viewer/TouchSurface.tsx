@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Pager } from '@/src/infrastructure/pager/Pager';
+import { pageHold } from '@/src/infrastructure/pointer/pageHold';
 import { useWheel } from '@/src/infrastructure/wheel/useWheel';
 
 import type { Point } from '../../domain/geometry';
@@ -52,6 +53,7 @@ export function TouchSurface({
   const hold = Gesture.Pan()
     .withTestId('viewer-hold')
     .enabled(listeners.onPageLongPress !== undefined)
+    .withRef(pageHold)
     .maxPointers(1)
     .activateAfterLongPress(HOLD_MS)
     .runOnJS(true)
@@ -62,8 +64,8 @@ export function TouchSurface({
   return (
     <GestureDetector gesture={Gesture.Race(hold, drags, tap)}>
       <View ref={view} collapsable={false} style={StyleSheet.absoluteFill}>
-        {/* A pager cannot be trusted to keep its place through a change of size or axis. */}
-        {pager && <Pager key={`${pager.axis} ${sizeKey}`} {...pager} />}
+        {/* A pager cannot be trusted to keep its place through a change of size. */}
+        {pager && <Pager key={sizeKey} {...pager} />}
         {children}
       </View>
     </GestureDetector>

@@ -1,19 +1,21 @@
-import type { Rect } from '@/src/engine/protocol/values';
 import type { Place } from '@/src/features/books/domain/place';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { createCell, type Cell } from '@/src/shared/cell';
 import { clamp } from '@/src/shared/numbers';
 
 import { PageMeasures } from '../../data/pages/PageMeasures';
-import { samePose, type Pose } from '../../domain/camera';
+import { clampPose, isZoomed, samePose, zoomed, type Pose } from '../../domain/camera';
+import type { Point } from '../../domain/geometry';
+import { hasPanels } from '../../domain/panels';
+import { pagePointAt, pagesInView, type Spot } from '../../domain/poses';
 import { isContinuous, leafWith } from '../../domain/scene';
 import { pagesOf } from '../../domain/spreads';
-import { Viewpoint, type Arrangement } from '../../domain/Viewpoint';
+import { Viewpoint, type Arrangement, type Footprint } from '../../domain/Viewpoint';
 import type { ViewerHandle, ViewerProps } from './contract';
 import { boundsOf, createMotion, moveCamera, turnTo, type Motion } from './motion';
 import { sameViewState, viewStateOf, type Seen, type ViewState } from './viewState';
 
-type Listeners = Pick<ViewerProps, 'onNavigate' | 'onVisiblePages'>;
+type Listeners = Pick<ViewerProps, 'onNavigate' | 'onSight' | 'onByPanel' | 'onPastEnd'>;
 
 export interface MotionReport extends Seen {
   owner: number;
@@ -21,6 +23,7 @@ export interface MotionReport extends Seen {
 }
 
 const REST_AFTER_MS = 120;
+const DOUBLE_TAP_ZOOM = 2.5;
 
 /**
  * Joins the viewpoint, which always knows the place at once, to the motion and to React, which follow it.
@@ -40,7 +43,8 @@ export class ViewerController implements ViewerHandle {
   private steering = false;
   private landing = true;
   private toldPlace: Place;
-  private toldPages = '';
+  private toldSight = '';
+  private toldByPanel: boolean;
 
   constructor(
     readonly file: BookFile,
@@ -54,7 +58,12 @@ export class ViewerController implements ViewerHandle {
     this.seen = { position: scene.current.turn, pose };
     this.rested = pose;
     this.toldPlace = this.viewpoint.place;
-    this.state = createCell(viewStateOf(scene, this.seen, { rested: pose, moving: false, landing: true }));
+    this.toldByPanel = this.viewpoint.byPanel;
+    this.state = createCell(this.viewState);
+  }
+
+  get place(): Place {
+    return this.viewpoint.place;
   }
 
   listen(listeners: Listeners): void {
@@ -69,27 +78,54 @@ export class ViewerController implements ViewerHandle {
   }
 
   configure(arrangement: Arrangement): void {
-    if (this.viewpoint.configure(arrangement)) this.show(false);
+    const moved = this.viewpoint.configure(arrangement);
+    this.toldByPanel = this.viewpoint.byPanel;
+    if (moved) this.show(false);
     else this.publish();
   }
 
-  turn = (direction: 1 | -1): void => {
-    if (this.viewpoint.turn(direction)) this.show(true);
+  goOn = (direction: 1 | -1): void => {
+    if (this.viewpoint.goOn(direction)) this.show(true);
+    else if (direction === 1) this.onPastEnd();
   };
 
-  step = (direction: 1 | -1): void => {
-    if (this.viewpoint.step(direction)) this.show(true);
-  };
+  onPastEnd = (): void => this.listeners?.onPastEnd();
 
-  goTo = (page: number, spot?: Rect): void => {
+  /** Takes back the steps since a footprint. */
+  returnTo(footprint: Footprint): void {
+    this.viewpoint.standOn(footprint);
+    this.show(false);
+  }
+
+  goTo = (place: Place, spot?: Spot): void => {
     const { scene } = this.viewpoint;
-    this.viewpoint.goTo(page, spot);
-    if (!leafWith(scene, this.viewpoint.place.page)) this.landing = true;
+    this.viewpoint.goTo(place, spot);
+    if (!scene.leaves.some(({ spread }) => pagesOf(spread).includes(this.place.page))) this.landing = true;
     this.show(false);
   };
 
-  glideTo(pose: Pose): void {
-    this.viewpoint.lookFrom(pose);
+  /** Fits the panel or column at a point of the window, or zooms where the page has none. Either way, a second leaves it. */
+  async toggleZoom(at: Point): Promise<void> {
+    const { viewpoint, measures, order } = this;
+    const { scene, pose } = viewpoint;
+    if (viewpoint.byPanel || isZoomed(pose)) {
+      viewpoint.byPanel = false;
+      viewpoint.lookFrom(zoomed(pose, 1, at, scene.limits));
+      return this.show(true);
+    }
+    const { direction } = scene.room.settings;
+    const page = pagePointAt(scene, pose, at)?.page ?? scene.current.spread.first;
+    const { spread } = leafWith(scene, page) ?? scene.current;
+    await Promise.all(
+      pagesOf(spread).map((each) => measures.findRegions(each, direction, { priority: 'screen' })),
+    );
+    if (order !== this.order) return;
+    const fullWidth = scene.current.strip ? scene.room.viewport.width / scene.current.box.width : 0;
+    if (hasPanels(measures.regionsOf(page, direction) ?? [])) viewpoint.enterPanelAt(at);
+    else
+      viewpoint.lookFrom(
+        zoomed(viewpoint.pose, Math.max(DOUBLE_TAP_ZOOM, fullWidth), at, viewpoint.scene.limits),
+      );
     this.show(true);
   }
 
@@ -116,7 +152,9 @@ export class ViewerController implements ViewerHandle {
       const { scene } = viewpoint;
       viewpoint.lookFrom(seen.pose);
       // The end of the book came into the scene only now, and the scroll has run past it.
-      if (viewpoint.scene !== scene && !samePose(seen.pose, viewpoint.pose)) this.moveCamera(false);
+      if (this.motion.coasting.get() && !viewpoint.byPanel && isContinuous(scene.room))
+        viewpoint.lookFrom(clampPose(viewpoint.pose, viewpoint.scene.limits));
+      if (!samePose(seen.pose, viewpoint.pose)) this.moveCamera(false);
     }
     this.awaitRest();
     this.publish();
@@ -183,33 +221,47 @@ export class ViewerController implements ViewerHandle {
     this.publish();
   }
 
+  private get viewState(): ViewState {
+    const { scene, byPanel, panel } = this.viewpoint;
+    const lit = panel && !panel.text ? panel.ink : null;
+    return viewStateOf(scene, this.seen, {
+      rested: this.rested,
+      moving: this.restTimer !== null,
+      landing: this.landing,
+      byPanel,
+      lit,
+    });
+  }
+
   private publish(): void {
     const { scene } = this.viewpoint;
     const before = this.state.get();
     if (scene !== before.scene) this.motion.bounds.set(boundsOf(scene));
-    const state = viewStateOf(scene, this.seen, {
-      rested: this.rested,
-      moving: this.restTimer !== null,
-      landing: this.landing,
-    });
+    const state = this.viewState;
     if (!sameViewState(state, before)) this.state.set(state);
     this.tell();
   }
 
   private tell(): void {
     if (!this.listeners) return;
-    const { place, scene } = this.viewpoint;
+    const { place, scene, pose, atEnd, byPanel } = this.viewpoint;
     // Within a page, a scroll is reported once it stops.
-    const due =
-      place.page !== this.toldPlace.page || (place.offset !== this.toldPlace.offset && !this.steering);
-    if (due) {
+    if (
+      place.page !== this.toldPlace.page ||
+      (!this.steering && JSON.stringify(place) !== JSON.stringify(this.toldPlace))
+    ) {
       this.toldPlace = place;
       this.listeners.onNavigate(place);
     }
-    const pages = pagesOf(scene.current.spread);
-    if (pages.join() !== this.toldPages) {
-      this.toldPages = pages.join();
-      this.listeners.onVisiblePages(pages);
+    const pages = pagesInView(scene, pose);
+    const sight = { pages, page: pages.includes(place.page) ? place.page : (pages[0] ?? 1), atEnd };
+    if (JSON.stringify(sight) !== this.toldSight) {
+      this.toldSight = JSON.stringify(sight);
+      this.listeners.onSight(sight);
+    }
+    if (byPanel !== this.toldByPanel) {
+      this.toldByPanel = byPanel;
+      this.listeners.onByPanel(byPanel);
     }
   }
 }

@@ -1,17 +1,29 @@
 import type { ReactNode, Ref } from 'react';
 
-import type { BookFormat, Rect, Size } from '@/src/engine/protocol/values';
+import type { BookFormat, Size } from '@/src/engine/protocol/values';
 import type { Place } from '@/src/features/books/domain/place';
+import type { Tone } from '@/src/features/settings/domain/appSettings';
 import type { ReaderSettings } from '@/src/features/settings/domain/readerSettings';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 
+import type { Spot } from '../../domain/poses';
+
 export interface ViewerHandle {
-  /** One step in reading order: the next screenful of a long page, else the next page or spread. */
-  step(direction: 1 | -1): void;
-  /** The next page or spread, whatever is left of this one. A strip is stepped through instead. */
-  turn(direction: 1 | -1): void;
-  /** Goes to a page, and brings `spot` of it into view. */
-  goTo(page: number, spot?: Rect): void;
+  /** One step in reading order: what is still unread of this page or spread, else the next one. */
+  goOn(direction: 1 | -1): void;
+  /** Goes to a place, and brings `spot` of its page into view. */
+  goTo(place: Place, spot?: Spot): void;
+  readonly place: Place;
+}
+
+/** What is being read. */
+export interface Sight {
+  /** In reading order. */
+  pages: number[];
+  /** The one of them that the reader went to, or is looking at. */
+  page: number;
+  /** The end of the last page is in view. */
+  atEnd: boolean;
 }
 
 export interface PageOverlayProps {
@@ -27,7 +39,10 @@ export interface ViewerProps {
   file: BookFile;
   format: BookFormat;
   pageCount: number;
+  /** The book is one long strip. */
+  strips: boolean;
   settings: ReaderSettings;
+  tone: Tone;
   /** The room that the viewer has, in points. */
   viewport: Size;
   /** The shape of the window, which a panel beside the page does not change. */
@@ -36,11 +51,14 @@ export interface ViewerProps {
   initialPlace: Place;
   /** Called for navigation only: never for a resize or a changed setting. */
   onNavigate(place: Place): void;
-  /** The page or spread being read, in reading order, whenever it changes for any reason. */
-  onVisiblePages(pages: number[]): void;
+  /** Called whenever it changes, for any reason. */
+  onSight(sight: Sight): void;
+  onByPanel(byPanel: boolean): void;
+  /** The reader tried to go on from the end of the book. */
+  onPastEnd(): void;
   onMiddleTap(): void;
-  /** Asked first on every tap, with the point as fractions of the page. True when it used the tap. */
-  onPageTap?(page: number, x: number, y: number): boolean;
+  /** Asked first on every tap, with the point as fractions of the page and that page's size on screen. True when it used the tap. */
+  onPageTap?(page: number, x: number, y: number, shown: Size): boolean;
   onPageLongPress?(page: number, x: number, y: number): void;
   /** The finger of a long press moved on. The point may lie outside the page that was pressed. */
   onPageLongPressDrag?(page: number, x: number, y: number): void;

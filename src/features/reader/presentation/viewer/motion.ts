@@ -1,7 +1,14 @@
 /** What moves on screen. It lives on the UI thread, so a finger never waits for React. */
-import { cancelAnimation, Easing, makeMutable, withDecay, withTiming } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  Easing,
+  makeMutable,
+  ReduceMotion,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
 
-import type { Pose } from '../../domain/camera';
+import { panRange, type Pose } from '../../domain/camera';
 import type { Scene } from '../../domain/scene';
 import { withinBook } from '../../domain/turnStyles';
 
@@ -61,16 +68,30 @@ export function steer(motion: Motion, pose: Pose): void {
   moveCamera(motion, pose, false);
 }
 
+/** In points a second. A finger that lifts more slowly has stopped. */
+const SLOWEST_FLING = 60;
+
 export function coast(motion: Motion, velocityX: number, velocityY: number): void {
   'worklet';
-  const speed = Math.max(Math.abs(velocityX), Math.abs(velocityY));
-  const decay = (velocity: number) =>
-    withDecay({ velocity }, () => {
-      if (Math.abs(velocity) === speed) motion.coasting.set(false);
-    });
-  motion.x.set(decay(velocityX));
-  motion.y.set(decay(velocityY));
-  motion.coasting.set(true);
+  const range = panRange(poseOf(motion), motion.bounds.get().limits);
+  const free = (key: 'x' | 'y', velocity: number) => {
+    const hasRoom = Math.abs(range[key][velocity > 0 ? 1 : 0] - motion[key].get()) > 1;
+    return hasRoom && Math.abs(velocity) > SLOWEST_FLING ? velocity : 0;
+  };
+  const velocities = { x: free('x', velocityX), y: free('y', velocityY) };
+  const speed = Math.max(Math.abs(velocities.x), Math.abs(velocities.y));
+  // First, as a decay may end at once.
+  motion.coasting.set(speed > 0);
+  for (const key of ['x', 'y'] as const) {
+    const velocity = velocities[key];
+    if (velocity === 0) continue;
+    // Momentum is the finger's own motion, which the system's lists keep under Reduce Motion too.
+    motion[key].set(
+      withDecay({ velocity, clamp: range[key], reduceMotion: ReduceMotion.Never }, () => {
+        if (Math.abs(velocity) === speed) motion.coasting.set(false);
+      }),
+    );
+  }
 }
 
 export function stopCoasting(motion: Motion): void {

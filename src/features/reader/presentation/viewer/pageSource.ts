@@ -1,4 +1,5 @@
 import type { ImageFilters } from '@/src/engine/protocol/values';
+import type { Tone } from '@/src/features/settings/domain/appSettings';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 
 import type { PageMeasures } from '../../data/pages/PageMeasures';
@@ -11,6 +12,7 @@ export interface PageSource {
   /** Trails the real room during a resize, so that pictures scale meanwhile and are redrawn once. */
   room: Room;
   filters: ImageFilters;
+  tone: Tone;
   /** A page is drawn, or has failed. */
   onReady(): void;
 }

@@ -1,4 +1,4 @@
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -6,30 +6,42 @@ import { hasPager } from '@/src/infrastructure/pager/Pager';
 import { wheelIsPan } from '@/src/infrastructure/wheel/useWheel';
 import { clamp } from '@/src/shared/numbers';
 
-import { canPan, clampPose, panned, zoomed } from '../../domain/camera';
+import { canPan, panned, zoomed } from '../../domain/camera';
+import type { Point } from '../../domain/geometry';
 import { readingSign, releasedTurn } from '../../domain/turnStyles';
 import { coast, follow, grab, poseOf, steer, stopCoasting, turnTo } from './motion';
 import type { ViewerController } from './ViewerController';
 import type { ViewState } from './viewState';
 
 const SLOP = 8;
+/** In points: a swipe that moves no page counts as a step from this length. */
+const SHORTEST_SWIPE = 40;
+/** A finger that has not moved for this long flings nothing, whatever speed is reported. */
+const STOPPED_MS = 100;
 
 /** Swiping, panning and pinching, all on the UI thread. */
-export function useDrags(controller: ViewerController, { scene, overflows }: ViewState, locked: boolean) {
-  const { motion, onMotion, onSwiped } = controller;
+export function useDrags(
+  controller: ViewerController,
+  { scene, overflows, byPanel }: ViewState,
+  locked: boolean,
+) {
+  const { motion, onMotion, onSwiped, goOn, onPastEnd } = controller;
   const { axis, style } = scene.room.settings;
   const horizontal = axis === 'horizontal';
   const sign = readingSign(scene.room.settings);
   const pointsPerTurn = -sign * (horizontal ? scene.room.viewport.width : scene.room.viewport.height);
   const paged = style !== 'continuous';
-  const usesPager = hasPager && (style === 'scroll' || style === 'stack');
+  const usesPager = hasPager && horizontal && (style === 'scroll' || style === 'stack');
   // Where there is more page to pan to, the drag below decides between panning and turning.
-  const pagerTurns = usesPager && !overflows[axis] && !locked;
+  const pagerTurns = usesPager && !overflows[axis] && !locked && !byPanel;
+  const leftwards = readingSign({ ...scene.room.settings, axis: 'horizontal' });
 
   const down = useSharedValue({ x: 0, y: 0 });
+  const travelled = useSharedValue({ x: 0, y: 0, at: 0 });
+  const beganAtEnd = useSharedValue(false);
   /** The last movement along the axis, in turns. */
   const heading = useSharedValue(0);
-  const mode = useSharedValue<'pan' | 'turn' | 'pinch' | null>(null);
+  const mode = useSharedValue<'pan' | 'turn' | 'step' | 'pinch' | null>(null);
   const pinchedTo = useSharedValue(1);
   /** The last touch stopped a fling, so it is no tap. */
   const caught = useSharedValue(false);
@@ -37,11 +49,12 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
   useAnimatedReaction(
     () => ({ position: motion.position.get(), pose: poseOf(motion) }),
     ({ position, pose }) => {
-      const within = motion.coasting.get() ? clampPose(pose, motion.bounds.get().limits) : pose;
-      if (within.x !== pose.x) motion.x.set(within.x);
-      if (within.y !== pose.y) motion.y.set(within.y);
-      const report = { position, pose: within, owner: motion.owner.get(), steeredAt: motion.steeredAt.get() };
-      scheduleOnRN(onMotion, report);
+      scheduleOnRN(onMotion, {
+        position,
+        pose,
+        owner: motion.owner.get(),
+        steeredAt: motion.steeredAt.get(),
+      });
     },
   );
 
@@ -59,20 +72,30 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     const turn = clamp(from + by, firstTurn, lastTurn);
     decide(turn);
     turnTo(motion, turn, style !== 'instant');
+    if (from + by > lastTurn) scheduleOnRN(onPastEnd);
   };
 
-  const travelTo = ({ x, y }: { x: number; y: number }) => {
+  /** A translation leaves out the slop, and a trackpad has nothing else: its pointer stands still. */
+  const travelOf = ({ x, y, translationX, translationY }: PanGestureHandlerEventPayload) => {
     'worklet';
-    return clamp((horizontal ? x - down.get().x : y - down.get().y) / pointsPerTurn, -1, 1);
+    const moved = { x: x - down.get().x, y: y - down.get().y };
+    return Math.hypot(moved.x, moved.y) < 1 ? { x: translationX, y: translationY } : moved;
+  };
+
+  const inTurns = ({ x, y }: Point) => {
+    'worklet';
+    return clamp((horizontal ? x : y) / pointsPerTurn, -1, 1);
   };
 
   /** Only a drag that starts with no more of the page to show can turn it. */
   const chooseMode = (byX: number, byY: number) => {
     'worklet';
+    if (byPanel) return mode.set(Math.abs(byX) > Math.abs(byY) ? 'step' : 'pan');
     const [along, across] = horizontal ? [byX, byY] : [byY, byX];
     const pans = canPan(poseOf(motion), axis, along, motion.bounds.get().limits);
     const turns = paged && !pans && Math.abs(along) > Math.abs(across);
     mode.set(turns ? 'turn' : 'pan');
+    beganAtEnd.set(!pans && Math.abs(along) > Math.abs(across) && along / pointsPerTurn > 0);
     if (turns) grab(motion);
   };
 
@@ -83,6 +106,8 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     .enableTrackpadTwoFingerGesture(wheelIsPan)
     .onBegin(({ x, y }) => {
       down.set({ x, y });
+      travelled.set({ x: 0, y: 0, at: 0 });
+      beganAtEnd.set(false);
       mode.set(null);
       caught.set(motion.coasting.get());
       if (motion.coasting.get()) stopCoasting(motion);
@@ -90,23 +115,30 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     .onChange((event) => {
       const step = (horizontal ? event.changeX : event.changeY) / pointsPerTurn;
       if (step !== 0) heading.set(step);
-      if (mode.get() === null) chooseMode(event.x - down.get().x, event.y - down.get().y);
-      if (mode.get() === 'turn') follow(motion, travelTo(event));
+      const { x, y } = travelOf(event);
+      if (mode.get() === null) chooseMode(x, y);
+      if (mode.get() === 'turn') follow(motion, inTurns({ x, y }));
       if (mode.get() !== 'pan') return;
-      const from = down.get();
-      down.set({ x: event.x, y: event.y });
-      steer(motion, panned(poseOf(motion), event.x - from.x, event.y - from.y, motion.bounds.get().limits));
+      const before = travelled.get();
+      travelled.set({ x, y, at: Math.hypot(x - before.x, y - before.y) < 1 ? before.at : Date.now() });
+      steer(motion, panned(poseOf(motion), x - before.x, y - before.y, motion.bounds.get().limits));
     })
     .onEnd((event, lifted) => {
+      const travel = travelOf(event);
       const estimate = (horizontal ? event.velocityX : event.velocityY) / pointsPerTurn;
       // The estimate for a finger that was slowing down can point backwards.
       const speed = estimate * heading.get() > 0 ? estimate : 0;
-      if (mode.get() === 'turn') releaseTurn(lifted ? releasedTurn(travelTo(event), speed) : 0);
-      if (mode.get() === 'pan' && lifted) coast(motion, event.velocityX, event.velocityY);
+      if (mode.get() === 'turn') releaseTurn(lifted ? releasedTurn(inTurns(travel), speed) : 0);
+      if (!lifted) return;
+      if (mode.get() === 'step' && Math.abs(travel.x) > SHORTEST_SWIPE)
+        scheduleOnRN(goOn, travel.x * leftwards < 0 ? 1 : -1);
+      if (mode.get() !== 'pan') return;
+      if (beganAtEnd.get() && inTurns(travel) * Math.abs(pointsPerTurn) > SHORTEST_SWIPE)
+        scheduleOnRN(onPastEnd);
+      if (Date.now() - travelled.get().at < STOPPED_MS) coast(motion, event.velocityX, event.velocityY);
     });
   if (!pagerTurns) drag.minDistance(SLOP);
-  else if (horizontal) drag.activeOffsetY([-SLOP, SLOP]).failOffsetX([-SLOP, SLOP]);
-  else drag.activeOffsetX([-SLOP, SLOP]).failOffsetY([-SLOP, SLOP]);
+  else drag.activeOffsetY([-SLOP, SLOP]).failOffsetX([-SLOP, SLOP]);
 
   const startPinch = () => {
     'worklet';
@@ -138,7 +170,6 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     });
 
   const pager = {
-    axis,
     reversed: sign === -1,
     enabled: pagerTurns,
     onGrab() {
@@ -148,7 +179,10 @@ export function useDrags(controller: ViewerController, { scene, overflows }: Vie
     onMove(travel: number, released: boolean) {
       'worklet';
       const nearest = follow(motion, travel);
-      if (released && nearest !== null) decide(nearest);
+      if (!released || nearest === null) return;
+      const passesEnd = (motion.grabbedAt.get() ?? 0) + Math.round(travel) > motion.bounds.get().lastTurn;
+      if (passesEnd) releaseTurn(Math.round(travel));
+      else decide(nearest);
     },
   };
 

@@ -46,10 +46,12 @@ export function usePicture(
     if (done) return;
     const job = new AbortController();
     let wanted = true;
-    engineClient.picture(file, order.request, { priority, signal: job.signal }).then(
-      (picture) => wanted && finish(order, picture, null),
-      (error) => wanted && finish(order, null, engineErrorCode(error)),
-    );
+    engineClient
+      .picture(file, { ...order.request, redrawn: order.attempt > 1 }, { priority, signal: job.signal })
+      .then(
+        (picture) => wanted && finish(order, picture, null),
+        (error) => wanted && finish(order, null, engineErrorCode(error)),
+      );
     return () => {
       wanted = false;
       // A neighbour that comes on screen asks again first, so that its job is promoted rather than dropped.
@@ -59,10 +61,10 @@ export function usePicture(
 
   const retry = () => setOrder(order && { ...order, attempt: order.attempt + 1 });
 
-  /** A cached image can vanish, so a picture that won't load is asked for once more before it fails. */
+  /** A cached image can vanish, so a picture that won't load is asked for once more, and then drawn by the engine. */
   const onUnloadable = () => {
     if (!done || !outcome) return;
-    if (outcome.order.attempt === 0) retry();
+    if (outcome.order.attempt < 2) retry();
     else setOutcome({ ...outcome, picture: null, failure: 'bad-page' });
   };
 

@@ -24,6 +24,9 @@ export interface ViewState {
   moving: boolean;
   /** The page that was opened or jumped to is still being drawn, and its neighbours would slow it down. */
   landing: boolean;
+  byPanel: boolean;
+  /** The picture being read by panel. The rest of its leaf is dimmed. */
+  lit: Box | null;
   /** Whether there is more of the page to pan to. */
   overflows: Record<Axis, boolean>;
 }
@@ -39,7 +42,7 @@ export function nearBox(pose: Pose, viewport: Size): Box {
 export function viewStateOf(
   scene: Scene,
   { position, pose }: Seen,
-  { rested, moving, landing }: Pick<ViewState, 'rested' | 'moving' | 'landing'>,
+  { moving, ...rest }: Pick<ViewState, 'rested' | 'moving' | 'landing' | 'byPanel' | 'lit'>,
 ): ViewState {
   const { room, limits, current } = scene;
   const visible = visibleBox(pose, room.viewport);
@@ -52,8 +55,7 @@ export function viewStateOf(
     scene,
     onScreen: scene.leaves.filter((leaf) => leaf === current || shows(leaf)).map((leaf) => leaf.turn),
     near: nearBox(pose, room.viewport),
-    rested,
-    landing,
+    ...rest,
     moving: moving || (!isContinuous(room) && position !== current.turn),
     overflows: { horizontal: overflows('horizontal'), vertical: overflows('vertical') },
   };

@@ -14,6 +14,12 @@ const SLIDERS = [
   { name: 'sharpen', min: 0, max: 1 },
 ] as const;
 
+function changeName(value: number | undefined, neutral: number): string {
+  if (value === undefined) return t('common.mixed');
+  const percent = Math.round((value - neutral) * 100);
+  return percent === 0 ? t('reader.form.unchanged') : `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%`;
+}
+
 interface FilterFieldsProps {
   filters: Partial<ImageFilters>;
   onChange: (change: Partial<ImageFilters>) => void;
@@ -27,7 +33,7 @@ export function FilterFields({ filters, onChange }: FilterFieldsProps) {
         <Field
           key={name}
           label={t(`reader.form.${name}`)}
-          aside={filters[name]?.toFixed(2) ?? t('common.mixed')}
+          aside={changeName(filters[name], NEUTRAL_FILTERS[name])}
           containerStyle={{ gap: 0 }}
         >
           <Slider

@@ -1,13 +1,14 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Field } from '@/components/form/Field';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
-import { SwitchRow } from '@/components/ui/Row';
+import { Icon } from '@/components/ui/Icon';
+import { Row, SwitchRow } from '@/components/ui/Row';
 import { Segments } from '@/components/ui/Segments';
-import { Text } from '@/components/ui/Text';
 import { t } from '@/src/infrastructure/localization';
 import { space } from '@/src/infrastructure/theme/scales';
+import { usePalette } from '@/src/infrastructure/theme/theme';
 
 import {
   AXES,
@@ -29,28 +30,38 @@ interface ReaderSettingsFormProps {
   pdf?: boolean;
 }
 
+const OPTIONS = {
+  direction: DIRECTIONS,
+  style: TURN_STYLES,
+  axis: AXES,
+  sizing: SIZINGS,
+  layoutLandscape: LAYOUTS,
+  layoutPortrait: LAYOUTS,
+  background: BACKGROUNDS,
+};
+
+type Option = (typeof OPTIONS)[keyof typeof OPTIONS][number];
+
 export function ReaderSettingsForm({ settings, onChange, pdf = false }: ReaderSettingsFormProps) {
+  const colors = usePalette();
+  const [unfolded, setUnfolded] = useState(false);
   const mixedNote = (value: unknown) => (value === undefined ? t('common.mixed') : undefined);
 
-  function choice<
-    Name extends Exclude<keyof ReaderSettingsChange, 'filters' | 'trim' | 'spreadAdjuster' | 'customColor'>,
-  >(
-    name: Name,
-    label: string,
-    options: readonly NonNullable<ReaderSettingsChange[Name]>[],
-    labelOf: (option: NonNullable<ReaderSettingsChange[Name]>) => string,
-  ) {
+  function choice(name: keyof typeof OPTIONS, note?: string) {
+    const options: readonly Option[] = OPTIONS[name];
     const Control = options.length > 3 ? ChoiceChips : Segments;
+    const label = t(`reader.form.${name}`);
     // Custom needs a colour at once, or choosing it would show nothing.
-    const choose = (value: string) =>
+    const choose = (value: Option) =>
       onChange({
         [name]: value,
         ...(value === 'custom' && { customColor: settings.customColor ?? SWATCHES[0] }),
       });
     return (
-      <Field label={label} aside={mixedNote(settings[name])}>
+      <Field label={label} aside={mixedNote(settings[name]) ?? note}>
         <Control
-          {...{ label, options, labelOf }}
+          {...{ label, options }}
+          labelOf={(option) => t(`reader.form.option.${option}`)}
           testID={name}
           value={settings[name] ?? null}
           onChange={choose}
@@ -59,77 +70,52 @@ export function ReaderSettingsForm({ settings, onChange, pdf = false }: ReaderSe
     );
   }
 
+  const toggle = (name: 'splitWide' | 'spreadAdjuster' | 'trim', unavailable?: string) => (
+    <SwitchRow
+      flush
+      testID={name}
+      title={t(`reader.form.${name}`)}
+      note={unavailable ?? mixedNote(settings[name]) ?? t(`reader.form.${name}Note`)}
+      disabled={unavailable !== undefined}
+      value={!unavailable && settings[name] === true}
+      onChange={(on) => onChange({ [name]: on })}
+    />
+  );
+
   return (
-    <View style={styles.form}>
-      <Group title={t('reader.form.groups.turning')}>
-        {choice('direction', t('reader.form.direction.label'), DIRECTIONS, (value) =>
-          t(`reader.form.direction.${value}`),
-        )}
-        {choice('axis', t('reader.form.axis.label'), AXES, (value) => t(`reader.form.axis.${value}`))}
-        {choice('style', t('reader.form.style.label'), TURN_STYLES, (value) =>
-          t(`reader.form.style.${value}`),
-        )}
-      </Group>
-      <Group title={t('reader.form.groups.pages')}>
-        {choice('sizing', t('reader.form.sizing.label'), SIZINGS, (value) =>
-          t(`reader.form.sizing.${value}`),
-        )}
-        {choice('layoutPortrait', t('reader.form.layoutPortrait'), LAYOUTS, (value) =>
-          t(`reader.form.layout.${value}`),
-        )}
-        {choice('layoutLandscape', t('reader.form.layoutLandscape'), LAYOUTS, (value) =>
-          t(`reader.form.layout.${value}`),
-        )}
-        <View>
-          <SwitchRow
-            flush
-            testID="spreadAdjuster"
-            title={t('reader.form.spreadAdjuster')}
-            note={mixedNote(settings.spreadAdjuster) ?? t('reader.form.spreadAdjusterNote')}
-            value={settings.spreadAdjuster === true}
-            onChange={(spreadAdjuster) => onChange({ spreadAdjuster })}
-          />
-          <SwitchRow
-            flush
-            testID="trim"
-            title={t('reader.form.trim')}
-            note={
-              pdf ? t('reader.form.trimPdfNote') : (mixedNote(settings.trim) ?? t('reader.form.trimNote'))
-            }
-            disabled={pdf}
-            value={!pdf && settings.trim === true}
-            onChange={(trim) => onChange({ trim })}
-          />
-        </View>
-      </Group>
-      <Group title={t('reader.form.groups.picture')}>
-        {choice('background', t('reader.form.background.label'), BACKGROUNDS, (value) =>
-          t(`reader.form.background.${value}`),
-        )}
-        {settings.background === 'custom' && (
-          <CustomColorField
-            color={settings.customColor ?? null}
-            onChange={(customColor) => onChange({ customColor })}
-          />
-        )}
-        <FilterFields filters={settings.filters ?? {}} onChange={(filters) => onChange({ filters })} />
-      </Group>
+    <View style={{ gap: space.md }}>
+      {choice('direction')}
+      {choice('style', settings.style && t(`reader.form.styleNote.${settings.style}`))}
+      {choice('axis', t('reader.form.axisNote'))}
+      {choice('sizing')}
+      {choice('layoutLandscape')}
+      <View>
+        {toggle('splitWide')}
+        {toggle('spreadAdjuster')}
+        {toggle('trim', pdf ? t('reader.form.trimPdfNote') : undefined)}
+        <Row
+          flush
+          testID="more-settings"
+          aria-expanded={unfolded}
+          title={t('reader.form.more')}
+          note={t('reader.form.moreNote')}
+          trailing={<Icon name={unfolded ? 'chevronUp' : 'chevronDown'} color={colors.muted} />}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      </View>
+      {unfolded && (
+        <>
+          {choice('layoutPortrait')}
+          {choice('background')}
+          {settings.background === 'custom' && (
+            <CustomColorField
+              color={settings.customColor ?? null}
+              onChange={(customColor) => onChange({ customColor })}
+            />
+          )}
+          <FilterFields filters={settings.filters ?? {}} onChange={(filters) => onChange({ filters })} />
+        </>
+      )}
     </View>
   );
 }
-
-function Group({ title, children }: PropsWithChildren<{ title: string }>) {
-  return (
-    <View style={styles.group}>
-      <Text role="heading" variant="overline" tone="muted">
-        {title}
-      </Text>
-      {children}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  form: { gap: space.xl },
-  group: { gap: space.md },
-});

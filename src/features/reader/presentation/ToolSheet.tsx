@@ -1,9 +1,9 @@
-import type { Rect } from '@/src/engine/protocol/values';
 import { AnnotationsSheet } from '@/src/features/annotations/presentation/AnnotationsSheet';
 import { BookSearchSheet } from '@/src/features/annotations/presentation/search/BookSearchSheet';
 import { TocSheet } from '@/src/features/annotations/presentation/TocSheet';
 import type { Annotating } from '@/src/features/annotations/presentation/useAnnotating';
 import type { Book } from '@/src/features/books/domain/book';
+import type { PageLabels } from '@/src/features/books/domain/pageLabels';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
@@ -11,59 +11,71 @@ import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 import { ReaderSettingsSheet } from './settings/ReaderSettingsSheet';
 import { TextRecognitionSheet } from './TextRecognitionSheet';
 import { ThumbnailsSheet } from './thumbnails/ThumbnailsSheet';
+import type { Jumps } from './useJumps';
 
-export type Panel = 'toc' | 'search' | 'thumbnails' | 'annotations' | 'recognition' | 'settings';
+export type Tool = 'toc' | 'search' | 'thumbnails' | 'annotations' | 'recognition' | 'settings';
 
-interface ReaderPanelProps {
-  panel: Panel;
+interface ToolSheetProps {
+  tool: Tool;
   book: Book;
   file: BookFile;
   pages: readonly number[];
+  labels: PageLabels;
   rtl: boolean;
   annotating: Annotating;
-  onJump: (page: number, spot?: Rect) => void;
+  jumps: Jumps;
   onClose: () => void;
 }
 
-export function ReaderPanel({
-  panel,
+export function ToolSheet({
+  tool,
   book,
   file,
   pages,
+  labels,
   rtl,
   annotating,
-  onJump,
+  jumps,
   onClose,
-}: ReaderPanelProps) {
+}: ToolSheetProps) {
   const { roomForPanel } = useWindowClass();
-  // A panel beside the page stays for the next jump; a sheet over it gets out of the way.
-  const makeWay = () => !roomForPanel && onClose();
-  const jump = (page: number, spot?: Rect) => {
-    onJump(page, spot);
-    makeWay();
-  };
-  const chooseHit = (index: number) => {
-    void annotating.showHit(index);
-    makeWay();
-  };
-  switch (panel) {
+  // A sheet beside the page stays for the next jump; one over it gets out of the way.
+  const makingWay =
+    <Target extends unknown[]>(jump: (...target: Target) => unknown) =>
+    (...target: Target) => {
+      jump(...target);
+      if (!roomForPanel) onClose();
+    };
+  const { format } = book;
+  switch (tool) {
     case 'toc':
-      return <TocSheet {...{ file, onClose }} format={book.format} page={pages.at(-1) ?? 1} onJump={jump} />;
+      return (
+        <TocSheet
+          {...{ file, format, labels, onClose }}
+          page={pages.at(-1) ?? 1}
+          onFollow={makingWay(jumps.follow)}
+        />
+      );
     case 'search':
       return (
         <BookSearchSheet
-          format={book.format}
+          {...{ format, labels, onClose }}
           search={annotating.search}
-          onChoose={chooseHit}
-          onClose={onClose}
+          onChoose={makingWay(annotating.showHit)}
         />
       );
     case 'annotations':
-      return <AnnotationsSheet bookId={book.id} onJump={jump} onClose={onClose} />;
+      return <AnnotationsSheet {...{ book, file, onClose }} onJump={makingWay(jumps.jumpTo)} />;
     case 'settings':
       return <ReaderSettingsSheet book={book} onClose={onClose} />;
     case 'thumbnails':
-      return <ThumbnailsSheet {...{ book, file, rtl, onClose }} currentPages={pages} onJump={jump} />;
+      return (
+        <ThumbnailsSheet
+          {...{ book, file, labels, rtl, onClose }}
+          currentPages={pages}
+          onJump={makingWay(jumps.jumpTo)}
+        />
+      );
     case 'recognition':
       return (
         recognizeText && <TextRecognitionSheet {...{ file, pages, onClose }} recognize={recognizeText} />
