@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { CrashBoundary } from '@/components/ui/CrashBoundary';
 import { DialogHost } from '@/components/ui/Dialog';
+import { Layer } from '@/components/ui/Layer';
 import { PortalHost } from '@/components/ui/Portal';
 import { ProgressHost } from '@/components/ui/ProgressCard';
 import { ToastHost } from '@/components/ui/Toast';
@@ -50,10 +51,12 @@ export function Shell() {
           documentTitle={{ enabled: false }}
           onReady={returnToOpenBook}
         >
-          <StackNavigator />
-          <ImportStatus />
-          <CloudSync />
-          <ProgressOutsideBooks />
+          <Layer style={{ flex: 1 }}>
+            <StackNavigator />
+            <ImportStatus />
+            <CloudSync />
+            <ProgressOutsideBooks />
+          </Layer>
           <PortalHost />
           <StorageNotice />
           <ToastHost />

@@ -18,6 +18,7 @@ const READER_OPTIONS = {
   animationDuration: 120,
   gestureEnabled: false,
   autoHideHomeIndicator: true,
+  navigationBarHidden: true,
 } as const;
 
 export function StackNavigator() {

@@ -27,11 +27,15 @@ export function findChromium() {
 }
 
 /** How every suite and the benchmark start their browser. */
-export function launchOptions() {
+export function launchOptions(...moreArgs) {
   const executablePath = findChromium();
   if (!executablePath) throw new Error('No Chromium found. `npm test` installs one, or set CHROMIUM_PATH.');
   return {
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES}`],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED_FEATURES}`, ...moreArgs],
   };
 }
+
+
+/** As Android's WebView is with `allowFileAccessFromFileURLs`. */
+export const webViewOptions = () => launchOptions('--allow-file-access-from-files');

@@ -19,7 +19,8 @@ export async function installPackages() {
   // An `npm pack` archive has no lock file.
   const lock = readJson('package-lock.json');
   if (!lock || !isInstalled(lock)) {
-    await run('npm', [lock ? 'ci' : 'install', '--include=dev', '--no-audit', '--no-fund']);
+    // Our own install script would build the engine with nothing else running beside it.
+    await run('npm', [lock ? 'ci' : 'install', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund']);
   }
   await run('patch-package', ['--error-on-fail']);
 }

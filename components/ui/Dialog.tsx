@@ -11,6 +11,7 @@ import { createCell } from '@/src/shared/cell';
 
 import { Button } from './Button';
 import { useEntrance } from './entrances';
+import { Layer } from './Layer';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 
@@ -70,7 +71,7 @@ function Dialog({
   const cancel = () => answer(false);
   useDismiss(cancel, { modal: true });
   return (
-    <View style={styles.layer}>
+    <Layer modal style={styles.layer}>
       <Scrim onPress={cancel} />
       <Animated.View style={[styles.card, entrance]}>
         <View
@@ -99,7 +100,7 @@ function Dialog({
           </View>
         </View>
       </Animated.View>
-    </View>
+    </Layer>
   );
 }
 

@@ -16,6 +16,7 @@ import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { useEntrance } from './entrances';
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { PANEL_WIDTH, useRoomForToast } from './overlayRoom';
 import { Portal } from './Portal';
 import { Scrim } from './Scrim';
@@ -113,7 +114,7 @@ function SheetLayer({
   }[shape] satisfies Record<string, ViewStyle>;
 
   return (
-    <View style={styles.layer}>
+    <Layer modal={modal} style={styles.layer}>
       {modal && <Scrim clear={peek} onPress={onClose} />}
       <KeyboardAvoidingView
         behavior="padding"
@@ -155,7 +156,7 @@ function SheetLayer({
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </View>
+    </Layer>
   );
 }
 

@@ -160,8 +160,20 @@ describe('Book Detail', () => {
 
 describe('Batch Edit', () => {
   const LIBRARY = [
-    bookCalled('One', { genre: 'Noir', series: 'A', publisher: 'Drift', tags: ['old'] }),
-    bookCalled('Two', { genre: 'Epic', series: 'B', publisher: 'Drift', fileName: 'Kim - Two v02.cbz' }),
+    bookCalled('One', {
+      genre: 'Noir',
+      series: 'A',
+      publisher: 'Drift',
+      embedded: { publisher: 'Drift' },
+      tags: ['old'],
+    }),
+    bookCalled('Two', {
+      genre: 'Epic',
+      series: 'B',
+      publisher: 'Drift',
+      embedded: { publisher: 'Drift' },
+      fileName: 'Kim - Two v02.cbz',
+    }),
   ];
 
   async function openBatch() {

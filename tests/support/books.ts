@@ -19,6 +19,9 @@ export interface Expected {
   outline?: { title: string; page: number; level: number }[];
   search?: { query: string; pages: number[]; count: number }[];
   comicInfo?: Record<string, string>;
+  /** A word that its refusal holds. */
+  causeNames?: string;
+  pageLabels?: string[];
 }
 
 export interface TestBook {
@@ -44,10 +47,15 @@ function readManifest(folder: string): TestBook[] {
 
 export const fixtures = readManifest(path.resolve('tests/fixtures/books'));
 
+/** Files of the kinds that other readers get wrong. */
+export const reported = readManifest(path.resolve('tests/fixtures/reported'));
+
+export const withReported = (books: TestBook[]) => [...books, ...reported];
+
 /** A committed book, by its kind or its file name. */
 export function fixture(kindOrName: string): TestBook {
-  const book = fixtures.find(({ kind, name }) => kind === kindOrName || name === kindOrName);
-  if (!book) throw new Error(`No fixture "${kindOrName}" in tests/fixtures/books/manifest.json`);
+  const book = withReported(fixtures).find(({ kind, name }) => kind === kindOrName || name === kindOrName);
+  if (!book) throw new Error(`No fixture "${kindOrName}" in tests/fixtures`);
   return book;
 }
 

@@ -17,3 +17,14 @@ export async function writeComic(pages: Promise<Buffer>[], texts: Record<string,
   const others = Object.entries(texts).map(([name, text]) => [name, Buffer.from(text)]);
   return Buffer.from(zipSync(Object.fromEntries([...pictures, ...others]), { mtime: '2024-05-01' }));
 }
+
+/** On a page of 600 × 900, in a Western comic's order: two above, then a tall one beside two small ones. */
+export const PANELS = [
+  [30, 30, 330, 260, '#c03030'],
+  [374, 30, 196, 260, '#30a030'],
+  [30, 304, 230, 566, '#3060c0'],
+  [274, 304, 296, 276, '#c08020'],
+  [274, 594, 296, 276, '#9040b0'],
+];
+
+export const panelPage = (gutters = '#ffffff') => drawPage([600, 900], gutters, PANELS);

@@ -9,6 +9,15 @@ export const CAUSES: Record<NonNullable<Expected['reason']>, RegExp> = {
   'unknown-format': /not a PDF, ZIP or RAR/,
 };
 
+export const refusalOf = ({ expected: { reason, causeNames } }: TestBook) =>
+  CAUSES[reason] ?? new RegExp(`\\b${causeNames}\\b.*\\.$`);
+
+/** A printed page number, where there is one, stands before the position. */
+export const indicatorAt = ({ expected: { pageCount } }: TestBook, page: number) =>
+  new RegExp(`(^|\\()${page}\\)? / ${pageCount}\\)?$`);
+
+export const pageOfHit = (label: string) => Number(/(\d+)\)?,/.exec(label)[1]);
+
 /** Every page of a short book; of a long one, both ends and an even sample between. */
 export function pagesToCheck({ expected: { pageCount } }: TestBook): number[] {
   const step = Math.ceil(pageCount / 20);

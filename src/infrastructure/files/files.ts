@@ -1,10 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { deleteAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { deleteAsync, moveAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import { FileError, type FileStore, type StoredPath } from './contract';
 import { checkCopiedSize, withFileErrors } from './failures';
 import { nativeUri } from './location';
-import { copyFromProvider, copyInChunks } from './nativeCopy';
+import { copyNatively } from './nativeCopy';
 import { splitPath } from './paths';
 
 const fileAt = (path: StoredPath) => new File(nativeUri(path));
@@ -13,6 +14,12 @@ function writableFileAt(path: StoredPath): File {
   new Directory(nativeUri(splitPath(path).folder)).create({ intermediates: true, idempotent: true });
   return fileAt(path);
 }
+
+/** The legacy call wants to write in the source's folder, which iOS forbids in its Inbox. */
+const moveIn = (source: File, target: File) =>
+  Platform.OS === 'ios'
+    ? source.move(target, { overwrite: true })
+    : moveAsync({ from: source.uri, to: target.uri });
 
 // Listing, removing and writing use the legacy calls because only those leave the app's thread.
 export const files: FileStore = withFileErrors({
@@ -28,7 +35,8 @@ export const files: FileStore = withFileErrors({
 
   remove: async (path) => deleteAsync(nativeUri(path), { idempotent: true }),
 
-  move: async (from, to) => fileAt(from).move(writableFileAt(to), { overwrite: true }),
+  // On Android the newer call fails if its File is collected while it waits.
+  move: async (from, to) => moveAsync({ from: nativeUri(from), to: writableFileAt(to).uri }),
 
   async readText(path) {
     const file = fileAt(path);
@@ -61,9 +69,8 @@ export const files: FileStore = withFileErrors({
     if (typeof uri !== 'string') throw new FileError('unreadable', 'A phone reads files by URI');
     const source = new File(uri);
     const target = writableFileAt(to);
-    const fromProvider = uri.startsWith('content:');
-    if (disposable && !fromProvider) await source.move(target, { overwrite: true });
-    else await (fromProvider ? copyFromProvider : copyInChunks)(source, target, options);
+    if (disposable && uri.startsWith('file:')) await moveIn(source, target);
+    else await copyNatively(source, target, options);
 
     checkCopiedSize(target.size, size);
     options.onProgress?.(target.size);

@@ -1,72 +1,37 @@
-import { Directory, File } from 'expo-file-system';
-import { readDirectoryAsync, StorageAccessFramework } from 'expo-file-system/legacy';
+import { Directory } from 'expo-file-system';
 
-import type { FolderAccess, GrantedFile, GrantedFolder } from './folderContract';
-import { createPacer } from './pacer';
+import type { FolderAccess, GrantedFile, GrantedFolder, ListedChild } from './folderContract';
+import { systemFolders } from './systemFolders';
 
-interface Child {
-  name: string;
-  uri: string;
-}
-
-/** The one Android provider whose document ids are paths, and that the asynchronous listing accepts. */
+/** The one Android provider whose document ids are paths. */
 const DEVICE_STORAGE = 'content://com.android.externalstorage';
 
-/** iOS 16 lists a file that is not downloaded as a small stub with this name. */
-const ICLOUD_STUB = /^\.(.+)\.icloud$/;
-
-const hasOpaqueIds = (uri: string) => uri.startsWith('content:') && !uri.startsWith(DEVICE_STORAGE);
-
-function lastName(uri: string): string {
+function nameIn(uri: string): string {
+  if (uri.startsWith('content:') && !uri.startsWith(DEVICE_STORAGE)) return '';
   const id = decodeURIComponent(uri.replace(/\/$/, '').replace(/.*\//, ''));
   return id.replace(/.*\/|^[^/]*?:(?=[^/]+$)/, '');
 }
 
-async function listChildren(uri: string): Promise<Child[]> {
-  if (uri.startsWith('file:')) {
-    const names = (await readDirectoryAsync(uri)).map((name) => name.replace(ICLOUD_STUB, '$1'));
-    return names.map((name) => ({ name, uri: `${uri.replace(/\/$/, '')}/${encodeURIComponent(name)}` }));
-  }
-  if (!hasOpaqueIds(uri)) {
-    const uris = await StorageAccessFramework.readDirectoryAsync(uri.replace(/\/$/, ''));
-    return uris.map((child) => ({ name: lastName(child), uri: child }));
-  }
-  // Other providers have opaque ids. Only `info` gives their names, in the order of `list`.
-  const directory = new Directory(uri);
-  const entries = directory.list();
-  const names = directory.info().files ?? [];
-  if (names.length !== entries.length) throw new Error('The folder changed while it was being read');
-  return entries.map((entry, index) => ({ name: names[index] ?? '', uri: entry.uri }));
-}
-
-const grantedFile = ({ name, uri }: Child): GrantedFile => ({
+const grantedFile = ({ name, uri, size }: ListedChild): GrantedFile => ({
   name,
-  // A provider that does not know the size says 0, as does a file that is only a stub.
-  read: async () => ({ source: uri, size: new File(uri).size || null }),
+  read: async () => ({ source: uri, size: size || null }),
 });
 
-const grantedFolder = ({ name, uri }: Child): GrantedFolder => ({
+const grantedFolder = (name: string, uri: string): GrantedFolder => ({
   name,
-  async children() {
-    const pace = createPacer();
-    const children: (GrantedFile | GrantedFolder)[] = [];
-    for (const child of await listChildren(uri)) {
-      children.push(new Directory(child.uri).exists ? grantedFolder(child) : grantedFile(child));
-      await pace();
-    }
-    return children;
-  },
+  children: async () =>
+    (await systemFolders.list(uri.replace(/\/$/, ''))).map((child) =>
+      child.isFolder ? grantedFolder(child.name, child.uri) : grantedFile(child),
+    ),
 });
 
 export const folderAccess: FolderAccess = {
   available: true,
-  // Backing out rejects, and so does a folder that the system will not hand over.
-  pick: () =>
-    Directory.pickDirectoryAsync().then(
-      ({ uri }) => ({ location: uri, name: hasOpaqueIds(uri) ? '' : lastName(uri) }),
-      () => null,
-    ),
+  failsWhenOffline: true,
+  pick: () => systemFolders.pick().then((uri) => (uri ? { location: uri, name: nameIn(uri) } : null)),
   pickOnce: () => folderAccess.pick().then((grant) => grant && folderAccess.open(grant)),
-  // Android lists a folder that it may not read as empty, so this check must come first.
-  open: async ({ location: uri, name }) => (new Directory(uri).exists ? grantedFolder({ name, uri }) : null),
+  async open({ location, name }) {
+    const uri = await systemFolders.regain(location);
+    return new Directory(uri).exists ? grantedFolder(name, uri) : null;
+  },
 };

@@ -39,6 +39,7 @@ const pickHandle = async () => window.showDirectoryPicker?.(READ).catch(nullIfBa
 
 export const folderAccess: FolderAccess = {
   available: 'showDirectoryPicker' in window,
+  failsWhenOffline: false,
 
   pickOnce: () => pickHandle().then((handle) => (handle ? grantedFolder(handle) : null)),
 

@@ -23,10 +23,29 @@ export interface GrantedFolder {
 export interface FolderAccess {
   /** False in a browser that has no folder picker. */
   available: boolean;
+  /** Whether a read that needs the network gives up by itself without one, so that it is safe to try. */
+  failsWhenOffline: boolean;
   /** Null when the user backs out. */
   pick(): Promise<FolderGrant | null>;
   /** For reading now, with no grant to keep. Null when the user backs out. */
   pickOnce(): Promise<GrantedFolder | null>;
   /** Null once the grant has lapsed or the folder is gone. */
   open(grant: FolderGrant): Promise<GrantedFolder | null>;
+}
+
+export interface ListedChild {
+  name: string;
+  uri: string;
+  isFolder: boolean;
+  /** 0 when the provider does not know. */
+  size: number;
+}
+
+/** What a phone's system does for `FolderAccess`. */
+export interface SystemFolders {
+  /** Resolves to the folder's URI, or to null when the user backs out. */
+  pick(): Promise<string | null>;
+  /** The URI that a folder picked on any launch has on this one. */
+  regain(picked: string): Promise<string>;
+  list(uri: string): Promise<ListedChild[]>;
 }

@@ -1,6 +1,20 @@
-import { delay } from '@/src/shared/delay';
+import { AppState } from 'react-native';
 
 const BURST_MS = 6;
+
+/** Leaves the thread to the user for a while. With nobody looking it does not wait: Android stops timers then. */
+export async function giveWay(milliseconds = 0): Promise<void> {
+  if (AppState.currentState !== 'active') return;
+  await new Promise<void>((resolve) => {
+    const end = () => {
+      clearTimeout(timer);
+      leaving.remove();
+      resolve();
+    };
+    const timer = setTimeout(end, milliseconds);
+    const leaving = AppState.addEventListener('change', end);
+  });
+}
 
 /** For long loops on the app's thread: await the result at each step, and it gives way every few milliseconds. */
 export function createPacer(onPause?: () => void) {
@@ -8,7 +22,7 @@ export function createPacer(onPause?: () => void) {
   return async () => {
     if (performance.now() - burstStart < BURST_MS) return;
     onPause?.();
-    await delay(0);
+    await giveWay();
     burstStart = performance.now();
   };
 }

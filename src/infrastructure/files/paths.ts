@@ -11,6 +11,8 @@ export const FOLDERS = {
   /** The name of each entry starts with its book's id. */
   covers: 'covers',
   snapshots: 'snapshots',
+  /** What lets iOS back into a picked folder. */
+  grants: 'grants',
   /** Stored values that could not be read, kept as they were found. */
   damaged: 'damaged',
   /** Copies in progress. What an earlier launch left here is removed. */

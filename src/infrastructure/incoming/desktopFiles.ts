@@ -6,7 +6,6 @@ import { formatOfName } from '@/src/shared/fileName';
 import { MANAGED_FOLDER } from '../files/location';
 import type { Deliver } from './contract';
 
-const NOT_THE_USERS = new Set([MANAGED_FOLDER, 'Inbox']);
 const SETTLE_MS = 2000;
 
 function filesIn(entries: (File | Directory)[]): File[] {
@@ -17,13 +16,19 @@ function filesIn(entries: (File | Directory)[]): File[] {
     );
 }
 
-/** Imports what a desktop computer copied into Documents, once each file has stopped growing. */
-export async function takeDesktopFiles(deliver: Deliver): Promise<void> {
+/**
+ * Imports what a desktop computer copied into Documents, once each file has stopped growing, and any file
+ * in its Inbox whose announcement was missed.
+ */
+export async function takeDesktopFiles(
+  deliver: Deliver,
+  isBeingOpened: (name: string) => boolean,
+): Promise<void> {
   const offered = new Set<string>();
   let earlierSizes = new Map<string, number>();
   for (;;) {
-    const waiting = filesIn(Paths.document.list().filter(({ name }) => !NOT_THE_USERS.has(name)))
-      .filter(({ uri }) => !offered.has(uri))
+    const waiting = filesIn(Paths.document.list().filter(({ name }) => name !== MANAGED_FOLDER))
+      .filter(({ uri, name }) => !offered.has(uri) && !isBeingOpened(name))
       .map((file) => ({ file, size: file.size }))
       .filter(({ size }) => size > 0);
     if (waiting.length === 0) return;

@@ -1,4 +1,4 @@
-import { addEventListener, getInitialURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
@@ -40,15 +40,19 @@ export const watchIncoming: WatchIncoming = (deliver) => {
   }
 
   async function onForeground() {
-    void takeShares();
+    onUrl(getLinkingURL());
     if (Platform.OS !== 'ios' || takingDesktopFiles) return;
     takingDesktopFiles = true;
-    await takeDesktopFiles(deliver).finally(() => (takingDesktopFiles = false));
+    const isBeingOpened = (name: string) => [...opening].some((uri) => fileAtUri(uri).name === name);
+    await takeDesktopFiles(deliver, isBeingOpened).finally(() => (takingDesktopFiles = false));
   }
 
-  const onUrl = (url: string | null) => void (url && FILE_URI.test(url) ? open(url) : takeShares());
-
-  void getInitialURL().then(onUrl);
+  // React Native drops a URL that revives a killed app. Expo keeps the latest one until it is cleared.
+  function onUrl(url: string | null) {
+    clearInitialURL();
+    if (url && FILE_URI.test(url)) void open(url);
+    void takeShares();
+  }
   void onForeground();
   const subscriptions = [
     addEventListener('url', ({ url }) => onUrl(url)),

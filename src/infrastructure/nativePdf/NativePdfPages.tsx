@@ -1,14 +1,14 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import Pdf from 'react-native-pdf';
 
 import { nativeUri } from '../files/location';
 import type { NativePdfPage, NativePdfPagesProps } from './contract';
-import { markDanger, trustsNativePdf } from './crashMarker';
 
-export const drawsRestingPages: boolean = true;
+/** On Android, a view that comes and goes with each page can take the whole process down. */
+export const drawsRestingPages = Platform.OS === 'ios';
 
-/** Each view opens its own copy of the document, and on Android its own thread. */
+/** Each view opens its own copy of the document. */
 const MOST_VIEWS = 4;
 /** A view reports that it has loaded before it has drawn, and is blank in between. */
 const DRAWN_AFTER_MS = 400;
@@ -22,7 +22,7 @@ const keyOf = ({ page, box }: NativePdfPage) => `${page} ${box.width} ${box.heig
 export function NativePdfPages({ path, pages }: NativePdfPagesProps) {
   const [mounted, setMounted] = useState<NativePdfPage[]>([]);
   const [failed, setFailed] = useState(false);
-  const wanted = failed || !trustsNativePdf() ? [] : pages;
+  const wanted = failed ? [] : pages;
   const missing = wanted.filter((page) => !mounted.some((view) => keyOf(view) === keyOf(page)));
   if (missing.length > 0 && mounted.length + missing.length <= MOST_VIEWS)
     setMounted([...mounted, ...missing]);
@@ -51,11 +51,6 @@ function PdfPage({ uri, view: { page, box }, shownAt, onSpent, onError }: PdfPag
   const [stage, setStage] = useState<'loading' | 'drawing' | 'done'>('loading');
   const wanted = shownAt !== undefined;
   const spend = useEffectEvent(onSpent);
-
-  useLayoutEffect(() => {
-    markDanger();
-    return markDanger;
-  }, []);
 
   useEffect(() => {
     if (stage === 'loading' || (stage === 'done' && wanted)) return;

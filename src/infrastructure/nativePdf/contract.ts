@@ -11,3 +11,11 @@ export interface NativePdfPagesProps {
   /** The pages to draw now. One that is left out is hidden at once. */
   pages: NativePdfPage[];
 }
+
+export interface WholePdfProps {
+  path: StoredPath;
+  firstShown: number;
+  /** Like `onError`, it must not change: the view keeps the one that it was mounted with. */
+  onPage(page: number, pageCount: number): void;
+  onError(error: unknown): void;
+}

@@ -1,6 +1,8 @@
 import type { StoredPath } from '../files/contract';
 
-export const SCRIPTS = ['Latin', 'Japanese', 'Chinese', 'Korean', 'Devanagari'] as const;
-export type Script = (typeof SCRIPTS)[number];
+export type Script = 'Latin' | 'Japanese' | 'Chinese' | 'Korean' | 'Devanagari';
 
-export type RecognizeText = (jpeg: StoredPath, script: Script) => Promise<string>;
+export interface TextRecognizer {
+  scripts: readonly Script[];
+  recognize(jpeg: StoredPath, script: Script): Promise<string>;
+}

@@ -175,7 +175,12 @@ export class App {
   async setReader(...testIds: string[]) {
     await this.showChrome();
     await this.page.getByTestId('reader-settings').click();
-    for (const testId of testIds) await this.page.getByTestId(testId).click();
+    const fold = this.page.getByTestId('more-settings');
+    await expect(fold).toBeVisible();
+    for (const control of testIds.map((testId) => this.page.getByTestId(testId))) {
+      if ((await control.count()) === 0) await fold.click();
+      await control.click();
+    }
     await this.page.keyboard.press('Escape');
     await expect(this.page.getByTestId(testIds[0])).toHaveCount(0);
   }

@@ -121,6 +121,7 @@ test('a purged or damaged cache is rebuilt, and a full disk or a lost book is na
   expect(fs.existsSync(onDisk('covers/a.jpg'))).toBe(false);
   device.disk.freeBytes = 1024 ** 3;
   await expectPage(engine, VELVET_SIGNAL, file, 1);
+  await expectPage(engine, solid, solidFile, 9);
 
   const solidFolder = onDisk(`cache/pages/${solidFile.hash}.2`);
   expect(fs.existsSync(solidFolder)).toBe(true);

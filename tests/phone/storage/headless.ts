@@ -11,7 +11,11 @@ jest.mock('@/src/infrastructure/engineClient/engineClient', () => ({
     metadata: async () => ({}),
     pageSizes: async () => [null],
     async saveJpeg(_file, _request, to) {
-      await require('@/src/infrastructure/files/files').files.writeText(to, 'cover');
+      await require('@/src/infrastructure/files/files')
+        .files.writeText(to, 'cover')
+        .catch(({ code }) => {
+          throw new (require('@/src/engine/protocol/errors').EngineError)(code);
+        });
       return { width: 2, height: 3 };
     },
     forget: async () => {},

@@ -39,7 +39,9 @@ describe('a large library', () => {
     fileHash: 'f'.repeat(64),
   };
   const shelf = (count: number) =>
-    Array.from({ length: count }, (_, index) => bookCalled(`A rather long title, part ${index}`, facts));
+    Array.from({ length: count }, (_, index) =>
+      bookCalled(`A rather long title, part ${index}`, { ...facts, fileSize: count * 100_000 + index }),
+    );
 
   async function bytesPerTurn(app) {
     app.dispatch(app.moveTo('open-book', { page: 10, offset: 0 }));

@@ -20,7 +20,11 @@ export class AppProcess {
   readonly events = new EventEmitter().setMaxListeners(0);
   /** Files and folders outside the app's own that it may read until it ends. */
   readonly grants = new Set<string>();
-  initialUrl: string | null = null;
+  /** What Expo has been told, until it is cleared. */
+  latestUrl: string | null = null;
+  /** Android draws no frames and runs no timers for an app in the background. */
+  paused = false;
+  private expoQueue: Promise<unknown> = Promise.resolve();
   hearsKeys = false;
   readonly keptAwakeBy = new Set<string>();
 
@@ -42,6 +46,18 @@ export class AppProcess {
     if (this.alive) this.onAccess(access);
     if (!this.alive) throw new Error(globalThis.testHost.killedMessage);
     return work();
+  }
+
+  whenResumed(work: () => void) {
+    if (this.paused) this.events.once('appState', () => this.whenResumed(work));
+    else work();
+  }
+
+  /** A call on the one queue that Expo's modules share, where a slow call holds up all the others. */
+  queued<Result>(access: Access | null, work: () => Result): Promise<Result> {
+    const result = this.expoQueue.then(() => this.async(access, work));
+    this.expoQueue = result.catch(() => {});
+    return result;
   }
 
   /** A native call on another thread. It never settles once the app is killed. */

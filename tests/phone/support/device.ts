@@ -4,7 +4,7 @@ import path from 'node:path';
 import { WINDOWS } from '@/tests/support/windows';
 
 import { AppProcess, type AccessHook } from './appProcess';
-import { cloneFile, Disk, fileUri, isAndroid, isWithin } from './disk';
+import { cloneFile, Disk, fileUri, isAndroid, isWithin, statOf } from './disk';
 import { Providers, type Content } from './providers';
 
 /** A file in another app. On Android, `piped` makes its provider stream it. */
@@ -24,7 +24,7 @@ export class Device {
   /** AsyncStorage's contents. */
   readonly values = new Map<string, string>();
   valueBytesWritten = 0;
-  /** Folders that stay granted across restarts, as on Android alone. */
+  /** Folders that stay granted across restarts: on iOS, to an app that resolves their bookmark. */
   readonly lastingGrants = new Set<string>();
   /** Called before each read or write of a file or a stored value. */
   onAccess: AccessHook | null = null;
@@ -33,21 +33,31 @@ export class Device {
   window = { ...WINDOWS.phone, scale: 2, fontScale: 1 };
   appState = 'active';
   online = true;
+  /** Android may say so for good to an app that has no network permission. */
+  claimsOffline = false;
+  /** Their files are fetched when they are read. */
+  private readonly cloudFolders = new Set<string>();
+  /** Native modules that this build of the app lacks. */
+  readonly absentModules = new Set<string>();
+  keyboardHeight = 0;
+  imageMemoryLimit = Infinity;
+  /** A WebView does not load, as in Lockdown Mode or when the system's is broken. */
+  webViewsFail = false;
   /** A WebView gets no messages, as when its thread is busy. */
   webViewsStall = false;
 
   /** What the user will choose in the next picker; nothing means backing out. */
   nextPick: OfferedFile[] = [];
-  nextFolder: { path: string; opaqueIds?: boolean } | null = null;
+  nextFolder: { path: string; opaqueIds?: boolean; onDevice?: boolean } | null = null;
   incomingShares: { uri: string; file: OfferedFile }[] = [];
   /** What the share sheet was opened with, as the receiver got it. */
   readonly shared: { name: string; bytes: Buffer; options: object }[] = [];
   clipboard = '';
-  /** Answers ML Kit's calls. Set it to null before the launch for a device without text recognition. */
+  /** Answers ML Kit's and Vision's calls. Set it to null before the launch for a device without text recognition. */
   recognizeText: ((file: string, script: string) => string | Promise<string>) | null = () => '';
 
-  /** Characters and messages that have crossed the WebView's bridge, and the workers that its page began. */
-  readonly bridge = { toEngine: 0, fromEngine: 0, messages: 0, workersStarted: 0 };
+  /** What has crossed the WebView's bridge, in how many of Android's frames, and the workers that its page began. */
+  readonly bridge = { toEngine: 0, fromEngine: 0, messages: 0, frames: 0, workersStarted: 0 };
   /** Whatever the app did that a phone would not forgive. Anything left here fails the test. */
   readonly violations: string[] = [];
 
@@ -70,9 +80,15 @@ export class Device {
     return { path: file, name: path.basename(file), readable, writable };
   }
 
-  /** The path of a file that the app may read or write. */
+  isInCloud(file: string) {
+    return [...this.cloudFolders].some((folder) => isWithin(file, folder)) && statOf(file)?.isFile();
+  }
+
+  /** The path of a file that the app may read or write. iCloud gives its files only to a coordinated read. */
   pathOf(uri: string, need: 'readable' | 'writable' = 'readable'): string {
     const location = this.locate(uri);
+    if (location.readable && this.isInCloud(location.path) && !(isAndroid && this.online))
+      throw new Error(`'${uri}' is not on this device`);
     if (location[need]) return location.path;
     if (need === 'writable' && location.readable) this.violations.push(`Tried to change ${uri}`);
     throw new Error(`Missing permission: '${uri}' is not ${need}`);
@@ -93,9 +109,11 @@ export class Device {
     return fileUri(copy);
   }
 
-  grantFolder({ path: folder, opaqueIds }: NonNullable<Device['nextFolder']>): string {
+  grantFolder({ path: folder, opaqueIds, onDevice }: NonNullable<Device['nextFolder']>): string {
+    if (!onDevice) this.cloudFolders.add(folder);
     if (!isAndroid) {
       this.process.grants.add(folder);
+      this.lastingGrants.add(`bookmark ${folder}`);
       return `${fileUri(folder)}/`;
     }
     const uri = this.providers.offerFolder(folder, !opaqueIds);
@@ -110,6 +128,7 @@ export class Device {
 
   setAppState(state: 'active' | 'inactive' | 'background') {
     this.appState = state;
+    this.process.paused = isAndroid && state === 'background';
     this.process.events.emit('appState', state);
   }
 

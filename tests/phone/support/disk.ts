@@ -109,3 +109,9 @@ export function readRange(file: string, position: number, length: number): Buffe
     fs.closeSync(descriptor);
   }
 }
+
+export const listChildren = (folder: string) =>
+  fs.readdirSync(folder).map((name) => {
+    const stat = statOf(path.join(folder, name));
+    return { name, isFolder: stat?.isDirectory() ?? false, size: stat?.size ?? 0 };
+  });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, processColor, StyleSheet } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 
 import { device } from './device';
@@ -23,9 +23,21 @@ export interface Point {
   y: number;
 }
 
+/** On Android, Gesture Handler looks through a scrim that has no background. */
+function stopsGestures(element) {
+  if (element.props.testID !== 'scrim' || typeof element.type !== 'string') return false;
+  let painted = element.parent;
+  while (typeof painted.type !== 'string') painted = painted.parent;
+  return !isAndroid || processColor(StyleSheet.flatten(painted.props.style).backgroundColor) !== 0;
+}
+
 /** The enabled gestures of one kind under a point of the window, topmost first. */
 export function gesturesAt(point: Point, kind: 'Tap' | 'LongPress' | 'Pan' | 'Pinch') {
-  return screen.UNSAFE_root.findAllByType(GestureDetector)
+  const layers = screen.UNSAFE_root.findAll(
+    (element) => element.type === GestureDetector || stopsGestures(element),
+  );
+  return layers
+    .slice(layers.findLastIndex(stopsGestures) + 1)
     .map((detector) => ({ detector, frame: frameOf(detector) }))
     .filter(({ frame }) => point.x >= frame.x && point.x <= frame.x + frame.width)
     .filter(({ frame }) => point.y >= frame.y && point.y <= frame.y + frame.height)

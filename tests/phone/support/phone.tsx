@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { configure, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Profiler, type ComponentType } from 'react';
@@ -39,7 +40,7 @@ export async function eventually<Result>(
       if (Date.now() > deadline) throw error;
     }
     // A slow check must leave the app, which shares this thread, as much time as it takes.
-    await new Promise((resolve) => setTimeout(resolve, Math.max(POLL_MS, Date.now() - started)));
+    await sleep(Math.max(POLL_MS, Date.now() - started));
   }
 }
 
@@ -133,7 +134,8 @@ export const phone = {
     device.process.events.emit('resized');
   },
 
-  find: (testId: string | RegExp) => topmost(() => screen.queryAllByTestId(testId), `test ID ${testId}`),
+  find: (testId: string | RegExp, options?: object) =>
+    topmost(() => screen.queryAllByTestId(testId, options), `test ID ${testId}`),
 
   /** Waits until nothing has this test ID. */
   gone: (testId: string | RegExp) =>
@@ -144,6 +146,7 @@ export const phone = {
   /** Moves a slider and lets go. */
   async slide(testId: string, value: number) {
     const { props } = await phone.find(testId);
+    props.onRNCSliderSlidingStart?.({ nativeEvent: { value } });
     props.onRNCSliderValueChange({ nativeEvent: { value } });
     props.onRNCSliderSlidingComplete({ nativeEvent: { value } });
   },
@@ -229,8 +232,8 @@ export const phone = {
   },
 
   sendUrl(url: string) {
-    if (!unmount) device.process.initialUrl = url;
-    else {
+    device.process.latestUrl = url;
+    if (unmount) {
       device.setAppState('background');
       device.process.events.emit('url', url);
       device.setAppState('active');
@@ -249,13 +252,13 @@ export const phone = {
   },
 
   /** A folder in another app that holds these files, and that the next folder picker will grant. */
-  offerFolder(files: OfferedFile[], { opaqueIds = false } = {}) {
+  offerFolder(files: OfferedFile[], { opaqueIds = false, onDevice = false } = {}) {
     const folder = device.disk.newFolder();
     for (const file of files) {
       fs.mkdirSync(path.dirname(path.join(folder, file.name)), { recursive: true });
       fs.copyFileSync(file.path, path.join(folder, file.name));
     }
-    device.nextFolder = { path: folder, opaqueIds };
+    device.nextFolder = { path: folder, opaqueIds, onDevice };
     return folder;
   },
 
@@ -293,6 +296,8 @@ export const phone = {
   async setReader(...testIds: string[]) {
     await phone.showChrome();
     await phone.press(phone.find('reader-settings'));
+    const fold = await phone.find('more-settings');
+    if (testIds.some((testId) => !screen.queryByTestId(testId))) await phone.press(fold);
     for (const testId of testIds) await phone.press(phone.find(testId));
     await phone.key('Escape');
     await phone.gone(testIds[0]);

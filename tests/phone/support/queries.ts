@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 let currentFibers = new WeakMap();
 
 /** Call it after each commit. */
@@ -21,4 +23,22 @@ export function speedUpQueries(element: object) {
     if (!currentFibers.has(this)) currentFibers.set(this, findCurrentFiber.call(this));
     return currentFibers.get(this);
   };
+}
+
+const hidesItsContent = ({ props }) =>
+  props.testID !== 'layer' &&
+  Boolean(
+    props['aria-hidden'] ||
+    props.accessibilityElementsHidden ||
+    props.importantForAccessibility === 'no-hide-descendants' ||
+    StyleSheet.flatten(props.style)?.display === 'none',
+  );
+
+export function isOutOfSight(element, { cache = new WeakMap() } = {}) {
+  if (!cache.has(element))
+    cache.set(
+      element,
+      hidesItsContent(element) || (element.parent !== null && isOutOfSight(element.parent, { cache })),
+    );
+  return cache.get(element);
 }

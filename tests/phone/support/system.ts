@@ -1,6 +1,7 @@
 import { AppState, Linking, NativeModules, ScrollView, TextInput, View } from 'react-native';
 
 import { device } from './device';
+import { isAndroid } from './disk';
 import { hostOf, relativeFrame, scrollHost, windowFrame } from './layout';
 
 /** Connects React Native's own modules, which Jest's preset leaves inert, to the device. */
@@ -9,7 +10,8 @@ export function connectReactNative() {
   AppState.addEventListener = (type, listener) =>
     device.process.subscribe(type === 'change' ? 'appState' : type, listener);
 
-  Linking.getInitialURL = async () => device.process.initialUrl;
+  // React Native misses the URL that revives an app which Android has killed.
+  Linking.getInitialURL = async () => (isAndroid ? null : device.process.latestUrl);
   Linking.addEventListener = (_type, listener) => device.process.subscribe('url', (url) => listener({ url }));
 
   const textRecognition = {
@@ -19,7 +21,7 @@ export function connectReactNative() {
     },
   };
   Object.defineProperty(NativeModules, 'TextRecognition', {
-    get: () => (device.recognizeText ? textRecognition : undefined),
+    get: () => (isAndroid && device.recognizeText ? textRecognition : undefined),
   });
 
   for (const { prototype } of [View, ScrollView, TextInput]) {

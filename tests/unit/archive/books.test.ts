@@ -2,11 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import { readComicTags } from '@/src/engine/archive/comicInfo';
 import { listPages } from '@/src/engine/archive/pages';
-import { corpus } from '@/tests/support/books';
 
+import { corpus, withReported } from '../../support/books';
 import { digest, open } from './support';
 
-const archives = corpus().filter(({ expected }) => expected.format === 'cbz' || expected.format === 'cbr');
+const archives = withReported(corpus()).filter(
+  ({ expected }) => expected.format === 'cbz' || expected.format === 'cbr',
+);
 /** A guessed code page may misspell a name. It must leave the numbers, which set the order. */
 const numbers = (name) => name.replace(/\D+/g, ' ');
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { readComicTags } from '@/src/engine/archive/comicInfo';
 import { legacyNameDecoder } from '@/src/engine/archive/names';
-import { listPages } from '@/src/engine/archive/pages';
+import { listPages, renumbering } from '@/src/engine/archive/pages';
 import { LIMITS } from '@/src/engine/protocol/limits';
 
 import { openFolder } from './support';
@@ -65,4 +65,9 @@ test('a plain folder of images reads as a book', async () => {
   } finally {
     rmSync(folder, { recursive: true });
   }
+});
+
+test('a place kept under the first release’s page order leads to the same picture', () => {
+  const pages = listPages(['01.png', '02.bmp', '03.png', 'cover.png'].map((name) => ({ name, size: 100 })));
+  expect(renumbering(pages).map((page) => pages[page - 1].name)).toEqual(['01.png', '03.png', 'cover.png']);
 });

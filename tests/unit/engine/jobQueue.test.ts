@@ -5,11 +5,11 @@ beforeEach(() => void jest.useFakeTimers());
 afterEach(() => void jest.useRealTimers());
 
 function setUp() {
-  const queue = createJobQueue();
+  const queue = createJobQueue(() => true);
   const started = [];
   const runs = {};
-  const add = (key, priority, signal?) =>
-    queue.run(key, { priority, signal }, (stop) => {
+  const add = (key, priority, signal?, dispensable?) =>
+    queue.run(key, { priority, signal, dispensable }, (stop) => {
       started.push(key);
       return new Promise((resolve, reject) => (runs[key] = { resolve, reject, stop }));
     });
@@ -97,4 +97,27 @@ test('background work waits until pages have stopped turning', async () => {
   expect(started).toEqual([]);
   await jest.advanceTimersByTimeAsync(500);
   expect(started).toEqual(['sizes']);
+});
+
+test('a slow cover is stopped for the page on screen, and then waits behind the other covers', async () => {
+  const { started, runs, add, finish } = setUp();
+  const slow = add('slow', 'visible');
+  await jest.advanceTimersByTimeAsync(2000);
+  add('page', 'screen');
+  add('quick', 'background');
+  expect(runs.slow.stop.aborted).toBe(true);
+  runs.slow.reject(new EngineError('cancelled'));
+  for (const key of ['page', 'quick', 'slow']) await finish(key);
+  expect([started, await slow]).toEqual([['slow', 'page', 'quick', 'slow'], 'slow done']);
+});
+
+test('a cover that takes too long is given up, and a page never is', async () => {
+  const { runs, add } = setUp();
+  const cover = add('cover', 'visible', undefined, true);
+  await jest.advanceTimersByTimeAsync(10_000);
+  runs.cover.reject(new EngineError('cancelled'));
+  await expect(cover).rejects.toMatchObject({ code: 'too-slow' });
+  add('page', 'screen');
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(runs.page.stop.aborted).toBe(false);
 });

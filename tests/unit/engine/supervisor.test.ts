@@ -29,7 +29,7 @@ function setUp(search) {
       lives.push(life);
       return { peer, terminate: () => (life.terminated = true) };
     },
-    () => app.inForeground,
+    { inForeground: () => app.inForeground, screenIsWaiting: () => true },
   );
   const ask = (params = {}, signal?) =>
     supervisor.call('search', params, signal).catch((error) => error.code);
@@ -104,9 +104,20 @@ test('a bug in the engine is reported as one, once, and leaves the engine runnin
       const engine = createPeer(peer.receive, { index: async ({ book }) => seen.calls++ + book.size });
       return { peer, terminate() {} };
     },
-    () => true,
+    { inForeground: () => true, screenIsWaiting: () => true },
   );
   await expect(supervisor.call('index', {})).rejects.toMatchObject({ code: 'unexpected' });
   await supervisor.call('index', { book: { size: 1 } });
   expect(seen).toEqual({ links: 1, calls: 2, log: [expect.stringMatching(/^TypeError/)] });
+});
+
+test('an engine that is deaf in unwanted work is replaced for the page on screen', async () => {
+  const { lives, ask } = setUp(async (_, life) => (life.number === 1 ? never() : 'fine'));
+  const controller = new AbortController();
+  const unwanted = ask({}, controller.signal);
+  lives[0].onMessage();
+  controller.abort();
+  const wanted = ask();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect([await unwanted, await wanted]).toEqual(['cancelled', 'fine']);
 });

@@ -34,8 +34,19 @@ describe('sorting', () => {
       bookCalled('Zero', { series: 'tide', volume: 0 }),
       bookCalled('Midway', { series: 'Tide', volume: 2.5 }),
     ];
-    expect(titlesOf(sortBooks(books, up('series')))).toEqual(['Zero', 'Midway', 'Arrival', 'Extras']);
-    expect(titlesOf(sortBooks(books, down('series')))).toEqual(['Extras', 'Arrival', 'Midway', 'Zero']);
+    const seriesOf = seriesLookup(added({}, books));
+    expect(titlesOf(sortBooks(books, up('series'), seriesOf))).toEqual([
+      'Zero',
+      'Midway',
+      'Arrival',
+      'Extras',
+    ]);
+    expect(titlesOf(sortBooks(books, down('series'), seriesOf))).toEqual([
+      'Extras',
+      'Arrival',
+      'Midway',
+      'Zero',
+    ]);
     const table = added({}, [...books, bookCalled('Moss'), bookCalled('Umber')]);
     expect(titlesOf(sortedBooks(table, up('title')))).toEqual([
       'Moss',

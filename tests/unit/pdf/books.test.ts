@@ -4,20 +4,22 @@ import { openPdf } from '@/src/engine/pdf/openPdf';
 import { EngineError } from '@/src/engine/protocol/errors';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import { WHOLE_PAGE } from '@/src/engine/protocol/values';
-import { corpus, QUIET_FERRY } from '@/tests/support/books';
+import { letterAt, quotedText, spanning, wordAround } from '@/src/features/annotations/domain/selection';
 import { lines, writePdf } from '@/tests/support/pdfWriter';
 
-import { inkRect, loadAsset, loadedAssets, open, rgbaAt, searchOf } from './support';
+import { corpus, QUIET_FERRY, withReported } from '../../support/books';
+import { inkRect, loadAsset, loadedAssets, open, outlineOf, rgbaAt, searchOf } from './support';
 
-const pdfs = corpus().filter(({ expected }) => expected.format === 'pdf');
+const pdfs = withReported(corpus()).filter(({ expected }) => expected.format === 'pdf');
 const SMALL = { width: 60, height: 80 };
 
 test.each(pdfs.filter(({ expected }) => expected.opens))('$name', async ({ path, expected }) => {
   const { book } = await open(readFileSync(path));
   expect(book.pageCount).toBe(expected.pageCount);
-  expect(await book.info()).toEqual({ title: expected.title, author: expected.author });
-  expect(await book.outline()).toEqual(expected.outline);
-  for (const [index, [width, height]] of expected.sizes.entries()) {
+  if ('title' in expected)
+    expect(await book.info()).toMatchObject({ title: expected.title, author: expected.author });
+  expect(await outlineOf(book)).toEqual(expected.outline ?? []);
+  for (const [index, [width, height]] of (expected.sizes ?? []).entries()) {
     expect(await book.pageSize(index + 1)).toEqual({
       width: expect.closeTo(width, 1),
       height: expect.closeTo(height, 1),
@@ -37,6 +39,22 @@ test.each(pdfs.filter(({ expected }) => expected.opens))('$name', async ({ path,
       count,
     });
   }
+  for (const {
+    page,
+    box: [x, y, w, h],
+    text,
+  } of expected.ink ?? []) {
+    const drawn = inkRect(await book.render(page, { x, y, w, h }, { width: 400, height: 40 }));
+    expect(drawn.w).toBeGreaterThan(text.length / 70);
+  }
+  for (const { page, from, to, text } of expected.copy ?? []) {
+    const letters = await book.text(page);
+    const [first, last] = [from, to].map((point) => wordAround(letters, letterAt(letters, ...point)));
+    expect(quotedText(letters, spanning(first, last))).toBe(text);
+  }
+  if (expected.pageLabels) expect(await book.pageLabels()).toEqual(expected.pageLabels);
+  if (expected.annotations)
+    expect(await book.comments()).toMatchObject(expected.annotations.map(({ page }) => ({ page })));
   await book.close();
 });
 
@@ -82,7 +100,7 @@ test('an outline survives a loop, and entries that lead out of the book have no 
     '<</Title(Two\\rlines)/Dest[40/Fit]/Next 5 0 R/First 5 0 R>>',
   ];
   const { book } = await open(writePdf([{}], { catalog: '/Outlines 4 0 R', objects }));
-  expect(await book.outline()).toEqual([
+  expect(await outlineOf(book)).toEqual([
     { title: 'Inside', page: 1, level: 0 },
     { title: 'Other file', page: null, level: 0 },
     { title: 'Two lines', page: null, level: 0 },
@@ -108,7 +126,7 @@ test('a failed read keeps its cause, and spoils neither this book nor another', 
   );
   const { read } = source;
   source.read = () => Promise.reject(new EngineError('file-gone'));
-  const [failed, outline] = await Promise.allSettled([book.text(2), other.outline()]);
+  const [failed, outline] = await Promise.allSettled([book.text(2), outlineOf(other)]);
   expect(failed.reason.code).toBe('file-gone');
   expect(outline.value).toEqual(QUIET_FERRY.expected.outline);
   source.read = read;

@@ -40,3 +40,9 @@ export function inkRect({ data, width, height }) {
     ? null
     : { x: left / width, y: top / height, w: (right - left) / width, h: (bottom - top) / height };
 }
+
+export async function outlineOf(book) {
+  const entries = await book.outline();
+  const destinations = await book.destinations([...entries.keys()]);
+  return entries.map((entry, position) => ({ ...entry, page: destinations[position]?.page ?? null }));
+}

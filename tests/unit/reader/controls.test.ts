@@ -6,8 +6,8 @@ it.each([
   ['ArrowLeft', 'ltr', -1],
   ['ArrowLeft', 'rtl', 1],
   ['ArrowRight', 'rtl', -1],
-])('%s in %s turns by %i', (key, direction, by) => {
-  expect(commandForKey(key, false, direction)).toEqual({ kind: 'turn', by });
+])('%s in %s goes on by %i', (key, direction, by) => {
+  expect(commandForKey(key, false, direction)).toEqual({ kind: 'step', by });
 });
 
 it.each(['ltr', 'rtl'])('Space and Page Down advance in %s, and Shift+Space goes back', (direction) => {

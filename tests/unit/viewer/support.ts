@@ -40,11 +40,12 @@ export const bookOf = (pageCount: number, odd = {}) =>
   Array.from({ length: pageCount }, (_, index) => odd[index + 1] ?? PORTRAIT);
 
 /** Measures of a book whose sizes may be filled in later. */
-export function measuresOf(sizes, contents = []) {
+export function measuresOf(sizes, contents = [], regions = []) {
   return {
     recalled: true,
     sizeOf: (page: number) => sizes[page - 1],
     contentOf: (page: number) => contents[page - 1],
+    regionsOf: () => regions,
     get loners() {
       return sizes.flatMap((size, index) => (size && standsAlone(size) ? [index + 1] : []));
     },
@@ -52,12 +53,16 @@ export function measuresOf(sizes, contents = []) {
 }
 
 export function layoutOf(pageCount: number, viewport, changes = {}, pixelRatio = 2.625) {
-  const settings = { ...DEFAULT_READER_SETTINGS, ...changes };
+  const settings = { ...DEFAULT_READER_SETTINGS, splitWide: false, ...changes };
   return {
     pageCount,
     viewport,
     pixelRatio,
     settings,
+    gap: 0,
+    strips: false,
+    unsafe: { top: 0, bottom: 0 },
+    split: settings.splitWide && viewport.width <= viewport.height,
     paired: pairsPages(settings, viewport.width > viewport.height),
   };
 }

@@ -4,7 +4,7 @@ import { selectAllBooks, selectBook, selectBooks } from '@/src/features/books/da
 import { evictDownloads, selectIsEvictable } from '@/src/features/books/data/removal';
 import type { Book } from '@/src/features/books/domain/book';
 import { engineClient } from '@/src/infrastructure/engineClient/engineClient';
-import { isOffline } from '@/src/infrastructure/network/connection';
+import { isSurelyOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { logged } from '@/src/shared/log';
 
@@ -24,7 +24,7 @@ const evict =
   (folder: Pick<CloudFolder, 'list'>, choose: (replaceable: Book[]) => Book[]): AppThunk<Promise<number>> =>
   async (dispatch, getState) => {
     // Offline, a provider lists what it remembers. A folder that cannot be read vouches for no file.
-    const listing = (await isOffline())
+    const listing = (await isSurelyOffline())
       ? []
       : await folder.list().catch(logged('Listing the cloud folder', []));
     const state = getState();

@@ -3,7 +3,8 @@ import type { StorageState } from '@/src/features/books/domain/book';
 import { FileError } from '@/src/infrastructure/files/contract';
 import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { toFileError, unlessCancelled } from '@/src/infrastructure/files/failures';
-import { isOffline } from '@/src/infrastructure/network/connection';
+import { folderAccess } from '@/src/infrastructure/files/folderAccess';
+import { isSurelyOffline, seemsOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { logError, logged } from '@/src/shared/log';
 
@@ -27,7 +28,7 @@ const moveState =
 async function explain(error: unknown, folder: CloudFolder, cloudPath: string): Promise<DownloadFailure> {
   if (error instanceof GrantLapsedError) return 'lapsed';
   if (toFileError(error).code === 'disk-full') return 'disk-full';
-  if (await isOffline()) return 'offline';
+  if (await seemsOffline()) return 'offline';
   return (await folder.exists(cloudPath).catch(logged('Looking for a cloud file', true)))
     ? 'refused'
     : 'gone';
@@ -41,7 +42,7 @@ const transfer =
     signal: AbortSignal,
   ): AppThunk<Promise<DownloadResult>> =>
   async (dispatch, getState) => {
-    if (await isOffline()) return 'offline';
+    if (!folderAccess.failsWhenOffline && (await isSurelyOffline())) return 'offline';
     dispatch(moveState(bookId, 'cloudOnly', 'downloading'));
     let copy;
     try {

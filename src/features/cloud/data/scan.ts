@@ -1,7 +1,7 @@
 import { booksAdded, booksChanged, selectAllBooks } from '@/src/features/books/data/booksSlice';
 import type { Book } from '@/src/features/books/domain/book';
 import { createPacer } from '@/src/infrastructure/files/pacer';
-import { isOffline } from '@/src/infrastructure/network/connection';
+import { isSurelyOffline } from '@/src/infrastructure/network/connection';
 import type { AppThunk } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
 import { logError } from '@/src/shared/log';
@@ -36,7 +36,7 @@ const scanOnce =
     try {
       const listing = await folder.list();
       // A provider that cannot reach its server may list too little, with no error.
-      const trusted = !(await isOffline());
+      const trusted = !(await isSurelyOffline());
       if (!isWanted()) return null;
 
       const { added, changed, movedClaims } = reconcile(

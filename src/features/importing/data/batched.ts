@@ -1,5 +1,5 @@
+import { giveWay } from '@/src/infrastructure/files/pacer';
 import type { AppThunk } from '@/src/infrastructure/store/state';
-import { delay } from '@/src/shared/delay';
 import { createLock } from '@/src/shared/slots';
 
 const REST_PER_WORK = 3;
@@ -20,7 +20,7 @@ export function batched<Item, Result>(handle: (items: Item[]) => AppThunk<Promis
       async function run(items: Item[]) {
         const rest = Math.min(restUntil - performance.now(), MAX_REST_MS);
         // Even with no rest, what arrives in the same moment joins the batch.
-        await (rest > 0 ? delay(rest) : null);
+        await (rest > 0 ? giveWay(rest) : null);
         gathering = null;
         const start = performance.now();
         try {

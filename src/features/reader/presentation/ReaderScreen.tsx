@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,12 +15,14 @@ import { needsExamining } from '@/src/features/importing/data/examine';
 import { useRelink } from '@/src/features/importing/presentation/useRelink';
 import { useDismiss } from '@/src/infrastructure/keys/useKeys';
 import { t } from '@/src/infrastructure/localization';
+import { readsWholePdf } from '@/src/infrastructure/nativePdf/WholePdf';
 import type { StackRoutes } from '@/src/infrastructure/navigation/routes';
 import { useAppSelector } from '@/src/infrastructure/store/state';
 import { darkPalette } from '@/src/infrastructure/theme/palettes';
 import { PaletteContext, usePalette } from '@/src/infrastructure/theme/theme';
 
 import { OpenBook } from './OpenBook';
+import { PlainPdf } from './PlainPdf';
 import { useBookFile } from './useBookFile';
 
 /** Any other failure lies in the file, and would only happen again. */
@@ -64,6 +66,7 @@ function BookByState({ book, page, spot }: Destination & { book: Book }) {
   const relink = useRelink();
   const { deleteBooks } = useBookActions();
   const { file, failure, retry } = useBookFile(book);
+  const [plainFailed, setPlainFailed] = useState(false);
 
   if (book.storageState === 'cloudOnly' || book.storageState === 'downloading') {
     return (
@@ -82,6 +85,18 @@ function BookByState({ book, page, spot }: Destination & { book: Book }) {
         >
           <Button icon="link" label={t('reader.absent.relink')} onPress={() => relink(book)} />
         </EmptyState>
+      </Notice>
+    );
+  }
+  if (failure === 'engine-stopped' && book.format === 'pdf' && readsWholePdf && !plainFailed) {
+    return (
+      <Notice book={book}>
+        <PlainPdf
+          {...{ book, file }}
+          startPage={page}
+          onRetry={retry}
+          onFailed={() => setPlainFailed(true)}
+        />
       </Notice>
     );
   }

@@ -12,20 +12,25 @@ import { showToast } from '@/components/ui/Toast';
 import { exportPage } from '@/src/features/sharing/data/outgoing';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
 import { t } from '@/src/infrastructure/localization';
-import { SCRIPTS, type RecognizeText, type Script } from '@/src/infrastructure/ocr/contract';
+import type { Script, TextRecognizer } from '@/src/infrastructure/ocr/contract';
 import { createCell } from '@/src/shared/cell';
 
-interface TextRecognitionSheetProps {
+interface TextRecognitionSheetProps extends TextRecognizer {
   file: BookFile;
   pages: readonly number[];
-  recognize: RecognizeText;
   onClose: () => void;
 }
 
 // A reader of manga should not have to choose Japanese again on every page.
 const chosenScript = createCell<Script>('Latin');
 
-export function TextRecognitionSheet({ file, pages, recognize, onClose }: TextRecognitionSheetProps) {
+export function TextRecognitionSheet({
+  file,
+  pages,
+  scripts,
+  recognize,
+  onClose,
+}: TextRecognitionSheetProps) {
   const script = useSyncExternalStore(chosenScript.subscribe, chosenScript.get);
   const [result, setResult] = useState<{ request: string; text: string | null }>();
   const request = `${script} ${pages.join()}`;
@@ -56,7 +61,7 @@ export function TextRecognitionSheet({ file, pages, recognize, onClose }: TextRe
         <ChoiceChips
           label={t('reader.ocr.script')}
           testID="script"
-          options={SCRIPTS}
+          options={scripts}
           labelOf={(option) => t(`reader.ocr.scripts.${option}`)}
           value={script}
           onChange={chosenScript.set}

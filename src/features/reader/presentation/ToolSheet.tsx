@@ -5,7 +5,7 @@ import type { Annotating } from '@/src/features/annotations/presentation/useAnno
 import type { Book } from '@/src/features/books/domain/book';
 import type { PageLabels } from '@/src/features/books/domain/pageLabels';
 import type { BookFile } from '@/src/infrastructure/engineClient/contract';
-import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
+import { textRecognizer } from '@/src/infrastructure/ocr/textRecognizer';
 import { useWindowClass } from '@/src/infrastructure/theme/useWindowClass';
 
 import { ReaderSettingsSheet } from './settings/ReaderSettingsSheet';
@@ -77,8 +77,6 @@ export function ToolSheet({
         />
       );
     case 'recognition':
-      return (
-        recognizeText && <TextRecognitionSheet {...{ file, pages, onClose }} recognize={recognizeText} />
-      );
+      return textRecognizer && <TextRecognitionSheet {...textRecognizer} {...{ file, pages, onClose }} />;
   }
 }

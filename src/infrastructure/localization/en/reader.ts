@@ -32,6 +32,8 @@ export const reader = {
     relink: 'Relink',
   },
   details: 'Info/Edit',
+  plainPdf:
+    'The page engine isn’t running, so this is a plain view: no search, notes or reader settings. Your place is kept.',
   opening: 'Opening…',
   thumbnailModes: { all: 'Overview', bookmarks: 'Bookmarks' },
   bookmarkedPage: 'Page %{page}, bookmarked',

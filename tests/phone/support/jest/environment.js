@@ -25,9 +25,9 @@ function confineTimers(sandbox) {
 }
 
 async function reachChromium() {
-  const { launchOptions } = await import('../../../../scripts/chromium.mjs');
+  const { webViewOptions } = await import('../../../../scripts/chromium.mjs');
   const shared = process.env.CHROMIUM_ENDPOINT;
-  return shared ? chromium.connect(shared) : chromium.launch(launchOptions());
+  return shared ? chromium.connect(shared) : chromium.launch(webViewOptions());
 }
 
 /** Lends the tests what cannot be loaded inside Jest's sandbox: Chromium, Yoga and a precise clock. */

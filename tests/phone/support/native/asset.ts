@@ -27,7 +27,7 @@ export class Asset {
   }
 
   downloadAsync() {
-    return owner.async(null, () => {
+    return owner.queued(null, () => {
       const copy = path.join(device.disk.cache, `ExponentAsset-${this.name}.${this.type}`);
       if (isAndroid && !fs.existsSync(copy)) cloneFile(this.file, copy);
       this.localUri = fileUri(isAndroid ? copy : this.file);

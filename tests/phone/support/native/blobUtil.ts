@@ -2,7 +2,7 @@ import fs from 'node:fs';
 
 import { device } from '../device';
 import { fileUri, isAndroid, readRange } from '../disk';
-import { asyncCall } from './fileCalls';
+import { threadCall } from './fileCalls';
 
 /** The library takes plain paths, and decodes nothing in them. */
 function uriOf(plainPath: string) {
@@ -11,8 +11,8 @@ function uriOf(plainPath: string) {
 }
 
 async function slice(from: string, to: string, start: number, end: number) {
-  const source = await asyncCall('read', 'slice', uriOf(from), () => device.pathOf(uriOf(from)));
-  return asyncCall('write', 'slice', uriOf(to), () => {
+  const source = await threadCall('read', 'slice', uriOf(from), () => device.pathOf(uriOf(from)));
+  return threadCall('write', 'slice', uriOf(to), () => {
     const bytes = readRange(source, start, (end || Infinity) - start);
     const target = device.pathOf(uriOf(to), 'writable');
     fs.writeFileSync(target, '');
@@ -28,7 +28,7 @@ async function slice(from: string, to: string, start: number, end: number) {
 
 async function excludeFromBackupKey(plainPath: string) {
   if (isAndroid) throw new Error('excludeFromBackupKey is for iOS only');
-  return asyncCall('write', 'excludeFromBackup', uriOf(plainPath), () => {
+  return threadCall('write', 'excludeFromBackup', uriOf(plainPath), () => {
     fs.statSync(plainPath);
     device.disk.excludedFromBackup.add(device.pathOf(uriOf(plainPath), 'writable'));
   });

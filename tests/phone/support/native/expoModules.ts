@@ -96,11 +96,10 @@ const ExpoCrypto = {
     hash(algorithm, text).digest(encoding),
 };
 
-const networkState = () => ({
-  type: device.online ? 'WIFI' : 'NONE',
-  isConnected: device.online,
-  isInternetReachable: device.online,
-});
+function networkState() {
+  const isConnected = device.online && !device.claimsOffline;
+  return { type: isConnected ? 'WIFI' : 'NONE', isConnected, isInternetReachable: isConnected };
+}
 
 const loadedFonts: string[] = [];
 
@@ -113,10 +112,12 @@ export const expoModules = {
   ExpoSharing,
   ExpoCrypto,
   ExpoNetwork: emitting('network', 'onNetworkStateChanged', networkState, {
-    getNetworkStateAsync: () => later(networkState),
+    getNetworkStateAsync: () => owner.queued(null, networkState),
+    isAirplaneModeEnabledAsync: isAndroid ? () => owner.queued(null, () => !device.online) : undefined,
   }),
   ExpoLinking: emitting('url', 'onURLReceived', (url) => ({ url }), {
-    getLinkingURL: () => owner.initialUrl,
+    getLinkingURL: () => owner.latestUrl,
+    clearInitialURL: () => void (owner.latestUrl = null),
   }),
   ExpoKeyEvent: emitting('key', 'onKeyPress', (press) => press, {
     startListening() {
@@ -130,6 +131,9 @@ export const expoModules = {
   ExpoImage: {
     loadAsync: async ({ uri }) => ({ ...(await decode(uri)), release() {} }),
     clearMemoryCache: async () => true,
+    configureCache: isAndroid
+      ? undefined
+      : ({ maxMemoryCost }) => void (device.imageMemoryLimit = maxMemoryCost),
   },
   ExpoClipboard: {
     setStringAsync: async (text: string) => Boolean((device.clipboard = text)),

@@ -14,5 +14,15 @@ export function syncCall<Result>(kind: Access['kind'], call: string, uri: string
 }
 
 export async function asyncCall<Result>(kind: Access['kind'], call: string, uri: string, work: () => Result) {
+  return owner.queued(access(kind, call, uri), work);
+}
+
+/** A call that has a thread to itself. */
+export async function threadCall<Result>(
+  kind: Access['kind'],
+  call: string,
+  uri: string,
+  work: () => Result,
+) {
   return owner.async(access(kind, call, uri), work);
 }

@@ -86,13 +86,6 @@ export const ExponentFileSystem = {
 
   readDirectoryAsync: (uri: string) => asyncCall('read', 'list', uri, () => fs.readdirSync(localPath(uri))),
 
-  readSAFDirectoryAsync: (uri: string) =>
-    asyncCall('read', 'list', uri, () => {
-      const folder = device.providers.find(uri);
-      if (!folder?.isLocal) throw new Error(`The URI '${uri}' is not a Storage Access Framework URI`);
-      return fs.readdirSync(device.pathOf(uri)).map((name) => device.providers.offerChild(folder, name));
-    }),
-
   getFreeDiskStorageAsync: async () => device.disk.freeBytes,
 
   getContentUriAsync: (uri: string) =>

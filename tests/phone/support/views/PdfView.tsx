@@ -4,6 +4,7 @@ import { createElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { device } from '../device';
+import { isAndroid } from '../disk';
 
 /** react-native-pdf. It draws nothing, and objects to each use that is known to go wrong on a phone. */
 export default function PdfView(props) {
@@ -16,13 +17,15 @@ export default function PdfView(props) {
   }, [nativeProps, propsAtMount]);
 
   const load = useEffectEvent(() => {
+    if (isAndroid && singlePage) device.violations.push('A PDF view for each page can crash Android');
     try {
       const file = device.pathOf(source.uri);
+      const pageCount = singlePage ? 1 : fs.readFileSync(file, 'latin1').match(/\/Type\s*\/Page\b/g).length;
       fs.statSync(file);
       const { width, height } = StyleSheet.flatten(style);
       // With singlePage, Android counts one page whatever the book holds.
-      props.onLoadComplete?.(1, file, { width, height }, []);
-      props.onPageChanged?.(singlePage ? 1 : page, 1);
+      props.onLoadComplete?.(pageCount, file, { width, height }, []);
+      props.onPageChanged?.(singlePage ? 1 : page, pageCount);
     } catch (error) {
       props.onError?.(error);
     }

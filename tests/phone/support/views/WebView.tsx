@@ -5,6 +5,7 @@ import { device } from '../device';
 import { isAndroid } from '../disk';
 
 const owner = device.process;
+const FRAME_MS = 1000 / 60;
 
 /** Why a phone would not load a local page with these props. */
 function refusal({ source, style, containerStyle, originWhitelist = [], ...props }) {
@@ -22,6 +23,7 @@ export class WebView extends Component {
   private mounted = true;
   private tab;
   private kill;
+  private awaitingFrame: string[] = [];
 
   componentDidMount() {
     const reason = refusal(this.props);
@@ -59,6 +61,8 @@ export class WebView extends Component {
     page.on('request', (request) => {
       if (!/^(file|blob|data):/.test(request.url()))
         violations.push(`The WebView asked for ${request.url()}`);
+      else if (request.resourceType() === 'xhr' && !(isAndroid && this.props.allowFileAccessFromFileURLs))
+        violations.push('The WebView may not read files');
     });
     const session = await page.context().newCDPSession(page);
     session.on('Runtime.bindingCalled', ({ name, payload }) => {
@@ -75,7 +79,7 @@ export class WebView extends Component {
     }
     const report = (event: string, nativeEvent: object) => this.live && this.props[event]?.({ nativeEvent });
     const { uri } = this.props.source;
-    page.goto(uri).then(
+    page.goto(device.webViewsFail ? `${uri}.broken` : uri).then(
       () => report('onLoad', { url: uri }),
       (error) => report('onError', { url: uri, description: error.message }),
     );
@@ -94,6 +98,19 @@ export class WebView extends Component {
     if (!this.live || device.webViewsStall) return;
     device.bridge.toEngine += expression.length;
     device.bridge.messages += 1;
+    if (!isAndroid) return this.evaluate(expression);
+    // Android runs a view's commands at its next frame.
+    if (this.awaitingFrame.push(expression) > 1) return;
+    setTimeout(
+      () => {
+        device.bridge.frames += 1;
+        for (const waiting of this.awaitingFrame.splice(0)) this.evaluate(waiting);
+      },
+      Math.ceil(FRAME_MS - (performance.now() % FRAME_MS)),
+    );
+  }
+
+  private evaluate(expression: string) {
     // A phone says nothing when the page is gone.
     this.tab.then(({ session }) => session.send('Runtime.evaluate', { expression })).catch(() => {});
   }

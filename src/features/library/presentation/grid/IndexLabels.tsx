@@ -70,6 +70,8 @@ function LabelStrip({ labels, onChoose }: Pick<IndexLabelsProps, 'onChoose'> & {
           accessible
           testID="index-labels"
           role="slider"
+          // iOS has no trait for that role.
+          accessibilityRole="adjustable"
           aria-label={t('library.indexLabels')}
           aria-valuemin={0}
           aria-valuemax={labels.length - 1}

@@ -10,7 +10,7 @@ import { BookName } from '@/src/features/books/presentation/BookName';
 import { fullName } from '@/src/features/books/presentation/wording';
 import { sharePage } from '@/src/features/sharing/presentation/share';
 import { t } from '@/src/infrastructure/localization';
-import { recognizeText } from '@/src/infrastructure/ocr/recognizeText';
+import { textRecognizer } from '@/src/infrastructure/ocr/textRecognizer';
 import { radius, shadow, space, TOUCH_TARGET } from '@/src/infrastructure/theme/scales';
 import { themedStyles } from '@/src/infrastructure/theme/theme';
 
@@ -35,7 +35,7 @@ const TOOLS = [
   { name: 'thumbnails', icon: 'pages' },
   { name: 'annotations', icon: 'notes' },
   { name: 'share', icon: 'share' },
-  ...(recognizeText ? [{ name: 'recognition', icon: 'scanText' } as const] : []),
+  ...(textRecognizer ? [{ name: 'recognition', icon: 'scanText' } as const] : []),
   { name: 'settings', icon: 'sliders' },
 ] as const;
 

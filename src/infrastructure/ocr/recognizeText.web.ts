@@ -1,3 +1,0 @@
-import type { RecognizeText } from './contract';
-
-export const recognizeText: RecognizeText | null = null;

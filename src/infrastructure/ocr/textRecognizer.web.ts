@@ -1,0 +1,3 @@
+import type { TextRecognizer } from './contract';
+
+export const textRecognizer: TextRecognizer | null = null;

@@ -1,0 +1,8 @@
+import { View } from 'react-native';
+
+import { device } from './device';
+
+/** Gives the keyboard the room that `device.keyboardHeight` says, as of the next render. */
+export function KeyboardAvoidingView({ style, ...props }) {
+  return <View {...props} style={[style, { paddingBottom: device.keyboardHeight }]} />;
+}
