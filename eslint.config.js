@@ -2,6 +2,8 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const hermesBuiltIns = require('./tests/hermes/builtIns.json');
+
 const features = require('./scripts/featureOrder').filter(({ barred }) => barred.length > 0);
 
 const ONE_WAY = 'Features depend one way (scripts/featureOrder.js). Let a route join the two.';
@@ -38,9 +40,10 @@ const zones = [
 const missingInHermes = (entry) => ({ ...entry, message: 'Hermes does not have it.' });
 const hermesProperties = [
   { property: 'toSorted' },
-  { object: 'Object', property: 'groupBy' },
-  { object: 'Map', property: 'groupBy' },
-  { object: 'Array', property: 'fromAsync' },
+  ...Object.entries(hermesBuiltIns)
+    .filter(([object]) => /^[A-Z]\w+$/.test(object) && !/\dArray|ClampedArray/.test(object))
+    .map(([object, names]) => ({ object, allowProperties: names.split(' ') })),
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'] },
   { object: 'Uint8Array', property: 'fromBase64' },
   { object: 'Uint8Array', property: 'fromHex' },
   { property: 'toBase64' },
@@ -48,14 +51,10 @@ const hermesProperties = [
   { property: 'throwIfAborted' },
   { object: 'AbortSignal', property: 'any' },
   { object: 'AbortSignal', property: 'timeout' },
-  { object: 'Intl', property: 'Segmenter' },
-  { object: 'Intl', property: 'PluralRules' },
-  { object: 'Intl', property: 'RelativeTimeFormat' },
-  { object: 'Intl', property: 'ListFormat' },
-].map(missingInHermes);
-const hermesGlobals = ['WebAssembly', 'FinalizationRegistry', 'Iterator'].map((name) =>
-  missingInHermes({ name }),
-);
+  ].map(missingInHermes);
+const hermesGlobals = Object.keys(globals.builtin)
+  .filter((name) => name !== 'Intl' && !hermesBuiltIns.globalThis.split(' ').includes(name))
+  .map((name) => missingInHermes({ name }));
 const hermesSyntax = [
   'Literal[regex.flags=/v/]',
   // Iterator helpers, such as map.values().filter(…).

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, rmSync, mkdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildWeb } from './buildWeb.mjs';
@@ -6,6 +6,9 @@ import { asCommand, ROOT, run } from './run.mjs';
 import { buildEngine, installPackages } from './setup.mjs';
 
 const REPORTS = '.cache/reports';
+const BUNDLES = '.cache/bundles';
+/** Hermes's compiler checks the syntax, but has no build for Linux on Arm. */
+const HERMESC_BUILD = { darwin: 'osx-bin', win32: 'win64-bin', linux: process.arch === 'x64' && 'linux64-bin' }[process.platform];
 const suiteEnv = process.argv.includes('--full') ? { FULL_RUN: '1' } : {};
 const results = [];
 
@@ -68,11 +71,16 @@ function browserSuite() {
   );
 }
 
-function exportPhones() {
-  // Hermes's compiler checks the syntax, but has no build for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const platforms = ['--platform', 'ios', '--platform', 'android'];
-  return run('expo', ['export', ...platforms, '--output-dir', '.cache/bundles', ...bytecode]);
+async function bootPhones() {
+  const options = ['--no-bytecode', '--no-minify', '--output-dir', BUNDLES];
+  await run('expo', ['export', '--platform', 'ios', '--platform', 'android', ...options]);
+  for (const platform of ['ios', 'android']) {
+    const folder = path.join(BUNDLES, '_expo/static/js', platform);
+    const bundle = path.join(folder, readdirSync(path.join(ROOT, folder))[0]);
+    await run('node', ['tests/hermes/boot.mjs', bundle]);
+    if (HERMESC_BUILD)
+      await run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC_BUILD, 'hermesc'), ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+  }
 }
 
 async function checkSource() {
@@ -94,7 +102,7 @@ void asCommand(import.meta.url, async () => {
   await buildEngine('--draft');
   await Promise.all([
     step('Web build', buildWeb),
-    step('iOS and Android bundles', exportPhones),
+    step('iOS and Android bundles', bootPhones),
     step('First launch', compileForJest),
     checkSource(),
   ]);

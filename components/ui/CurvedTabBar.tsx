@@ -64,10 +64,12 @@ export function CurvedTabBar({ state, navigation, itemOf, action, ActionFrame }:
   return (
     <View role="navigation" style={[styles.frame, { height: totalHeight }]}>
       <View style={[styles.bar, { height: barHeight }]}>
-        <Svg aria-hidden width={width} height={barHeight} style={styles.shape}>
-          <Path d={`${edge} V ${barHeight} H 0 Z`} fill={colors.surface} />
-          <Path d={edge} fill="none" stroke={colors.border} />
-        </Svg>
+        <View aria-hidden style={styles.shape}>
+          <Svg width={width} height={barHeight}>
+            <Path d={`${edge} V ${barHeight} H 0 Z`} fill={colors.surface} />
+            <Path d={edge} fill="none" stroke={colors.border} />
+          </Svg>
+        </View>
         <View role="tablist" style={[styles.row, { height: rowHeight }]}>
           {tabs.slice(0, half)}
           <View style={{ width: buttonSize * 1.5 }} />
@@ -98,7 +100,8 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
-  shape: { position: 'absolute', left: 0, top: 0 },
+  // Filled, or scraps of the grid would show through the notch.
+  shape: { position: 'absolute', left: 0, top: 0, backgroundColor: colors.background },
   row: { flexDirection: 'row', width: '100%', maxWidth: 560 },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4, paddingTop: 8 },
   dot: { width: 4, height: 4, borderRadius: 2 },

@@ -118,6 +118,8 @@ function SheetLayer({
       {modal && <Scrim clear={peek} onPress={onClose} />}
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar, so the room kept for that is not needed twice.
+        keyboardVerticalOffset={-bottom}
         // A prop, because an animated view's styles are inlined on the web, where only classes can express it.
         pointerEvents="box-none"
         style={[styles.anchor, shape === 'bottom' ? styles.low : centred && styles.middle]}

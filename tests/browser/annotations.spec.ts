@@ -153,9 +153,10 @@ test('highlights and bookmarks are edited, deleted, listed and kept', async ({ a
   await app.restart();
   await app.press('Notes');
   const row = page.getByTestId('annotation-row').filter({ visible: true });
-  await expect(row).toHaveAccessibleName('Page 1, <b>Start</b>, Red words');
+  await expect(row).toHaveAccessibleName('Page 1, <b>Start</b>');
+  await expect(page.getByTestId('notes-book')).toContainText('Red words');
   await app.press('Highlights');
-  await expect(row).toHaveAccessibleName('Page 2, Lantern, key, Red words');
+  await expect(row).toHaveAccessibleName('Page 2, Lantern, key');
   await app.screenshots('notes');
   await app.press('Edit highlight');
   await expect(app.control('Green')).toBeChecked();

@@ -93,6 +93,7 @@ test('a collection comes in by its folder, and one volume leads into the next', 
   await app.offerFolder(files);
   await app.tap('Import a folder');
   await expect(app.toast).toContainText(`${files.length} imported`, { timeout: 60_000 });
+  await app.tap('Show');
   await app.screenshots('collection');
   await page.getByTestId('series-cover').and(page.getByLabel('Dandelion Engine')).tap();
   await app.screenshots('series');

@@ -99,6 +99,7 @@ test('an open panel survives a resize, and stands beside the page where there is
   await app.open();
   await app.showChrome();
   await page.getByTestId('reader-settings').click();
+  await page.getByTestId('more-settings').click();
   await page.getByTestId('background-custom').click();
   await page.getByTestId('customColor').fill('#12');
 

@@ -35,6 +35,7 @@ test('each filter shows on the page while the settings are open', async ({ app, 
   await app.open();
   await app.showChrome();
   await page.getByTestId('reader-settings').click();
+  await page.getByTestId('more-settings').click();
   const slide = (name: string, value: number) => page.getByRole('slider', { name }).fill(`${value}`);
   const left = async (x = 0.25) => (await app.picture(frame(page, 1))).colorAt(x, 0.5);
   const red = async (x?: number) => parseInt((await left(x)).slice(1, 3), 16);
@@ -78,6 +79,7 @@ test('each background fills the room around the page, and Dynamic follows its ed
   await expectColor(app, margin, '#c02020');
 
   await page.getByTestId('reader-settings').click();
+  await page.getByTestId('more-settings').click();
   await page.getByTestId('background-custom').click();
   await page.getByTestId('customColor').fill('2F8038');
   await page.keyboard.press('Escape');

@@ -23,7 +23,7 @@ test('a double tap zooms and a drag then pans, in every style', async ({ app, pa
     await expectLook(page, 1, { width: 2.5 * width, x: -0.75 * width });
     await dragAndHold(page, [100, 400], [250, 400]);
     await expectLook(page, 1, { x: 150 - 0.75 * width });
-    await page.mouse.move(380, 400, { steps: 4 });
+    await page.mouse.move(300, 400, { steps: 4 });
     await page.mouse.up();
     await page.mouse.wheel(-500, 0);
     await expectLook(page, 1, { x: 0 });
@@ -147,7 +147,7 @@ for (const style of ['scroll', 'continuous']) {
     await app.import([book]);
     await app.open();
     await app.setReader('axis-vertical', `style-${style}`, 'sizing-fitWidth');
-    await page.keyboard.press('ArrowRight');
+    await app.goToPage(2);
     await expectLook(page, 2, { y: 0, width, height: stripHeight });
     await page.mouse.move(...MIDDLE);
     await page.mouse.wheel(0, 0.6 * stripHeight);

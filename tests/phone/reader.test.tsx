@@ -41,6 +41,7 @@ test('keys turn pages, are not heard while typing, and work again afterwards', a
   phone.resize({ width: 1024, height: 1366 });
   await phone.showChrome();
   await phone.press(phone.find('reader-settings'));
+  await phone.press(phone.find('more-settings'));
   await phone.press(phone.find('background-custom'));
   const focusedInput = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
   const field = await phone.find('customColor');

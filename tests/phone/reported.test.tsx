@@ -1,11 +1,10 @@
 import { fullName } from '@/src/features/books/presentation/wording';
 import { sortedBooks } from '@/src/features/library/data/sortedBooks';
-import { t } from '@/src/infrastructure/localization';
 import { groupBy } from '@/src/shared/groupBy';
 
 import { fixture, reported } from '../support/books';
 import { bookNamed } from './support/library';
-import { phone } from './support/phone';
+import { phone, screen, within } from './support/phone';
 
 test('odd files are imported as they were meant, or refused with their cause', async () => {
   const files = reported.filter(({ expected }) => !expected.locale);
@@ -14,11 +13,17 @@ test('odd files are imported as they were meant, or refused with their cause', a
   await phone.launch();
   await phone.import(files, new RegExp(`${count} imported.*${files.length - sound.length} failed`));
 
-  for (const file of files.filter(({ expected }) => !expected.innerBooks)) {
-    const { opens, causeNames, pageCount, direction, book, orSkipped } = file.expected;
+  await phone.press('Details');
+  await phone.find('import-failure');
+  for (const { name, expected } of files.filter((file) => !sound.includes(file))) {
+    const row = screen.getAllByTestId('import-failure').find((each) => within(each).queryByText(name));
+    expect(row).toHaveTextContent(new RegExp(`${name}.*${expected.causeNames}`));
+  }
+
+  for (const file of sound.filter(({ expected }) => !expected.innerBooks)) {
+    const { pageCount, direction, book, orSkipped } = file.expected;
     const stored = bookNamed(file);
-    if (!opens) expect(t(`cause.${stored.failure}`)).toContain(causeNames);
-    else if (orSkipped) expect(JSON.stringify(stored)).not.toContain('\ufffd');
+    if (orSkipped) expect(JSON.stringify(stored)).not.toContain('\ufffd');
     else expect(stored).toMatchObject({ fileName: file.name, pageCount, ...book });
     expect([file.name, stored.declared.direction]).toEqual([file.name, direction]);
   }

@@ -3,6 +3,8 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import plist from '@expo/plist';
 import { XMLParser } from 'fast-xml-parser';
 
@@ -182,7 +184,31 @@ it.each(['ios', 'android'])(
       ...Object.keys(ask('react-native-config', platform).dependencies),
     ];
     expect(nativePackages(platform)).toContain('expo-drag-drop-content-view');
-    expect(nativePackages(platform).filter((name) => !linked.includes(name))).toEqual([]);
+    const unlinked = [...nativePackages(platform), 'apple-services'].filter((name) => !linked.includes(name));
+    expect(unlinked).toEqual([
+      platform === 'ios' ? '@react-native-ml-kit/text-recognition' : 'apple-services',
+    ]);
   },
   120_000,
 );
+
+describe('our own Swift', () => {
+  beforeAll(() => registerDynamicLanguage({ swift }));
+
+  it.each([
+    ['CoordinatedFiles', 'src/infrastructure/files/coordinatedFiles.ts'],
+    ['VisionText', 'src/infrastructure/ocr/textRecognizer.ios.ts'],
+  ])('%s parses, and has the functions that the app calls', (name, caller) => {
+    const root = parse(
+      'swift',
+      readFileSync(`modules/apple-services/ios/${name}Module.swift`, 'utf8'),
+    ).root();
+    const namesIn = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found);
+    const [declared] = new RegExp(`interface ${name} {[^]*?\\n}`).exec(readFileSync(caller, 'utf8'));
+    expect(root.findAll({ rule: { kind: 'ERROR' } }).map((node) => node.text())).toEqual([]);
+    expect(namesIn(root.text(), /(?:Name|Function)\("(\w+)"\)/g)).toEqual([
+      name,
+      ...namesIn(declared, /^ {2}(\w+)\(/gm),
+    ]);
+  });
+});

@@ -2,7 +2,7 @@ import { clamp } from '@/src/shared/numbers';
 
 import { breathe } from '../breathing';
 import type { Destination, Link, Rect } from '../protocol/values';
-import { placerFor, scratchBox, visibleBox } from './pageGeometry';
+import { croppedBounds, placerFor, scratchBox } from './pageGeometry';
 import type { PdfDocument } from './PdfDocument';
 import type { Pdfium } from './Pdfium';
 
@@ -95,7 +95,7 @@ export async function readLinks(document: PdfDocument, page: number, signal?: Ab
 }
 
 export async function spotOnPage(pdfium: Pdfium, page: number, destination: Destination): Promise<Rect> {
-  const visible = visibleBox(pdfium, page);
+  const visible = croppedBounds(pdfium, page);
   const { left = visible.left, top = visible.top } = destination;
   const { x, y } = (await placerFor(pdfium, page))({ left, top, right: left, bottom: top });
   return { x: clamp(x, 0, 1), y: clamp(y, 0, 1), w: 0, h: 0 };

@@ -16,7 +16,7 @@ export function scratchBox(pdfium: Pdfium): PdfBox {
 }
 
 /** The part of the page that is shown: its CropBox within its MediaBox. */
-export function visibleBox(pdfium: Pdfium, page: number): PdfBox {
+export function croppedBounds(pdfium: Pdfium, page: number): PdfBox {
   pdfium.api.FPDF_GetPageBoundingBox(page, pdfium.scratch);
   return scratchBox(pdfium);
 }
@@ -39,7 +39,7 @@ export function displayedRect(box: PdfBox, visible: PdfBox, quarterTurns: number
 
 /** Gives the function that tells where a box shows on this page, whichever way round its corners are. */
 export async function placerFor(pdfium: Pdfium, page: number): Promise<(box: PdfBox) => Rect> {
-  const visible = visibleBox(pdfium, page);
+  const visible = croppedBounds(pdfium, page);
   const quarterTurns = await pdfium.run(() => pdfium.api.FPDFPage_GetRotation(page));
   return ({ left, top, right, bottom }) =>
     displayedRect(boxAround([left, right], [top, bottom]), visible, quarterTurns);

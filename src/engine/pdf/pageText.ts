@@ -1,6 +1,6 @@
 import { EngineError } from '../protocol/errors';
 import type { PageText, Rect } from '../protocol/values';
-import { displayedRect, scratchBox, visibleBox, type PdfBox } from './pageGeometry';
+import { croppedBounds, displayedRect, scratchBox, type PdfBox } from './pageGeometry';
 import type { Pdfium } from './Pdfium';
 import { characterOfRadical, isRadical } from './radicals';
 import { inWrittenOrder, SHAPED_SCRIPT, type Placed } from './shapedText';
@@ -72,7 +72,7 @@ export async function readPageText(pdfium: Pdfium, page: number, withBoxes: bool
   const textPage = await pdfium.run(() => api.FPDFText_LoadPage(page));
   if (textPage === 0) throw new EngineError('bad-page');
 
-  const visible = visibleBox(pdfium, page);
+  const visible = croppedBounds(pdfium, page);
   const quarterTurns = await pdfium.run(() => api.FPDFPage_GetRotation(page));
   // Books made by cutting spreads in two keep the other half's text outside the CropBox.
   const isCropped = await isCutDown(pdfium, page, visible);

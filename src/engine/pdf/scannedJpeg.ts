@@ -1,6 +1,6 @@
 import type { ByteRange } from '../byteSource';
 import { latin1 } from './BlockCache';
-import { displayedRect, visibleBox } from './pageGeometry';
+import { croppedBounds, displayedRect } from './pageGeometry';
 import { annotationKinds, IMAGE_OBJECT, imageSize, visibleObjects } from './pageObjects';
 import type { ScannedJpeg } from './PdfBook';
 import type { PdfDocument } from './PdfDocument';
@@ -36,7 +36,7 @@ function fillsPage(pdfium: Pdfium, page: number, image: number): boolean {
   api.FPDFPageObj_GetMatrix(image, pdfium.scratch);
   const [a = 0, b = 0, c = 0, d = 0, left = 0, bottom = 0] = pdfium.floats(6);
   const box = { left, bottom, right: left + a, top: bottom + d };
-  const { x, y, w, h } = displayedRect(box, visibleBox(pdfium, page), 0);
+  const { x, y, w, h } = displayedRect(box, croppedBounds(pdfium, page), 0);
   const errors = [x, y, w - 1, h - 1, b / d, c / a, (a * height) / (d * width) - 1];
   return (
     errors.every((error) => Math.abs(error) <= TOLERANCE) &&

@@ -2,11 +2,14 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync, moveAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
+import { logged } from '@/src/shared/log';
+
+import { leaveOutOfBackups } from './backup';
 import { FileError, type FileStore, type StoredPath } from './contract';
 import { checkCopiedSize, withFileErrors } from './failures';
 import { nativeUri } from './location';
 import { copyNatively } from './nativeCopy';
-import { splitPath } from './paths';
+import { FOLDERS, splitPath } from './paths';
 
 const fileAt = (path: StoredPath) => new File(nativeUri(path));
 
@@ -20,6 +23,8 @@ const moveIn = (source: File, target: File) =>
   Platform.OS === 'ios'
     ? source.move(target, { overwrite: true })
     : moveAsync({ from: source.uri, to: target.uri });
+
+let excluding: Promise<void> | undefined;
 
 // Listing, removing and writing use the legacy calls because only those leave the app's thread.
 export const files: FileStore = withFileErrors({
@@ -69,6 +74,10 @@ export const files: FileStore = withFileErrors({
     if (typeof uri !== 'string') throw new FileError('unreadable', 'A phone reads files by URI');
     const source = new File(uri);
     const target = writableFileAt(to);
+    if (splitPath(to).folder === FOLDERS.temporary)
+      await (excluding ??= leaveOutOfBackups(FOLDERS.temporary).catch(
+        logged('Leaving copies out of backups'),
+      ));
     if (disposable && uri.startsWith('file:')) await moveIn(source, target);
     else await copyNatively(source, target, options);
 

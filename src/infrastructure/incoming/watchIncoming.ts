@@ -2,6 +2,8 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { clearSharedPayloads, getSharedPayloads } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
+import { logged } from '@/src/shared/log';
+
 import type { WatchIncoming } from './contract';
 import { takeDesktopFiles } from './desktopFiles';
 import { fileAtUri } from './fileAtUri';
@@ -44,7 +46,8 @@ export const watchIncoming: WatchIncoming = (deliver) => {
     if (Platform.OS !== 'ios' || takingDesktopFiles) return;
     takingDesktopFiles = true;
     const isBeingOpened = (name: string) => [...opening].some((uri) => fileAtUri(uri).name === name);
-    await takeDesktopFiles(deliver, isBeingOpened).finally(() => (takingDesktopFiles = false));
+    await takeDesktopFiles(deliver, isBeingOpened).catch(logged('Looking for copied files'));
+    takingDesktopFiles = false;
   }
 
   // React Native drops a URL that revives a killed app. Expo keeps the latest one until it is cleared.

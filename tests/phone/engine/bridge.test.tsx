@@ -52,7 +52,7 @@ test('the last pages of a 5 GB ZIP64 book arrive untouched, and a stored one nev
   expect(await isUntouched(3)).toBe(true);
   // Once on its way in from past 2 GiB, and once to the cache.
   expect((device.disk.bytesWritten - written) / pages[2].length).toBeLessThan(2.3);
-  expect(fs.readdirSync(onDisk('temporary'))).toEqual([]);
+  expect(device.disk.list(onDisk('temporary'))).toEqual([]);
 });
 
 test('a WebView that dies, at work or at rest, is replaced without a failed call', async () => {

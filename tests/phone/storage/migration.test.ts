@@ -45,6 +45,8 @@ test('old books gain their series and numbers, never over an edit', async () => 
       editedFields: ['title', 'series'],
     },
   ]);
+  // The stored library has a rule of its own, which would fit these names first.
+  device.values.set('rules/list', JSON.stringify(JSON.parse(device.values.get('rules/list')).slice(1)));
   const { books } = await migrate();
   expect(getRow(books, 'plain')).toMatchObject({ title: 'Ember Ledger', series: 'Ember Ledger', volume: 29 });
   expect(getRow(books, 'edited')).toMatchObject({ title: 'Mine', series: null, volume: 30 });

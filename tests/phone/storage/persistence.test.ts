@@ -36,11 +36,10 @@ describe('a large library', () => {
     author: ['Ada Author'],
     publisher: 'Harbor Press',
     tags: ['sea'],
-    fileHash: 'f'.repeat(64),
   };
   const shelf = (count: number) =>
     Array.from({ length: count }, (_, index) =>
-      bookCalled(`A rather long title, part ${index}`, { ...facts, fileSize: count * 100_000 + index }),
+      bookCalled(`A rather long title, part ${index}`, { ...facts, fileHash: `${count}a${index}`.padStart(64, 'f') }),
     );
 
   async function bytesPerTurn(app) {
@@ -64,7 +63,9 @@ describe('a large library', () => {
     await app.flushStorage();
     app = await relaunch();
 
-    expect(JSON.stringify(byId(app.books()))).toBe(JSON.stringify(byId(books)));
+    const reopened = byId(app.books());
+    expect(reopened.length).toBe(books.length);
+    byId(books).forEach((book, index) => expect(JSON.stringify(reopened[index])).toBe(JSON.stringify(book)));
     expect(app.bookmarks.selectAll(app.getState())).toHaveLength(10_000);
     expect(Math.max(...[...device.values.values()].map((text) => text.length))).toBeLessThan(200_000);
     expect(await bytesPerTurn(app)).toBe(smallTurn);

@@ -43,6 +43,7 @@ export class PlainCloudFolder implements CloudFolder {
   }
 
   async download(file: string, onProgress: (bytes: number) => void, signal?: AbortSignal) {
+    if (!device.online) throw new Error('The drive cannot be reached');
     const bytes = fs.readFileSync(path.join(this.directory, file));
     const answered = this.answer(signal);
     onProgress(Math.floor(bytes.length / 2));

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { ANDROID_BACKUP, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 
 import { bookCalled } from '../../support/records';
-import { device, eventually, isAndroid, phone } from '../support/phone';
+import { device, eventually, phone } from '../support/phone';
 
 test('a failed and then a slow read write nothing, and the library opens whole', async () => {
   const book = bookCalled('Alder');
@@ -77,11 +77,11 @@ test('a download is made and removed from the menu, and a lapsed folder is recon
   await phone.expectToast('Download removed');
   await phone.cover('In the cloud');
 
-  // iOS ends the grant at every quit.
+  device.lastingGrants.clear();
   await phone.restart();
   await phone.press('Settings');
   device.nextFolder = { path: folder, opaqueIds: false };
-  await phone.press(isAndroid ? /^Change folder/ : /^Reconnect folder/);
+  await phone.press(/^Reconnect folder/);
   await phone.control(/^Look for new books/);
   await phone.press('Library');
   await phone.open();

@@ -98,7 +98,11 @@ export const phone = {
       </Profiler>,
     ));
     speedUpQueries(screen.UNSAFE_root);
-    if (ready) await phone.find(/^(import-button|reader)$/);
+    if (!ready) return;
+    await phone.find(/^(import-button|reader)$/);
+    await eventually(() =>
+      expect(require('@/src/infrastructure/navigation/routes').navigationRef.isReady()).toBe(true),
+    );
   },
 
   /** Ends the app at once, with no chance to save. Modules that are required afterwards are fresh. */

@@ -49,7 +49,7 @@ function setUp(bytes, size = bytes.length) {
 const bytesOf = (kind) => readFileSync(fixture(kind).path);
 
 test('the first bytes decide the format', () => {
-  const sniffFormat = (bytes) => findBook(bytes)?.format;
+  const sniffFormat = (bytes) => findBook(bytes)?.format ?? null;
   for (const { name, path, expected } of fixtures)
     expect([name, sniffFormat(readFileSync(path))]).toEqual([name, expected.format]);
   expect(sniffFormat(Buffer.from(`${'\n'.repeat(500)}%PDF-1.4`))).toBe('pdf');

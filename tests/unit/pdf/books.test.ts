@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { openPdf } from '@/src/engine/pdf/openPdf';
 import { EngineError } from '@/src/engine/protocol/errors';
+import { findBook } from '@/src/engine/protocol/format';
 import { LIMITS } from '@/src/engine/protocol/limits';
 import { WHOLE_PAGE } from '@/src/engine/protocol/values';
 import { letterAt, quotedText, spanning, wordAround } from '@/src/features/annotations/domain/selection';
@@ -14,7 +15,8 @@ const pdfs = withReported(corpus()).filter(({ expected }) => expected.format ===
 const SMALL = { width: 60, height: 80 };
 
 test.each(pdfs.filter(({ expected }) => expected.opens))('$name', async ({ path, expected }) => {
-  const { book } = await open(readFileSync(path));
+  const bytes = readFileSync(path);
+  const { book } = await open(bytes.subarray(findBook(bytes).start));
   expect(book.pageCount).toBe(expected.pageCount);
   if ('title' in expected)
     expect(await book.info()).toMatchObject({ title: expected.title, author: expected.author });

@@ -76,17 +76,18 @@ test('facing pages keep their own side cuts and share the top and bottom ones', 
 });
 
 test.each([
-  ['horizontal', 'ltr', 0.1, 0.5, { kind: 'turn', direction: -1 }],
-  ['horizontal', 'ltr', 0.9, 0.1, { kind: 'turn', direction: 1 }],
-  ['horizontal', 'rtl', 0.1, 0.5, { kind: 'turn', direction: 1 }],
-  ['horizontal', 'rtl', 0.9, 0.5, { kind: 'turn', direction: -1 }],
-  ['horizontal', 'ltr', 0.5, 0.9, { kind: 'menu' }],
-  ['vertical', 'rtl', 0.1, 0.5, { kind: 'turn', direction: 1 }],
-  ['vertical', 'rtl', 0.5, 0.9, { kind: 'step', direction: 1 }],
-  ['vertical', 'ltr', 0.5, 0.1, { kind: 'step', direction: -1 }],
-  ['vertical', 'ltr', 0.5, 0.5, { kind: 'menu' }],
-])('a tap in a %s %s book at %d, %d', (axis, direction, x, y, action) => {
-  expect(tapAction({ x, y }, { axis, direction })).toEqual(action);
+  ['horizontal', 'ltr', 0.1, 0.5, -1],
+  ['horizontal', 'ltr', 0.9, 0.1, 1],
+  ['horizontal', 'rtl', 0.1, 0.5, 1],
+  ['horizontal', 'rtl', 0.9, 0.5, -1],
+  ['horizontal', 'ltr', 0.5, 0.9, 0],
+  ['vertical', 'rtl', 0.1, 0.5, 1],
+  ['vertical', 'rtl', 0.5, 0.9, 1],
+  ['vertical', 'ltr', 0.5, 0.1, -1],
+  ['vertical', 'ltr', 0.5, 0.5, 0],
+])('a tap in a %s %s book at %d, %d', (axis, direction, x, y, step) => {
+  const viewport = { width: 400, height: 800 };
+  expect(tapAction({ x: x * 400, y: y * 800 }, { viewport, settings: { axis, direction } }).step).toBe(step);
 });
 
 test('a long drag or a flick turns; a nudge or a drag that is thrown back does not', () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { visibleBox } from '@/src/engine/pdf/pageGeometry';
+import { visibleBox } from '@/src/features/reader/domain/camera';
 import { uncropped } from '@/src/features/reader/domain/fitting';
 import { boxOf, centreOf, contains, grown, partOf } from '@/src/features/reader/domain/geometry';
 import { pagePointAt } from '@/src/features/reader/domain/poses';
@@ -15,6 +15,7 @@ import {
   bookOf,
   layoutOf,
   measuresOf,
+  open,
   pagesShown,
   SEEDED,
   WIDE,

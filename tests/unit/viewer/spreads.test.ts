@@ -115,7 +115,7 @@ test('a book of 20,000 pages is laid out from as few pages as a short one', () =
       page: pageCount / 2,
       offset: 0,
     });
-    viewpoint.turn(1);
+    viewpoint.goOn(1);
     viewpoint.goTo(pageCount - 20);
     return sizeOf.mock.calls.length;
   };

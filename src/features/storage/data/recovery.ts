@@ -5,7 +5,6 @@ import { resumeDownload } from '@/src/features/cloud/data/keepDownload';
 import { adoptFile } from '@/src/features/importing/data/adopt';
 import { mergeBooks } from '@/src/features/metadata/data/mergeBooks';
 import { findTwins, olderAndNewer } from '@/src/features/metadata/domain/merge';
-import { leaveOutOfBackups } from '@/src/infrastructure/files/backup';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
 import { FOLDERS, temporaryPrefix } from '@/src/infrastructure/files/paths';
@@ -17,7 +16,6 @@ import { logged } from '@/src/shared/log';
 const ADOPTED_AT_ONCE = 32;
 
 async function sweepTemporaryFiles() {
-  await leaveOutOfBackups(FOLDERS.temporary).catch(logged('Leaving temporary files out of backups'));
   for (const name of await files.list(FOLDERS.temporary))
     if (!name.startsWith(temporaryPrefix())) await files.remove(`${FOLDERS.temporary}/${name}`);
 }

@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const Runtime = require('jest-runtime').default;
 
 /** Libraries that hold on to a native module, which belongs to one process of the app. */
@@ -12,7 +14,7 @@ const LASTING = /\/(node_modules|tests)\//;
 module.exports = class RestartingRuntime extends Runtime {
   resetModules() {
     for (const file of this._moduleRegistry.keys()) {
-      const inProject = file.slice(this._config.rootDir.length).replaceAll('\\', '/');
+      const inProject = `/${path.relative(this._config.rootDir, file)}`.replaceAll('\\', '/');
       if (BOUND_LIBRARY.test(inProject) || STAND_IN.test(inProject) || !LASTING.test(inProject)) {
         this._moduleRegistry.delete(file);
       }

@@ -30,6 +30,7 @@ export function ImageView(props) {
   useEffect(() => {
     if (!uri?.includes('://')) return;
     let shown = true;
+    device.process.events.emit('imageMounted');
     decode(uri, atFullSize).then(
       (size) => {
         if (!shown) return;
