@@ -27,7 +27,7 @@ async function launchWith(library) {
   phone.store.dispatch(slice().booksAdded(library));
 }
 
-describe('Book Detail', () => {
+describe('Info/Edit', () => {
   test('shows each error by its field, then stores what was meant', async () => {
     const book = bookCalled('Moths', { genre: 'Noir' });
     await launchWith([book, bookCalled('Other', { tags: ['Western'] })]);

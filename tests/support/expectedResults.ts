@@ -26,7 +26,7 @@ export function pagesToCheck({ expected: { pageCount } }: TestBook): number[] {
   );
 }
 
-/** The form fields of Book info that a book's own metadata must fill. */
+/** The form fields of Info/Edit that a book's own metadata must fill. */
 export function expectedFields({ expected: { comicInfo, title, author } }: TestBook): Record<string, string> {
   const date = [comicInfo?.Year, comicInfo?.Month, comicInfo?.Day].filter(Boolean);
   const fields = comicInfo

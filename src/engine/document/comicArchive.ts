@@ -35,6 +35,15 @@ export async function openComicArchive(
 
   const passedSize = (page: number) => solidPass?.sizes.get(originalPath(ref, page));
 
+  const unpacking = new Map<ArchiveEntry, Promise<Uint8Array>>();
+
+  /** Two views of one page that are asked for together share the work. */
+  function unpack(entry: ArchiveEntry) {
+    const bytes = unpacking.get(entry) ?? reader.read(entry).finally(() => unpacking.delete(entry));
+    unpacking.set(entry, bytes);
+    return bytes;
+  }
+
   async function imageOf(page: number, signal: AbortSignal, toShow = false): Promise<PageImage> {
     const entry = pages[page - 1];
     if (!entry) throw new EngineError('bad-page', `There is no page ${page}`);
@@ -48,7 +57,7 @@ export async function openComicArchive(
     }
 
     let unpacked: Promise<Uint8Array> | undefined;
-    const load = () => (unpacked ??= reader.read(entry));
+    const load = () => (unpacked ??= unpack(entry));
     const readsWhole = toShow && entry.size <= SMALL_PAGE_BYTES && !reader.isStored(entry);
     const header = await readImageHeader(
       entry.size,

@@ -5,7 +5,7 @@ import { READING_STATUSES, type Book } from '@/src/features/books/domain/book';
 import { METADATA_FIELDS, type MetadataField } from './fields';
 import { FIELD_PARSERS, fieldText, readTypedTags, type FieldProblem, type Parsed } from './fieldText';
 
-/** The rules of Book Detail and Batch Edit. `describe` words each problem for the user. */
+/** The rules of Info/Edit and Batch Edit. `describe` words each problem for the user. */
 export function createFormSchemas(describe: (problem: FieldProblem) => string) {
   const field = <Value>(read: (text: string) => Parsed<Value>) =>
     z.string().transform((text, context) => {

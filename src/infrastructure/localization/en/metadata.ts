@@ -32,7 +32,7 @@ export const metadata = {
     suggest: 'Add tag %{tag}',
   },
   detail: {
-    title: 'Book Info',
+    title: 'Info/Edit',
     open: 'Open',
     saved: 'Saved',
     details: 'Details',

@@ -14,9 +14,10 @@ import type { RootState } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
 import { upgrade } from '@/src/infrastructure/store/upgrade';
 import { formatOfName } from '@/src/shared/fileName';
+import { inSteps } from '@/src/shared/inSteps';
 
 import { SCHEMA } from '../schema';
-import { BackupError, copyPart, readParts, writeParts, type Part } from './backupFile';
+import { BackupError, copyPart, PARTS_AT_ONCE, readParts, writeParts, type Part } from './backupFile';
 
 const BACKED_UP = [
   'appSettings',
@@ -44,10 +45,12 @@ export async function writeBackup(
   onProgress: (fraction: number) => void,
 ): Promise<StoredPath> {
   const pictures: [path: StoredPath, size: number][] = [];
-  for (const book of selectAllBooks(state)) {
-    const path = book.customCover ?? (isFileAbsent(book) && selectCover(state, book.id)?.path);
-    const size = path && (await files.size(path));
-    if (size) pictures.push([path, size]);
+  const paths = selectAllBooks(state).flatMap(
+    (book) => book.customCover ?? ((isFileAbsent(book) && selectCover(state, book.id)?.path) || []),
+  );
+  for (const step of inSteps(paths, PARTS_AT_ONCE)) {
+    const sized = await Promise.all(step.map(async (path) => [path, await files.size(path)] as const));
+    for (const [path, size] of sized) if (size) pictures.push([path, size]);
   }
   const records = {
     slices: Object.fromEntries(BACKED_UP.map((slice) => [slice, state[slice]])),

@@ -6,9 +6,11 @@ import { files } from '@/src/infrastructure/files/files';
 import { createPacer } from '@/src/infrastructure/files/pacer';
 import { sha256 } from '@/src/infrastructure/files/sha256';
 import { FORMAT } from '@/src/infrastructure/store/format';
+import { inSteps } from '@/src/shared/inSteps';
 
 const TITLE = 'PDF Comic Ebook Reader backup, format ';
 const MAX_LINE_BYTES = 96;
+export const PARTS_AT_ONCE = 16;
 /** Hermes cannot hold a longer text. */
 const MAX_PART_BYTES = 250 * 1024 ** 2;
 
@@ -37,11 +39,15 @@ export function writeParts(
     await append(encode(`${TITLE}${FORMAT}\n`));
     let done = 0;
     const pace = createPacer(() => onProgress(done / parts.length));
-    for (const load of parts) {
-      const bytes = await load();
-      await append(encode(`${bytes.length} ${await sha256(bytes)}\n`));
-      await append(bytes);
-      done++;
+    for (const step of inSteps(parts, PARTS_AT_ONCE)) {
+      const loaded = await Promise.all(
+        step.map(async (load) => {
+          const bytes = await load();
+          return [encode(`${bytes.length} ${await sha256(bytes)}\n`), bytes];
+        }),
+      );
+      for (const bytes of loaded.flat()) await append(bytes);
+      done += step.length;
       await pace();
     }
   });

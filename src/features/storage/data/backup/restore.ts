@@ -22,10 +22,11 @@ import { newId } from '@/src/infrastructure/store/id';
 import { flushStorage } from '@/src/infrastructure/store/persistence';
 import type { AppThunk, RootState } from '@/src/infrastructure/store/state';
 import { allRows, getRow } from '@/src/infrastructure/store/table';
+import { inSteps } from '@/src/shared/inSteps';
 
 import { joinRules, notesToRestore, settingsToRestore, twinFinder } from '../../domain/restoring';
 import type { Backup } from './backup';
-import { copyPart } from './backupFile';
+import { copyPart, PARTS_AT_ONCE } from './backupFile';
 
 const withoutFile = (book: Book): Book => ({
   ...book,
@@ -43,18 +44,21 @@ async function restorePictures(
   const findTwin = twinFinder(selectAllBooks(state));
   const written = new Map<string | null, StoredPath>();
   const pace = createPacer(() => onProgress(written.size / pictures.size));
-  for (const book of allRows(library.books)) {
+  async function restorePicture(book: Book) {
     const twin = findTwin(book);
     const name = book.customCover ?? getRow(library.covers, book.id)?.path ?? '';
     const part = pictures.get(name);
     const own = twin && (book.customCover ? twin.customCover : selectCover(state, twin.id)?.path);
-    if (!part || (own && (await files.size(own)))) continue;
+    if (!part || (own && (await files.size(own)))) return;
     // A record whose picture is lost, as after Android's own restore, gets it back in its place.
     const path = own ?? `${coverFolder((twin ?? book).id)}/${newId()}.jpg`;
     const draft = temporaryPath();
     await copyPart(file, part, draft);
     await files.move(draft, path);
     written.set(name, path);
+  }
+  for (const step of inSteps(allRows(library.books), PARTS_AT_ONCE)) {
+    await Promise.all(step.map(restorePicture));
     await pace();
   }
   return written;
