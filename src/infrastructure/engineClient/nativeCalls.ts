@@ -1,4 +1,4 @@
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
@@ -14,6 +14,7 @@ import { EngineError } from '@/src/engine/protocol/errors';
 import type { Handlers } from '@/src/engine/protocol/peer';
 import type { StoredPath } from '@/src/infrastructure/files/contract';
 import { files } from '@/src/infrastructure/files/files';
+import { makeFolder } from '@/src/infrastructure/files/handles';
 import { nativeUri } from '@/src/infrastructure/files/location';
 import { splitPath, temporaryPath } from '@/src/infrastructure/files/paths';
 import { createLock } from '@/src/shared/slots';
@@ -44,7 +45,7 @@ export async function localAssetUri(name: string): Promise<string> {
 /** Checks for room first: on a full disk iOS crashes in an append, and cuts a range copy short unannounced. */
 async function prepareToWrite(path: StoredPath, bytes: number) {
   if ((await files.freeBytes()) < bytes) throw new EngineError('disk-full');
-  new Directory(nativeUri(splitPath(path).folder)).create({ intermediates: true, idempotent: true });
+  makeFolder(splitPath(path).folder);
 }
 
 const retryingWithRoom = (write: () => Promise<void>) => makingRoom(write).catch(asEngineError);

@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { deleteAsync, moveAsync, readDirectoryAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
@@ -7,14 +7,13 @@ import { logged } from '@/src/shared/log';
 import { leaveOutOfBackups } from './backup';
 import { FileError, type FileStore, type StoredPath } from './contract';
 import { checkCopiedSize, withFileErrors } from './failures';
+import { fileAt, folderAt, makeFolder } from './handles';
 import { nativeUri } from './location';
 import { copyNatively } from './nativeCopy';
 import { FOLDERS, splitPath } from './paths';
 
-const fileAt = (path: StoredPath) => new File(nativeUri(path));
-
 function writableFileAt(path: StoredPath): File {
-  new Directory(nativeUri(splitPath(path).folder)).create({ intermediates: true, idempotent: true });
+  makeFolder(splitPath(path).folder);
   return fileAt(path);
 }
 
@@ -33,10 +32,7 @@ export const files: FileStore = withFileErrors({
     return file.exists ? file.size : null;
   },
 
-  async list(folder) {
-    const uri = nativeUri(folder);
-    return new Directory(uri).exists ? readDirectoryAsync(uri) : [];
-  },
+  list: async (folder) => (folderAt(folder).exists ? readDirectoryAsync(nativeUri(folder)) : []),
 
   remove: async (path) => deleteAsync(nativeUri(path), { idempotent: true }),
 

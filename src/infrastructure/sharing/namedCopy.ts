@@ -1,4 +1,6 @@
-import { Directory, File } from 'expo-file-system';
+import { File } from 'expo-file-system';
+
+import { makeFolder } from '@/src/infrastructure/files/handles';
 
 import { files } from '../files/files';
 import { nativeUri } from '../files/location';
@@ -8,7 +10,7 @@ import { safeFileName, type OutgoingFile } from './contract';
 export async function namedCopy({ path, name }: OutgoingFile, use: 'share' | 'drag'): Promise<File> {
   const folder = `cache/outgoing/${use}`;
   await files.remove(folder);
-  new Directory(nativeUri(folder)).create({ intermediates: true, idempotent: true });
+  makeFolder(folder);
   // Escaped here, as the library leaves brackets raw and Android refuses those.
   const copy = new File(`${nativeUri(folder)}/${encodeURIComponent(safeFileName(name))}`);
   await new File(nativeUri(path)).copy(copy);

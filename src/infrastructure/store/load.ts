@@ -15,7 +15,7 @@ import {
 } from './format';
 import { newId } from './id';
 import { keyValues } from './keyValues';
-import { fitsInitial, fitsShape, isFields, soundRows } from './shapes';
+import { allFitShape, fitsInitial, isFields, soundRows } from './shapes';
 import { readSnapshot } from './snapshots';
 import { upgrade, type StoredSchema } from './upgrade';
 
@@ -44,7 +44,7 @@ function isSound(key: string, value: unknown, { initial, rowShapes }: KnownSlice
   const { slice, field } = splitKey(key);
   const shape = rowShapes[slice];
   if (!shape) return fitsInitial(value, initial[slice]?.[field]);
-  return isFields(value) && Object.values(value).every((row) => fitsShape(row, shape));
+  return isFields(value) && allFitShape(Object.values(value), shape);
 }
 
 /** The best value to be had from what is left of the stored one and from the snapshot's. */

@@ -16,11 +16,17 @@ export function fitsInitial(value: unknown, initial: unknown): boolean {
   );
 }
 
-export function fitsShape(row: unknown, shape: Shape): boolean {
-  if (!isFields(row)) return false;
-  for (const field in shape) if (kindOf(row[field]) !== shape[field]) return false;
+/** Field by field and with no call for a row, as a launch checks every row of the library. */
+export function allFitShape(rows: readonly unknown[], shape: Shape): boolean {
+  for (const [field, kind] of Object.entries(shape))
+    for (let index = 0; index < rows.length; index++) {
+      const value = (rows[index] as Fields | null)?.[field];
+      if ((typeof value === 'object' ? kindOf(value) : typeof value) !== kind) return false;
+    }
   return true;
 }
+
+export const fitsShape = (row: unknown, shape: Shape) => allFitShape([row], shape);
 
 /** The rows of a shard that can still be used. */
 export function soundRows(shard: unknown, shape: Shape): Fields {

@@ -18,9 +18,9 @@ export function upgrade(slices: Slices, format: number, { migrations, rowDefault
     .reduce((before, { convert }) => ({ ...before, ...convert(before) }), slices);
 
   for (const [slice, defaults] of Object.entries(rowDefaults)) {
-    const fields = Object.entries(defaults);
-    for (const row of allRows((upgraded[slice] ?? {}) as Table<Fields>))
-      for (const entry of fields) if (row[entry[0]] === undefined) row[entry[0]] = entry[1];
+    const rows = allRows((upgraded[slice] ?? {}) as Table<Fields>);
+    for (const [field, value] of Object.entries(defaults))
+      for (const row of rows) if (row[field] === undefined) row[field] = value;
   }
   return upgraded;
 }

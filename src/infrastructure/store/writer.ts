@@ -1,3 +1,4 @@
+import { createPacer } from '@/src/infrastructure/files/pacer';
 import { logged } from '@/src/shared/log';
 import { createLock } from '@/src/shared/slots';
 
@@ -8,6 +9,8 @@ import type { LoadedLibrary } from './load';
 /** After a write, further changes gather for this long, unless someone is waiting for them. */
 const BATCH_MS = 250;
 const RETRY_MS = 5000;
+/** More than these, as after a batch edit, are turned into text in steps. */
+const FEW_VALUES = 32;
 
 interface WriterEvents {
   onSaved(keys: string[]): void;
@@ -89,7 +92,12 @@ export class Writer {
   }
 
   private async write(batch: [string, unknown][]): Promise<string[]> {
-    const pairs = batch.map(([key, value]): [string, string] => [key, JSON.stringify(value) ?? REMOVED]);
+    const pairs: [string, string][] = [];
+    const pace = createPacer();
+    for (const [key, value] of batch) {
+      pairs.push([key, JSON.stringify(value) ?? REMOVED]);
+      if (batch.length > FEW_VALUES) await pace();
+    }
     if (pairs.length > 0) await keyValues.write(pairs);
     for (const [key, text] of pairs) this.texts.set(key, text);
 

@@ -46,7 +46,7 @@ async function findAutoCrop(book: Book, file: BookFile, direction: Direction, jo
 
 export function selectNeedsCover(state: RootState, bookId: string): boolean {
   const book = selectBook(state, bookId);
-  if (!book) return false;
+  if (!book?.localPath) return false;
   return needsCover(book, selectCover(state, bookId), selectReaderSettings(state, book).direction);
 }
 

@@ -1,5 +1,6 @@
 import type { Book } from '@/src/features/books/domain/book';
 import { compareInSeries, type Series, type SeriesOf } from '@/src/features/books/domain/series';
+import { groupBy } from '@/src/shared/groupBy';
 import { compareNameKeys, nameKey } from '@/src/shared/nameOrder';
 import { compareKeys } from '@/src/shared/text';
 
@@ -67,14 +68,6 @@ export const sortsAlike = (a: Book, b: Book | undefined, field: SortField) =>
   a.fileName === b.fileName &&
   a.addedAt === b.addedAt;
 
-/** The books of one series, or of one title, that share a value of the sort field. */
-interface Run {
-  key: SortKey;
-  name: SortKey;
-  series: Series | undefined;
-  books: Book[];
-}
-
 function compareValues(a: SortKey, b: SortKey, sign: number): number {
   if (a === b) return 0;
   if (a === null) return 1;
@@ -86,41 +79,54 @@ function ordering({ field, direction }: Sort, seriesOf: SeriesOf) {
   const sign = direction === 'ascending' ? 1 : -1;
   // A run of volumes turns round with its name, and stays in reading order under any other field.
   const tieSign = field === 'title' || field === 'series' ? sign : 1;
+  const nameOf = (book: Book) => SORT_KEYS.title(book, seriesOf);
+  const within = (series: Series | undefined) => (a: Book, b: Book) =>
+    tieSign * compareInSeries(a, b, series?.byChapter);
+  function compareTied(a: Book, b: Book) {
+    const [series, other] = [seriesOf(a), seriesOf(b)];
+    return (
+      compareValues(nameOf(a), nameOf(b), tieSign) ||
+      compareKeys(series?.key ?? '', other?.key ?? '') ||
+      within(series)(a, b)
+    );
+  }
   return {
-    runOf(book: Book): Run {
-      const series = seriesOf(book);
-      const name = textKey(series?.name ?? book.title);
-      return {
-        key: field === 'title' ? name : SORT_KEYS[field](book, seriesOf),
-        name,
-        series,
-        books: [book],
-      };
-    },
-    compareRuns: (a: Run, b: Run) =>
-      compareValues(a.key, b.key, sign) ||
-      compareValues(a.name, b.name, tieSign) ||
-      compareKeys(a.series?.key ?? '', b.series?.key ?? ''),
-    compareWithin: ({ series }: Run, a: Book, b: Book) => tieSign * compareInSeries(a, b, series?.byChapter),
+    sign,
+    tieSign,
+    nameOf,
+    within,
+    compareTied,
+    keyOf: (book: Book) => SORT_KEYS[field](book, seriesOf),
   };
+}
+
+/** Sorting groups spares most comparisons: a series of sixty takes its place once. */
+function inGroups(
+  books: readonly Book[],
+  keyOf: (book: Book) => SortKey,
+  sign: number,
+  sortGroup: (group: Book[]) => Book[],
+) {
+  const groups = groupBy(books, keyOf);
+  return [...groups.keys()]
+    .sort((a, b) => compareValues(a, b, sign))
+    .flatMap((key) => {
+      const group = groups.get(key) ?? [];
+      return group.length > 1 ? sortGroup(group) : group;
+    });
 }
 
 /** Natural order, blind to case and accents, then reading order. Empty values come last in both directions. */
 export function sortBooks(books: readonly Book[], sort: Sort, seriesOf = STANDS_ALONE): Book[] {
-  const { runOf, compareRuns, compareWithin } = ordering(sort, seriesOf);
-  // Sorting runs spares most comparisons: a series of sixty takes its place once.
-  const runs = new Map<unknown, Run>();
-  for (const book of books) {
-    const run = runOf(book);
-    const identity =
-      run.key === run.name ? (run.series ?? run.name) : `${run.key}\n${run.name}\n${run.series?.key}`;
-    if (!runs.get(identity)?.books.push(book)) runs.set(identity, run);
-  }
-  return [...runs.values()]
-    .sort(compareRuns)
-    .flatMap((run) =>
-      run.books.length > 1 ? run.books.sort((a, b) => compareWithin(run, a, b)) : run.books,
+  const { sign, tieSign, keyOf, nameOf, within, compareTied } = ordering(sort, seriesOf);
+  function sortNamesakes(group: Book[]) {
+    const first = group[0] as Book;
+    return group.sort(
+      group.every(({ series }) => series === first.series) ? within(seriesOf(first)) : compareTied,
     );
+  }
+  const sortByName = (group: readonly Book[]) => inGroups(group, nameOf, tieSign, sortNamesakes);
+  return sort.field === 'title' ? sortByName(books) : inGroups(books, keyOf, sign, sortByName);
 }
 
 /** Adds books to a list that is already in order, comparing each with only a few of the others. */
@@ -130,17 +136,16 @@ export function insertSorted(
   sort: Sort,
   seriesOf = STANDS_ALONE,
 ): Book[] {
-  const { runOf, compareRuns, compareWithin } = ordering(sort, seriesOf);
+  const { sign, keyOf, compareTied } = ordering(sort, seriesOf);
   const merged: Book[] = [];
   let taken = 0;
   for (const book of sortBooks(added, sort, seriesOf)) {
-    const run = runOf(book);
     let low = taken;
     let high = sorted.length;
     while (low < high) {
       const middle = (low + high) >>> 1;
       const other = sorted[middle] as Book;
-      if ((compareRuns(runOf(other), run) || compareWithin(run, other, book)) < 0) low = middle + 1;
+      if ((compareValues(keyOf(other), keyOf(book), sign) || compareTied(other, book)) < 0) low = middle + 1;
       else high = middle;
     }
     while (taken < low) merged.push(sorted[taken++] as Book);

@@ -9,7 +9,7 @@ import { discardFile } from '@/src/infrastructure/files/discardFile';
 import { files } from '@/src/infrastructure/files/files';
 import { temporaryPath } from '@/src/infrastructure/files/paths';
 import { parseJson } from '@/src/infrastructure/store/format';
-import { fitsShape, isFields, type Shape } from '@/src/infrastructure/store/shapes';
+import { allFitShape, fitsShape, isFields, type Shape } from '@/src/infrastructure/store/shapes';
 import type { RootState } from '@/src/infrastructure/store/state';
 import { allRows } from '@/src/infrastructure/store/table';
 import { upgrade } from '@/src/infrastructure/store/upgrade';
@@ -74,10 +74,7 @@ const historyEntries = listOf({ bookId: 'string', at: 'string' });
 const tableOf = (slice: string) =>
   z.record(
     z.string(),
-    z.custom(
-      (shard) =>
-        isFields(shard) && Object.values(shard).every((row) => fitsShape(row, SCHEMA.rowShapes[slice] ?? {})),
-    ),
+    z.custom((shard) => isFields(shard) && allFitShape(Object.values(shard), SCHEMA.rowShapes[slice] ?? {})),
   );
 
 const recordsSchema = z.object({
