@@ -51,7 +51,7 @@ const hermesProperties = [
   { property: 'throwIfAborted' },
   { object: 'AbortSignal', property: 'any' },
   { object: 'AbortSignal', property: 'timeout' },
-  ].map(missingInHermes);
+].map(missingInHermes);
 const hermesGlobals = Object.keys(globals.builtin)
   .filter((name) => name !== 'Intl' && !hermesBuiltIns.globalThis.split(' ').includes(name))
   .map((name) => missingInHermes({ name }));

@@ -45,7 +45,10 @@ function phone(platform) {
     runtime: `${SUPPORT}/jest/runtime.js`,
     resolver: `${SUPPORT}/jest/resolver.js`,
     transform: {
-      '\\.[jt]sx?$': [`${SUPPORT}/jest/sharedBabel.js`, { caller: { ...caller, supportsReactCompiler: true } }],
+      '\\.[jt]sx?$': [
+        `${SUPPORT}/jest/sharedBabel.js`,
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
       '\\.(html|[ot]tf|png|jpg|pdf|cbz|cbr|zip|bin)$': `${SUPPORT}/jest/assetTransformer.js`,
     },
     transformIgnorePatterns: [

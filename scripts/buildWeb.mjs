@@ -1,12 +1,18 @@
 import { asCommand, run } from './run.mjs';
-import { buildEngineBeside, installPackages } from './setup.mjs';
+import { buildEngine, hasOptimisedPdfium, installPackages } from './setup.mjs';
 
-const exportWeb = (folder) => run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
+export const DRAFT_SITE = '.cache/draft';
 
-/** Builds the engine, and writes the static site to dist/. */
-export async function buildWeb() {
-  // The draft only fills the bundler's cache.
-  await buildEngineBeside(() => exportWeb('.cache/draft'));
+export const exportWeb = (folder) => run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
+
+/**
+ * Builds the engine, and writes the static site to dist/. The first time, PDFium takes minutes of one core,
+ * so a working draft of the site is made meanwhile, which also fills the bundler's cache.
+ */
+export async function buildWeb(onDraft = () => {}) {
+  const drafting = !hasOptimisedPdfium();
+  if (drafting) await buildEngine('--draft');
+  await Promise.all([buildEngine(), drafting && exportWeb(DRAFT_SITE).then(onDraft)]);
   await exportWeb('dist');
 }
 

@@ -36,6 +36,5 @@ export function launchOptions(...moreArgs) {
   };
 }
 
-
 /** As Android's WebView is with `allowFileAccessFromFileURLs`. */
 export const webViewOptions = () => launchOptions('--allow-file-access-from-files');

@@ -20,19 +20,22 @@ export async function installPackages() {
   const lock = readJson('package-lock.json');
   if (!lock || !isInstalled(lock)) {
     // Our own install script would build the engine with nothing else running beside it.
-    await run('npm', [lock ? 'ci' : 'install', '--include=dev', '--ignore-scripts', '--no-audit', '--no-fund']);
+    await run('npm', [
+      lock ? 'ci' : 'install',
+      '--include=dev',
+      '--ignore-scripts',
+      '--no-audit',
+      '--no-fund',
+    ]);
   }
   await run('patch-package', ['--error-on-fail']);
 }
 
 export const buildEngine = (...flags) => run('tsx', ['scripts/engine/build.ts', ...flags]);
 
-/** Builds the engine. The first time, that takes minutes of one core, so `bundle` runs on a draft meanwhile. */
-export async function buildEngineBeside(bundle) {
+export function hasOptimisedPdfium() {
   const cache = path.join(ROOT, '.cache/engine');
-  const hasPdfium = existsSync(cache) && readdirSync(cache).some((name) => name.endsWith('.wasm'));
-  if (!hasPdfium) await buildEngine('--draft');
-  await Promise.all([buildEngine(), hasPdfium || bundle()]);
+  return existsSync(cache) && readdirSync(cache).some((name) => name.endsWith('.wasm'));
 }
 
 /** Whatever is already done is skipped. */

@@ -1,14 +1,18 @@
 import { existsSync, readdirSync, readFileSync, rmSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildWeb } from './buildWeb.mjs';
+import { exportWeb } from './buildWeb.mjs';
 import { asCommand, ROOT, run } from './run.mjs';
 import { buildEngine, installPackages } from './setup.mjs';
 
 const REPORTS = '.cache/reports';
 const BUNDLES = '.cache/bundles';
 /** Hermes's compiler checks the syntax, but has no build for Linux on Arm. */
-const HERMESC_BUILD = { darwin: 'osx-bin', win32: 'win64-bin', linux: process.arch === 'x64' && 'linux64-bin' }[process.platform];
+const HERMESC_BUILD = {
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+  linux: process.arch === 'x64' && 'linux64-bin',
+}[process.platform];
 const suiteEnv = process.argv.includes('--full') ? { FULL_RUN: '1' } : {};
 const results = [];
 
@@ -79,7 +83,14 @@ async function bootPhones() {
     const bundle = path.join(folder, readdirSync(path.join(ROOT, folder))[0]);
     await run('node', ['tests/hermes/boot.mjs', bundle]);
     if (HERMESC_BUILD)
-      await run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC_BUILD, 'hermesc'), ['-O0', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle]);
+      await run(path.join(ROOT, 'node_modules/hermes-compiler/hermesc', HERMESC_BUILD, 'hermesc'), [
+        '-O0',
+        '-w',
+        '-emit-binary',
+        '-out',
+        `${bundle}.hbc`,
+        bundle,
+      ]);
   }
 }
 
@@ -90,7 +101,6 @@ async function checkSource() {
 
 /** One test compiles the app for Jest. Left to the suite, every worker would do that side by side. */
 async function compileForJest() {
-  await ensureChromium();
   await run('jest', ['--selectProjects', 'ios', '--testPathPattern', 'phone/launch']);
 }
 
@@ -99,9 +109,9 @@ void asCommand(import.meta.url, async () => {
   rmSync(path.join(ROOT, REPORTS), { recursive: true, force: true });
   mkdirSync(path.join(ROOT, REPORTS), { recursive: true });
 
-  await buildEngine('--draft');
+  await Promise.all([suiteEnv.FULL_RUN ? buildEngine() : buildEngine('--draft'), ensureChromium()]);
   await Promise.all([
-    step('Web build', buildWeb),
+    step('Web build', () => exportWeb('dist')),
     step('iOS and Android bundles', bootPhones),
     step('First launch', compileForJest),
     checkSource(),

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { TEXT_WORKER } from '../../src/engine/pdf/assetNames';
+import { PDFIUM_WASM, TEXT_WORKER } from '@/src/engine/pdf/assetNames';
+
 import { pdfAssets } from './pdfAssets';
 
 const ROOT = path.resolve(__dirname, '../..');
@@ -11,7 +12,7 @@ const OUTPUT = inRoot('assets/engine');
 const STAMP = path.join(OUTPUT, 'inputs.sha256');
 const SOURCE_FOLDERS = ['src/engine', 'src/shared', 'scripts/engine'];
 
-/** A draft cannot open PDFs, but lets the bundler start while PDFium is prepared. */
+/** A draft does not wait for PDFium to be optimised. It does all the same things, but is slower to start. */
 const DRAFT = process.argv.includes('--draft');
 
 const DECODERS = {
@@ -84,14 +85,15 @@ async function publish(name: string, content: string | Buffer) {
 }
 
 async function buildEngine() {
-  const inputs = await hashOfInputs();
+  const forPdfs = await pdfAssets(inRoot('.cache/engine'), { draft: DRAFT });
+  const inputs = `${await hashOfInputs()} ${forPdfs[PDFIUM_WASM]}`;
   if ((await readFile(STAMP, 'utf8').catch(() => null)) === inputs) return;
 
   const textWorker = inRoot('.cache/engine', TEXT_WORKER);
   const assets: [name: string, file: string][] = [
     [TEXT_WORKER, textWorker],
     ...Object.entries(DECODERS).map(([name, file]): [string, string] => [name, inRoot('node_modules', file)]),
-    ...Object.entries(await pdfAssets(inRoot('.cache/engine'), DRAFT)),
+    ...Object.entries(forPdfs),
   ];
   await mkdir(path.dirname(textWorker), { recursive: true });
   await writeFile(textWorker, await bundle('src/engine/hosts/textWorker.ts'));
@@ -113,8 +115,8 @@ async function buildEngine() {
     ...assets.map(async ([name, file]) => publish(name, await readFile(file))),
     ...Object.entries(texts).map(([name, text]) => publish(name, text)),
   ]);
-  await writeFile(STAMP, DRAFT ? 'draft' : inputs);
-  if (!DRAFT) console.log('Built the page engine.');
+  await writeFile(STAMP, inputs);
+  console.log('Built the page engine.');
 }
 
 void buildEngine();

@@ -11,11 +11,11 @@ const inPackages = (file: string) => path.resolve(__dirname, '../../node_modules
 
 const STOCK_PDFIUM = inPackages('@embedpdf/pdfium/dist/pdfium.wasm');
 
-const WASM_OPT_FLAGS = [
+const wasmOptFlags = (draft: boolean) => [
   '--asyncify',
   // Only calls through a function pointer can reach our callbacks, so all other code stays at full speed.
   '--pass-arg=asyncify-imports@env.invoke_*',
-  '-O1',
+  ...(draft ? [] : ['-O1']),
   '--enable-bulk-memory',
   '--enable-sign-ext',
   '--enable-mutable-globals',
@@ -23,28 +23,34 @@ const WASM_OPT_FLAGS = [
   '--enable-simd',
 ];
 
-/** PDFium reads synchronously. Asyncify rewrites the binary so that it can wait for a book's bytes. */
-async function suspendablePdfium(cacheFolder: string): Promise<string> {
+async function builtPath(cacheFolder: string, draft: boolean): Promise<string> {
   const hash = createHash('sha256')
     .update(await readFile(STOCK_PDFIUM))
-    .update(WASM_OPT_FLAGS.join(' '))
+    .update(wasmOptFlags(draft).join(' '))
     .digest('hex');
-  const built = path.join(cacheFolder, `pdfium-${hash.slice(0, 16)}.wasm`);
-  if (existsSync(built)) return built;
+  return path.join(cacheFolder, `pdfium-${hash.slice(0, 16)}.${draft ? 'draft' : 'wasm'}`);
+}
 
-  console.log('Preparing PDFium. This takes about two minutes, once.');
+/** PDFium reads synchronously. Asyncify rewrites the binary so that it can wait for a book's bytes. */
+async function suspendablePdfium(cacheFolder: string, draft: boolean): Promise<string> {
+  const built = await builtPath(cacheFolder, draft);
+  const best = [await builtPath(cacheFolder, false), built].find(existsSync);
+  if (best) return best;
+
+  const work = draft ? 'Preparing PDFium' : 'Optimising PDFium';
+  console.log(`${work}. This takes about ${draft ? '20 seconds' : 'two minutes'}, once.`);
   await mkdir(cacheFolder, { recursive: true });
   const partial = `${built}.${process.pid}.partial`;
   const wasmOpt = inPackages('binaryen/bin/wasm-opt');
   const started = Date.now();
   const progress = setInterval(
-    () => console.log(`Preparing PDFium: ${Math.round((Date.now() - started) / 1000)} s`),
+    () => console.log(`${work}: ${Math.round((Date.now() - started) / 1000)} s`),
     15_000,
   );
   await promisify(execFile)(process.execPath, [
     wasmOpt,
     STOCK_PDFIUM,
-    ...WASM_OPT_FLAGS,
+    ...wasmOptFlags(draft),
     '-o',
     partial,
   ]).finally(() => clearInterval(progress));
@@ -53,9 +59,12 @@ async function suspendablePdfium(cacheFolder: string): Promise<string> {
 }
 
 /** The files that the PDF engine asks its AssetLoader for, as paths by asset name. */
-export async function pdfAssets(cacheFolder: string, draft = false): Promise<Record<string, string>> {
+export async function pdfAssets(
+  cacheFolder: string,
+  { draft }: { draft: boolean },
+): Promise<Record<string, string>> {
   return {
-    [PDFIUM_WASM]: draft ? STOCK_PDFIUM : await suspendablePdfium(cacheFolder),
+    [PDFIUM_WASM]: await suspendablePdfium(cacheFolder, draft),
     [LETTER_FONTS.european]: inPackages('@embedpdf/fonts-latin/fonts/NotoSans-Regular.ttf'),
     [LETTER_FONTS.hebrew]: inPackages('@embedpdf/fonts-hebrew/fonts/NotoSansHebrew-Regular.ttf'),
     [LETTER_FONTS.arabic]: inPackages('@embedpdf/fonts-arabic/fonts/NotoNaskhArabic-Regular.ttf'),

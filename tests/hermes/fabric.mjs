@@ -35,13 +35,13 @@ export const fabric = inert({
 export const mountedViews = () => views(tree);
 
 export function tap({ handle }) {
-const touch = {
-  identifier: 0,
-  target: handle.stateNode.canonical.nativeTag,
-  pageX: 1,
-  pageY: 1,
-  timestamp: 1,
-};
-dispatch(handle, 'topTouchStart', { ...touch, changedTouches: [touch], touches: [touch] });
-dispatch(handle, 'topTouchEnd', { ...touch, changedTouches: [touch], touches: [] });
+  const touch = {
+    identifier: 0,
+    target: handle.stateNode.canonical.nativeTag,
+    pageX: 1,
+    pageY: 1,
+    timestamp: 1,
+  };
+  dispatch(handle, 'topTouchStart', { ...touch, changedTouches: [touch], touches: [touch] });
+  dispatch(handle, 'topTouchEnd', { ...touch, changedTouches: [touch], touches: [] });
 }

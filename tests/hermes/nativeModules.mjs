@@ -101,4 +101,3 @@ export const nativeGlobals = (fail) => ({
     modules: new Proxy({}, { get: (_, name) => expoModule(name) }),
   },
 });
-

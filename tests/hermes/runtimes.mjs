@@ -29,4 +29,3 @@ export const inert = (given = {}, nothing = () => ({})) =>
   new Proxy(given, {
     get: (_, key) => (key in given || /^(then|_|Symbol)/.test(String(key)) ? given[key] : nothing),
   });
-

@@ -63,4 +63,3 @@ Object.assign(ui, {
   _getAnimationTimestamp: () => performance.now(),
   __nativeRequestAnimationFrame: (draw) => setTimeout(onUi, 16, () => draw(performance.now())),
 });
-

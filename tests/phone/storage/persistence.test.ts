@@ -39,7 +39,10 @@ describe('a large library', () => {
   };
   const shelf = (count: number) =>
     Array.from({ length: count }, (_, index) =>
-      bookCalled(`A rather long title, part ${index}`, { ...facts, fileHash: `${count}a${index}`.padStart(64, 'f') }),
+      bookCalled(`A rather long title, part ${index}`, {
+        ...facts,
+        fileHash: `${count}a${index}`.padStart(64, 'f'),
+      }),
     );
 
   async function bytesPerTurn(app) {

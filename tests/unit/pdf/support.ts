@@ -5,7 +5,7 @@ import { createBookSearch } from '@/src/engine/pdf/bookSearch';
 import { openPdf } from '@/src/engine/pdf/openPdf';
 import { memorySource } from '@/tests/unit/archive/support';
 
-const assetPaths = pdfAssets('.cache/engine');
+const assetPaths = pdfAssets('.cache/engine', { draft: true });
 
 export const loadedAssets = [];
 

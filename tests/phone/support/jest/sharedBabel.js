@@ -7,12 +7,15 @@ const babelJest = require('babel-jest');
 const ROOT = path.resolve(__dirname, '../../../..');
 const CACHE = path.join(ROOT, '.cache/babel');
 const sha = (...parts) => parts.reduce((hash, part) => hash.update(part), createHash('sha1')).digest('hex');
-const TOOLS = sha(...['package-lock.json', 'babel.config.js'].map((name) => fs.readFileSync(path.join(ROOT, name))));
+const TOOLS = sha(
+  ...['package-lock.json', 'babel.config.js'].map((name) => fs.readFileSync(path.join(ROOT, name))),
+);
 
 /** Jest would compile each file once for each platform, though only those that name it come out different. */
 exports.createTransformer = ({ caller }) => {
   const babel = babelJest.createTransformer({ caller });
-  const getCacheKey = (source, file) => sha(TOOLS, file, source, source.includes('EXPO_OS') ? caller.platform : '');
+  const getCacheKey = (source, file) =>
+    sha(TOOLS, file, source, source.includes('EXPO_OS') ? caller.platform : '');
   return {
     getCacheKey,
     process(source, file, options) {
