@@ -21,8 +21,18 @@ const unit = {
 
 // The quick run takes these on the other platform alone.
 const LEFT_TO_FULL_RUN = {
-  ios: ['covers', 'importing', 'privacy', 'reader', 'storage/cloud', 'viewer'],
-  android: ['annotations', 'editing', 'errors', 'fit', 'library', 'storage/screens'],
+  ios: [
+    'covers',
+    'importing',
+    'privacy',
+    'reader',
+    'reading',
+    'series',
+    'storage/cloud',
+    'storage/persistence',
+    'viewer',
+  ],
+  android: ['annotations', 'editing', 'errors', 'fit', 'library', 'reported', 'storage/screens'],
 };
 
 function phone(platform) {

@@ -7,7 +7,8 @@ const FEATURES = path.join(__dirname, '../src/features');
 const RANKS = [
   ['settings'],
   ['books'],
-  ['sharing', 'annotations'],
+  ['sharing'],
+  ['annotations'],
   ['metadata'],
   ['importing'],
   ['cloud'],

@@ -108,5 +108,5 @@ test('a collection comes in by its folder, and one volume leads into the next', 
   await app.expectPages(1);
   await app.closeBook();
   await expect(page.getByTestId('series-book').first()).toHaveAccessibleName(/Finished/);
-  await expect(page.getByTestId('series-book').nth(1)).toHaveAccessibleName(/Reading|page 1/i);
+  await expect(page.getByTestId('series-book').nth(1)).toHaveAccessibleName(/50% read/);
 });

@@ -1,6 +1,5 @@
-import { fixture, SKY_HARBOR } from '@/tests/support/books';
+import { fixture, SKY_HARBOR, VELVET_SIGNAL } from '@/tests/support/books';
 
-import { VELVET_SIGNAL } from '../support/books';
 import { expect, test } from './support/test';
 
 test('bad files fail one by one, each with its cause, and the good one still opens', async ({

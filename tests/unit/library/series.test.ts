@@ -25,6 +25,7 @@ const seriesOf = (books) => seriesFrom('tide', books);
 function library(books) {
   const { dispatch, getState } = configureStore({
     reducer: { books: booksReducer, readerSettings: readerSettingsReducer, appSettings: appSettingsReducer },
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
   });
   dispatch(booksAdded(books));
   return {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Dialog';
@@ -26,6 +26,17 @@ function selectNewestFileName(state: RootState) {
   return newest && selectBook(state, newest.bookId)?.fileName;
 }
 
+/** Rows shift at a press, so the second half of a double tap would land on another rule. */
+function createPressGuard() {
+  let last = { id: '', at: -Infinity };
+  return ({ id }: ExtractionRule) => {
+    const at = performance.now();
+    const meant = id === last.id || at - last.at > DOUBLE_TAP_MS;
+    if (meant) last = { id, at };
+    return meant;
+  };
+}
+
 export function RulesScreen() {
   const { back } = useLeaving(false);
   const dispatch = useAppDispatch();
@@ -34,15 +45,7 @@ export function RulesScreen() {
   const [sample, setSample] = useState(newestFileName ?? t('metadata.rules.defaultSample'));
   const [editing, setEditing] = useState<ExtractionRule | null>(null);
   const winner = matchRules({ fileName: sample }, rules)?.rule;
-  const lastPress = useRef({ id: '', at: -Infinity });
-
-  /** Rows shift at a press, so the second half of a double tap would land on another rule. */
-  function isMeant({ id }: ExtractionRule) {
-    const at = performance.now();
-    const meant = id === lastPress.current.id || at - lastPress.current.at > DOUBLE_TAP_MS;
-    if (meant) lastPress.current = { id, at };
-    return meant;
-  }
+  const [isMeant] = useState(createPressGuard);
 
   // A new rule goes first, since it is written for names that the others get wrong.
   const add = () => setEditing({ id: newId(), order: 0, pattern: '', enabled: true });

@@ -30,7 +30,7 @@ export function useGridPlace({ rows, shape, request, lasting, onTopRow }: GridSt
   useScrollToTop(list);
   /** The book at the top, or null at the very start. */
   const anchor = useRef(getState().libraryPlace.topBookId);
-  const anchored = useRef({ shape: anchor.current ? '' : shape, request });
+  const anchored = useRef({ shape: getState().libraryPlace.topBookId ? '' : shape, request });
   /** The list moves in steps for a while after a jump, and those scroll events are not the user's. */
   const jumpsUnderWay = useRef(0);
   const lastJump = useRef<string | null>(null);

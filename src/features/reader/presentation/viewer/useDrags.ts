@@ -19,6 +19,11 @@ const SHORTEST_SWIPE = 40;
 /** A finger that has not moved for this long flings nothing, whatever speed is reported. */
 const STOPPED_MS = 100;
 
+function gestureTime() {
+  'worklet';
+  return Date.now();
+}
+
 /** Swiping, panning and pinching, all on the UI thread. */
 export function useDrags(
   controller: ViewerController,
@@ -120,7 +125,7 @@ export function useDrags(
       if (mode.get() === 'turn') follow(motion, inTurns({ x, y }));
       if (mode.get() !== 'pan') return;
       const before = travelled.get();
-      travelled.set({ x, y, at: Math.hypot(x - before.x, y - before.y) < 1 ? before.at : Date.now() });
+      travelled.set({ x, y, at: Math.hypot(x - before.x, y - before.y) < 1 ? before.at : gestureTime() });
       steer(motion, panned(poseOf(motion), x - before.x, y - before.y, motion.bounds.get().limits));
     })
     .onEnd((event, lifted) => {
@@ -135,7 +140,7 @@ export function useDrags(
       if (mode.get() !== 'pan') return;
       if (beganAtEnd.get() && inTurns(travel) * Math.abs(pointsPerTurn) > SHORTEST_SWIPE)
         scheduleOnRN(onPastEnd);
-      if (Date.now() - travelled.get().at < STOPPED_MS) coast(motion, event.velocityX, event.velocityY);
+      if (gestureTime() - travelled.get().at < STOPPED_MS) coast(motion, event.velocityX, event.velocityY);
     });
   if (!pagerTurns) drag.minDistance(SLOP);
   else drag.activeOffsetY([-SLOP, SLOP]).failOffsetX([-SLOP, SLOP]);
