@@ -1,5 +1,8 @@
-import { fixture } from '../support/books';
-import { longPdf } from '../support/pdfWriter';
+import { readFileSync } from 'node:fs';
+
+import { fixture, QUIET_FERRY } from '../support/books';
+import { longPdf, writePdf } from '../support/pdfWriter';
+import { WINDOWS } from '../support/windows';
 import { expect, test } from './support/test';
 import { writtenBook } from './support/writtenBook';
 import { frame, lookOf } from './viewerHands';
@@ -49,4 +52,42 @@ test('Night darkens the paper of every book, until it is turned off', async ({ a
   await expect.poll(paper).toBeLessThan(40);
   await app.setReader('tone-normal');
   await expect.poll(paper).toBeGreaterThan(245);
+});
+
+test('a web address is shown before it opens, and a script is no link', async ({ app, page }) => {
+  const link = (y, address) => `<</Subtype/Link/Rect[100 ${y} 200 ${y + 40}]/A<</S/URI/URI(${address})>>>>`;
+  const entries = `/Annots[${link(280, 'https://example.org/tides')}${link(80, 'javascript:close')}]`;
+  await app.import([writtenBook('Links.pdf', writePdf([{ entries }]))]);
+  await app.open();
+  await app.settle();
+  const { y, height } = await lookOf(page, 1);
+  await app.finger.tap([195, y + 0.25 * height]);
+  await expect(page.getByTestId('dialog')).toContainText('https://example.org/tides');
+  await app.tap('Cancel');
+  await app.settle();
+  await app.finger.tap([195, y + 0.75 * height]);
+  await expect(page.getByTestId('page-indicator')).toBeVisible();
+  expect(page.context().pages()).toHaveLength(1);
+});
+
+test('either page of a spread is bookmarked, and notes are searched and shared with their section', async ({
+  app,
+  page,
+}) => {
+  await app.resize(WINDOWS.tablet);
+  await app.import([QUIET_FERRY]);
+  await app.open();
+  await app.goToPage(4);
+  await page.getByTestId('reader-bookmark').tap();
+  await app.tap('Page 5 instead');
+  await app.closeBook();
+  await app.tap('Notes');
+  await expect(page.getByTestId('annotation-row')).toHaveAccessibleName(/^Page 5/);
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Share notes')]);
+  const section = QUIET_FERRY.expected.outline.findLast((entry) => entry.page <= 5).title;
+  expect(readFileSync(await download.path(), 'utf8').replaceAll('\\', '')).toContain(
+    `## ${section}\n\n**Page 5**`,
+  );
+  await page.getByTestId('notes-search').fill('no such words');
+  await expect(page.getByTestId('annotation-row')).toHaveCount(0);
 });

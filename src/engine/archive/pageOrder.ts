@@ -4,7 +4,7 @@ import { compareKeys, naturalKey } from '@/src/shared/text';
 const ASCII = /[\0-\x7f]/g;
 const COMES_FIRST = /^(_|(front[ _-]?)?cover[ _-]?\d*$|front$|表紙$|封面$)/i;
 const HAN_NUMBER = new RegExp(HAN_NUMERAL, 'g');
-const LAST_NUMBER = /^(.*\D)?(\d{2,8})(\D*)$/s;
+const LAST_NUMBER = /^(.*\D)?(\d{4,8})(\D*)$/s;
 
 /** Puts `1/` before `1.5/` and `7.jpg` before `7-2.jpg`, whatever the separator's own place in Unicode. */
 export const pathKey = (parts: readonly string[]) =>
@@ -28,7 +28,7 @@ function partingSpreads(stem: string, stems: ReadonlySet<string>): string {
   const first = Number(digits.slice(0, half));
   if (!Number.isInteger(half) || Number(digits.slice(half)) !== first + 1) return stem;
   const has = (number: number, length = half) =>
-    stems.has(before + String(number).padStart(length, '0') + after);
+    stems.has((before + String(number).padStart(length, '0') + after).toLowerCase());
   const isOwnNumber = [-1, 1].some((step) => has(Number(digits) + step, digits.length));
   const fillsGap = !has(first) && !has(first + 1) && [-3, -1, 2, 4].some((step) => has(first + step));
   return fillsGap && !isOwnNumber ? `${before}${first}-${first + 1}${after}` : stem;
@@ -44,6 +44,6 @@ function asMeant(part: string): string {
 
 /** Natural order for names without their extensions, bent only where a person plainly means otherwise. */
 export function orderKeys(stems: readonly string[]): string[] {
-  const all = new Set(stems);
+  const all = new Set(stems.map((stem) => stem.toLowerCase()));
   return stems.map((stem) => pathKey(partingSpreads(stem, all).split('/').map(asMeant)));
 }

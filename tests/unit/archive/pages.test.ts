@@ -71,3 +71,11 @@ test('a place kept under the first release’s page order leads to the same pict
   const pages = listPages(['01.png', '02.bmp', '03.png', 'cover.png'].map((name) => ({ name, size: 100 })));
   expect(renumbering(pages).map((page) => pages[page - 1].name)).toEqual(['01.png', '03.png', 'cover.png']);
 });
+
+test.each([[['scan3', 'scan12']], [['scan10', 'SCAN11', 'Scan12', 'scan13', 'scan1112']]])(
+  'no number in %j is taken for a spread',
+  (stems) => {
+    const names = stems.map((stem) => `${stem}.jpg`);
+    expect(listPages(names.map((name) => ({ name, size: 100 }))).map(({ name }) => name)).toEqual(names);
+  },
+);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { visibleBox } from '@/src/features/reader/domain/camera';
+import { panned, visibleBox, zoomed } from '@/src/features/reader/domain/camera';
 import { uncropped } from '@/src/features/reader/domain/fitting';
 import { boxOf, centreOf, contains, grown, partOf } from '@/src/features/reader/domain/geometry';
 import { pagePointAt } from '@/src/features/reader/domain/poses';
@@ -108,4 +108,28 @@ test('panels are read one by one across pages, and the same one shows after a re
   expect(middle(reopened)).toEqual(middleOf(2, panels[2]));
   [1, 2, 3].forEach(() => reopened.goOn(-1));
   expect(middle(reopened)).toEqual(middleOf(1, panels[3]));
+});
+
+test('after any zoom and drag, going on still shows all of the later pages', () => {
+  const anyMove = fc.record({
+    scale: fc.constantFrom(1, 1.7, 2.5),
+    x: fc.integer({ min: -300, max: 300 }),
+    y: fc.integer({ min: -300, max: 300 }),
+  });
+  fc.assert(
+    fc.property(shortBook, anyWindow, anyReading, anyMove, (sizes, window, settings, { scale, x, y }) => {
+      const viewpoint = open(sizes, window, settings);
+      const { limits } = viewpoint.scene;
+      viewpoint.lookFrom(panned(zoomed(viewpoint.pose, scale, { x: 100, y: 100 }, limits), x, y, limits));
+      const { last } = viewpoint.scene.current.spread;
+      const seen = new Set<string>();
+      let steps = 0;
+      do pointsInView(viewpoint).forEach((point) => seen.add(point));
+      while (viewpoint.goOn(1) && ++steps < MOST_STEPS);
+      expect([...seen].filter((point) => parseInt(point) > last).length).toBe(
+        (sizes.length - last) * SAMPLES.length ** 2,
+      );
+    }),
+    SEEDED,
+  );
 });
