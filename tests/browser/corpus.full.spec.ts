@@ -1,7 +1,9 @@
+import { formatOfName } from '@/src/shared/fileName';
 import { corpus, type TestBook } from '@/tests/support/books';
 import {
   expectedFields,
   indicatorAt,
+  LISTING_WINDOW,
   outlineLabels,
   pageOfHit,
   pagesToCheck,
@@ -10,6 +12,12 @@ import {
 
 import type { App } from './support/app';
 import { expect, test } from './support/test';
+
+async function showPagesWhole({ page }: App) {
+  await page.getByTestId('reader-settings').click();
+  await page.getByTestId('splitWide').uncheck();
+  await page.keyboard.press('Escape');
+}
 
 async function checkPages(app: App, book: TestBook) {
   const { colors, sizes, badPages = [] } = book.expected;
@@ -29,6 +37,7 @@ async function checkPages(app: App, book: TestBook) {
     if (!colors) continue;
     // The chrome would cover the probe of a page as tall as the window.
     const tall = frame.height > app.page.viewportSize().height * 0.7;
+    if (tall && number > 1) await app.press('Stay here');
     if (tall) await app.tapPage('middle');
     await app.expectPixels(book, number);
     await app.showChrome();
@@ -37,7 +46,14 @@ async function checkPages(app: App, book: TestBook) {
 
 async function checkText({ page }: App, { expected: { outline = [], search = [] } }: TestBook) {
   const labels = (testId: string) =>
-    page.getByTestId(testId).evaluateAll((rows) => rows.map((row) => row.ariaLabel));
+    page
+      .getByTestId(testId)
+      .evaluateAll((rows) =>
+        rows
+          .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+          .map((row) => row.ariaLabel),
+      );
+  if (search.some(({ count }) => count > 10)) await page.setViewportSize(LISTING_WINDOW);
   await page.getByTestId('reader-toc').click();
   if (outline.length === 0) await expect(page.getByText('This PDF has no table of contents')).toBeVisible();
   await expect
@@ -63,8 +79,11 @@ for (const book of corpus()) {
     await app.import([book], opens ? `${innerBooks ?? 1} imported` : '1 failed');
     if (innerBooks) return;
     if (!opens) {
-      await app.cover().click();
-      await expect(page.getByText("Can't open this file")).toBeVisible();
+      // A file that is not even named like a book leaves no record.
+      if (formatOfName(book.name)) {
+        await app.cover().click();
+        await expect(page.getByText("Can't open this file")).toBeVisible();
+      } else await app.press('Details');
       await expect(page.getByText(refusalOf(book))).toBeVisible();
       return;
     }
@@ -76,6 +95,7 @@ for (const book of corpus()) {
     await app.press('Open');
     await app.expectPages(1);
     await app.showChrome();
+    if (book.expected.sizes?.some((size) => size?.[0] > size?.[1])) await showPagesWhole(app);
     await checkPages(app, book);
     if (format === 'pdf') await checkText(app, book);
   });

@@ -1,18 +1,26 @@
 import sharp from 'sharp';
 
+import { formatOfName } from '@/src/shared/fileName';
 import { corpus } from '@/tests/support/books';
 import {
   expectedFields,
   indicatorAt,
+  LISTING_WINDOW,
   outlineLabels,
   pageOfHit,
   pagesToCheck,
   refusalOf,
 } from '@/tests/support/expectedResults';
 
+import { frameOf } from './support/input';
 import { eventually, isAndroid, labelOf, phone, screen } from './support/phone';
 
-const labels = (testId: string) => screen.queryAllByTestId(testId).map(labelOf);
+const labels = (testId: string) =>
+  screen
+    .queryAllByTestId(testId)
+    .map((row) => ({ label: labelOf(row), ...frameOf(row) }))
+    .sort((a, b) => a.y - b.y)
+    .map(({ label }) => label);
 
 async function checkPages(book) {
   const { colors, badPages = [] } = book.expected;
@@ -35,6 +43,7 @@ async function showsHeif(page: number) {
 }
 
 async function checkText({ expected: { outline = [], search = [] } }) {
+  if (outline.length > 10 || search.some(({ count }) => count > 10)) phone.resize(LISTING_WINDOW);
   await phone.press(phone.find('reader-toc'));
   if (outline.length === 0) await phone.findText('This PDF has no table of contents');
   await eventually(() =>
@@ -61,8 +70,11 @@ test.each(corpus())('$name ($kind)', async (book) => {
   await phone.import([book], opens ? `${innerBooks ?? 1} imported` : '1 failed');
   if (innerBooks) return;
   if (!opens) {
-    await phone.press(phone.cover());
-    await phone.findText("Can't open this file");
+    // A file that is not even named like a book leaves no record.
+    if (formatOfName(book.name)) {
+      await phone.press(phone.cover());
+      await phone.findText("Can't open this file");
+    } else await phone.press('Details');
     await phone.findText(refusalOf(book));
     return;
   }
