@@ -43,9 +43,17 @@ orderNamesAs(locale);
 
 const i18n = new I18n({ en }, { locale, defaultLocale: 'en', enableFallback: true });
 
+const AMOUNTS = ['count', 'current', 'done', 'position', 'total'];
+
+/** Amounts have their thousands grouped. Page and volume numbers never do. */
+const asText = (name: string, value: unknown) =>
+  typeof value === 'number' && value >= 1000 && AMOUNTS.includes(name)
+    ? value.toLocaleString(locale)
+    : String(value);
+
 // i18n-js would read a `$&` or `%{page}` inside a book's title as part of the pattern.
 i18n.interpolate = (_i18n, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
+  message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => asText(name, values[name]));
 
 /** A message with `one` and `other` forms is chosen by `values.count`. */
 export function t(key: MessageKey, values?: Record<string, string | number>): string {

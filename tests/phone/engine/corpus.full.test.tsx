@@ -1,12 +1,23 @@
+import { t } from '@/src/infrastructure/localization';
 import { corpus } from '@/tests/support/books';
 import { pagesWithColor, readPicture } from '@/tests/support/colors';
 
+import { refusalOf } from '../../support/expectedResults';
 import { bytesAt, JOB, launchEngine, placeBook } from './rig';
 
 /** Reads a book backwards, which is the hard way for a solid archive. */
 async function check(engine, book) {
   const { opens, reason, format, pageCount, sizes, colors, probe, badPages = [] } = book.expected;
   const file = placeBook(book);
+  if (book.expected.innerBooks)
+    return expect((await engine.index(file, JOB)).innerBooks).toHaveLength(book.expected.innerBooks);
+  if (book.expected.causeNames) {
+    const cause = await engine.index(file, JOB).then(
+      ({ objection }) => objection,
+      ({ code }) => code,
+    );
+    return expect(t(`cause.${cause}`)).toMatch(refusalOf(book));
+  }
   if (!opens) return expect(engine.index(file, JOB)).rejects.toMatchObject({ code: reason });
 
   expect(await engine.index(file, JOB)).toEqual({ format, pageCount });

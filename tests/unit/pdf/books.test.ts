@@ -8,7 +8,7 @@ import { WHOLE_PAGE } from '@/src/engine/protocol/values';
 import { letterAt, quotedText, spanning, wordAround } from '@/src/features/annotations/domain/selection';
 import { lines, writePdf } from '@/tests/support/pdfWriter';
 
-import { corpus, QUIET_FERRY, withReported } from '../../support/books';
+import { corpus, fixtures, QUIET_FERRY, withReported } from '../../support/books';
 import { inkRect, loadAsset, loadedAssets, open, outlineOf, rgbaAt, searchOf } from './support';
 
 const pdfs = withReported(corpus()).filter(({ expected }) => expected.format === 'pdf');
@@ -60,7 +60,9 @@ test.each(pdfs.filter(({ expected }) => expected.opens))('$name', async ({ path,
   await book.close();
 });
 
-test.each(pdfs.filter(({ expected }) => !expected.opens))('$name is refused', async ({ path, expected }) => {
+test.each(
+  [...new Set([...fixtures, ...pdfs])].filter(({ expected }) => !expected.opens && expected.format === 'pdf'),
+)('$name is refused', async ({ path, expected }) => {
   await expect(open(readFileSync(path))).rejects.toMatchObject({ code: expected.reason });
 });
 
