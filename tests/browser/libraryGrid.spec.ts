@@ -27,7 +27,7 @@ test('a large library mounts few covers, and the index labels answer a tap and a
   page,
 }) => {
   await launchWith(app, booksFromAToZ(100));
-  await expect(page.getByTestId('library-count')).toHaveText('2600 books');
+  await expect(page.getByTestId('library-count')).toHaveText('2,600 books');
   await label(page, 'T').click();
   await expectAtTop(page, 'T 1');
   expect(await app.covers.count()).toBeLessThan(60);

@@ -44,8 +44,8 @@ export const isTextPage = (ink: Mask) => pagesIn(ink).some((page) => textBlocks(
 export function findRegions(pixels: RgbaPixels, rightToLeft: boolean): Region[] {
   const { width, height } = pixels;
   const ink = findInk(pixels);
-  // The rim itself is not searched, so ink that comes near it is taken to run on to the edge.
-  const rim = 2 * rimOf(pixels);
+  // The rim itself is not searched, so ink that all but touches it is taken to run on to the edge.
+  const rim = rimOf(pixels) + 2;
   const share = (at: number, length: number) =>
     at <= rim ? 0 : at >= length - rim ? 1 : Math.round((at / length) * 1e4) / 1e4;
   const pages = pagesIn(ink);
